@@ -1,0 +1,27 @@
+export const questionTables = `
+CREATE TABLE question (
+  id TEXT PRIMARY KEY,
+  protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
+  sectionId TEXT NOT NULL REFERENCES section ON DELETE CASCADE,
+  type TEXT NOT NULL CHECK (type IN ('MCQ', 'TrueFalse')),
+  stem TEXT NOT NULL,
+  options TEXT NOT NULL,
+  correctIndex INTEGER NOT NULL,
+  explanation TEXT NOT NULL,
+  sourcePage INTEGER NOT NULL,
+  sourceQuote TEXT NOT NULL,
+  writer TEXT NOT NULL,
+  computed TEXT,
+  factKey TEXT NOT NULL,
+  passageOrdinal INTEGER NOT NULL,
+  level TEXT,
+  population TEXT NOT NULL,
+  headings TEXT NOT NULL,
+  boxes TEXT NOT NULL,
+  generatedAt TEXT NOT NULL,
+  flagged INTEGER NOT NULL DEFAULT 0,
+  retired INTEGER NOT NULL DEFAULT 0
+);
+CREATE INDEX questionByProtocol ON question (protocolId);
+CREATE INDEX questionBySection ON question (sectionId);
+`;
