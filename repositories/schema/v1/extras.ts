@@ -16,6 +16,22 @@ CREATE TABLE scenarioRun (
   startedAt TEXT NOT NULL,
   finishedAt TEXT,
   score INTEGER NOT NULL DEFAULT 0 CHECK (score BETWEEN 0 AND 100),
-  countedAsFree INTEGER NOT NULL
+  countedAsFree INTEGER NOT NULL,
+  choices TEXT NOT NULL DEFAULT '[]'
+);
+CREATE INDEX runByScenario ON scenarioRun (scenarioId);
+CREATE TABLE feedbackItem (
+  id TEXT PRIMARY KEY,
+  type TEXT NOT NULL CHECK (type IN ('Bug', 'Feedback')),
+  text TEXT NOT NULL,
+  includeDevice INTEGER NOT NULL,
+  device TEXT,
+  status TEXT NOT NULL CHECK (status IN ('Queued', 'Sent', 'Failed')),
+  createdAt TEXT NOT NULL
+);
+CREATE TABLE entitlement (
+  productId TEXT PRIMARY KEY,
+  active INTEGER NOT NULL,
+  verifiedAt TEXT NOT NULL
 );
 `;

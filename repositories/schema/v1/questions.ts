@@ -24,4 +24,24 @@ CREATE TABLE question (
 );
 CREATE INDEX questionByProtocol ON question (protocolId);
 CREATE INDEX questionBySection ON question (sectionId);
+CREATE TABLE fruitlessOffer (
+  sectionId TEXT NOT NULL REFERENCES section ON DELETE CASCADE,
+  passageOrdinal INTEGER NOT NULL,
+  studyLevel TEXT NOT NULL,
+  times INTEGER NOT NULL,
+  PRIMARY KEY (sectionId, passageOrdinal, studyLevel)
+);
+CREATE TABLE skippedChunk (
+  id TEXT PRIMARY KEY,
+  sectionId TEXT NOT NULL REFERENCES section ON DELETE CASCADE,
+  passageOrdinals TEXT NOT NULL,
+  firstPage INTEGER NOT NULL,
+  lastPage INTEGER NOT NULL,
+  reason TEXT NOT NULL
+);
+CREATE TABLE finishedSpread (
+  protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
+  studyLevel TEXT NOT NULL,
+  PRIMARY KEY (protocolId, studyLevel)
+);
 `;
