@@ -11,7 +11,20 @@ CREATE TABLE protocol (
   isSample INTEGER NOT NULL DEFAULT 0,
   replacesId TEXT REFERENCES protocol ON DELETE SET NULL,
   createdAt TEXT NOT NULL,
-  updatedAt TEXT NOT NULL
+  updatedAt TEXT NOT NULL,
+  namedByUser INTEGER NOT NULL DEFAULT 0,
+  -- Until the import has written its share of questions. It outlasts Ready.
+  importPending INTEGER NOT NULL DEFAULT 0,
+  -- Starts of the app that resumed reading and saved no page.
+  idleResumes INTEGER NOT NULL DEFAULT 0
+);
+-- Pages that the reader has finished, kept only until the document is sectioned.
+CREATE TABLE readPage (
+  protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
+  pageNumber INTEGER NOT NULL,
+  source TEXT NOT NULL,
+  layout TEXT NOT NULL,
+  PRIMARY KEY (protocolId, pageNumber)
 );
 CREATE TABLE pageText (
   id TEXT PRIMARY KEY,
@@ -33,4 +46,42 @@ CREATE TABLE section (
   excluded INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX sectionByProtocol ON section (protocolId, position);
+CREATE TABLE passage (
+  protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
+  ordinal INTEGER NOT NULL,
+  sectionId TEXT REFERENCES section ON DELETE CASCADE,
+  page INTEGER NOT NULL,
+  text TEXT NOT NULL,
+  -- The rest of a Passage, as JSON.
+  context TEXT NOT NULL,
+  PRIMARY KEY (protocolId, ordinal)
+) WITHOUT ROWID;
+CREATE INDEX passageBySection ON passage (sectionId, ordinal);
+CREATE TABLE finding (
+  protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
+  kind TEXT NOT NULL,
+  page INTEGER NOT NULL,
+  detail TEXT NOT NULL
+);
+CREATE INDEX findingByProtocol ON finding (protocolId);
+-- One row for a protocol that took an older edition's place.
+CREATE TABLE edition (
+  protocolId TEXT PRIMARY KEY REFERENCES protocol ON DELETE CASCADE,
+  previousId TEXT NOT NULL,
+  keptQuestions INTEGER NOT NULL,
+  retiredQuestions INTEGER NOT NULL
+);
+CREATE TABLE editionChange (
+  protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
+  kind TEXT NOT NULL,
+  sectionId TEXT,
+  sectionTitle TEXT NOT NULL,
+  page INTEGER,
+  passageOrdinal INTEGER,
+  oldText TEXT,
+  newText TEXT,
+  oldScope TEXT,
+  newScope TEXT
+);
+CREATE INDEX editionChangeByProtocol ON editionChange (protocolId);
 `;
