@@ -1,0 +1,3 @@
+export const storageKeys = {
+  preferences: 'study.preferences',
+} as const;
