@@ -1,0 +1,4 @@
+import { listFeedback } from './listFeedback';
+import { dataDirOf } from './settings';
+
+void listFeedback(dataDirOf(process.env)).then(console.log);
