@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, space, themedStyles } from '@/theme';
+
+import { AppText } from './AppText';
+
+/** The protocol's own words, under the headings that govern them. */
+export function SourceQuote({ quote, headings = [] }: { quote: string; headings?: string[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.quote}>
+      {headings.length > 0 && (
+        <AppText kind="small" ink="secondary">
+          {[...new Set(headings)].join(' › ')}
+        </AppText>
+      )}
+      <AppText selectable>{`“${quote}”`}</AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    quote: {
+      gap: space.xs,
+      padding: space.md,
+      borderTopRightRadius: corner.field,
+      borderBottomRightRadius: corner.field,
+      borderLeftWidth: 3,
+      borderLeftColor: palette.gold,
+      backgroundColor: palette.sunken,
+    },
+  }),
+);
