@@ -1,0 +1,2 @@
+/** A phone app already carries all its files. */
+export async function prepareOfflineStart(): Promise<void> {}

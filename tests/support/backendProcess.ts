@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+export interface Backend {
+  url: string;
+  dataDir: string;
+  stop(): Promise<void>;
+}
+
+/** The backend as users run it, on a free loopback port, with the built-in writer and an empty data folder. */
+export async function startBackend(command = [process.execPath, 'dist/server.cjs']): Promise<Backend> {
+  const dataDir = mkdtempSync(join(tmpdir(), 'protocol-quiz-study-'));
+  const { PATH, WEB_DIR } = process.env;
+  const child = spawn(command[0], command.slice(1), {
+    env: { PATH, PORT: '0', DATA_DIR: dataDir, ...(WEB_DIR && { WEB_DIR: resolve(WEB_DIR) }) },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const url = await new Promise<string>((found, failed) => {
+    child.stdout.on('data', (output) => {
+      const [printed] = /http:\/\/[\w.]+:\d+/.exec(String(output)) ?? [];
+      if (printed) found(printed);
+    });
+    exited.then(() => failed(new Error('The backend ended before it printed its URL.')), failed);
+  });
+  return {
+    url,
+    dataDir,
+    async stop() {
+      child.kill('SIGKILL');
+      await exited;
+      rmSync(dataDir, { recursive: true });
+    },
+  };
+}
