@@ -1,0 +1,25 @@
+import { isScrambled } from './needsOcr';
+import type { RawPage } from './rawPage';
+import { heightOf, overlapX, overlapY, widthOf } from './rect';
+import { UNREADABLE } from './symbols';
+
+export type ScannedPage = Pick<RawPage, 'words' | 'rules' | 'width' | 'height' | 'turn'>;
+
+/** The page with OCR's words added. Sound embedded text and drawn lines are exact, so they are kept where they exist. */
+export function withOcr(embedded: RawPage, scanned: ScannedPage): RawPage {
+  if (scanned.words.length === 0 && !isScrambled(embedded.words)) return embedded;
+  const { words, rules, width, height, turn } = scanned;
+  const page: RawPage = { ...embedded, source: 'OCR', words, rules, width, height, turn };
+  if (turn !== embedded.turn) return { ...page, shapes: [], pictures: [] };
+
+  const sound = isScrambled(embedded.words)
+    ? []
+    : embedded.words.filter((word) => !word.text.includes(UNREADABLE));
+  const added = words.filter((word) => {
+    const beside = sound.filter(
+      (known) => overlapY(known, word) > Math.min(heightOf(known), heightOf(word)) / 2,
+    );
+    return beside.reduce((sum, known) => sum + Math.max(0, overlapX(known, word)), 0) < widthOf(word) / 2;
+  });
+  return { ...page, words: [...sound, ...added], rules: [...embedded.rules, ...rules] };
+}
