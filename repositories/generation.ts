@@ -43,8 +43,24 @@ export async function saveSkippedChunk(
   ]);
 }
 
-export async function forgetSkippedChunks(tx: Transaction, ids: readonly string[]): Promise<void> {
-  await tx.run(`DELETE FROM skippedChunk WHERE id IN (${ids.map(() => '?').join()})`, [...ids]);
+/** Of these sections, or of the whole protocol. */
+export async function forgetSkippedChunks(
+  tx: Transaction,
+  protocolId: string,
+  sectionIds?: readonly string[],
+): Promise<void> {
+  const among = sectionIds ? `AND id IN (${sectionIds.map(() => '?').join()})` : '';
+  await tx.run(
+    `DELETE FROM skippedChunk WHERE sectionId IN (SELECT id FROM section WHERE protocolId = ? ${among})`,
+    [protocolId, ...(sectionIds ?? [])],
+  );
+}
+
+export async function forgetFruitlessOffers(tx: Transaction, protocolId: string): Promise<void> {
+  await tx.run(
+    'DELETE FROM fruitlessOffer WHERE sectionId IN (SELECT id FROM section WHERE protocolId = ?)',
+    [protocolId],
+  );
 }
 
 /** How often each passage, by its ordinal, was offered to a writer and gave nothing new. */
@@ -87,10 +103,10 @@ export async function markSpreadFinished(
   ]);
 }
 
-/** Ready protocols whose first questions were interrupted, or were written for another level. */
+/** Imported protocols whose first questions were interrupted, or were written for another level. */
 export async function listUnfinishedSpreads(db: SqlReader, level: StudyLevel): Promise<string[]> {
   const rows = await db.all<{ id: string }>(
-    `SELECT id FROM protocol WHERE status = 'Ready' AND replacesId IS NULL
+    `SELECT id FROM protocol WHERE status = 'Ready' AND NOT importPending AND replacesId IS NULL
      AND id NOT IN (SELECT protocolId FROM finishedSpread WHERE studyLevel = ?)`,
     [level],
   );

@@ -46,3 +46,19 @@ export function createGenerationClient(address: BackendAddress): GenerationClien
     },
   };
 }
+
+/** A model on a CPU serves one request at a time, and a second would spend its 30 seconds waiting. */
+export function oneAtATime(client: GenerationClient): GenerationClient {
+  let line: Promise<unknown> = Promise.resolve();
+  return {
+    generate: (request, signal) =>
+      new Promise((resolve, reject) => {
+        const leaveLine = () => reject(new Error('The request was cancelled.'));
+        signal?.addEventListener('abort', leaveLine);
+        line = line
+          .then(() => (signal?.aborted ? leaveLine() : client.generate(request, signal).then(resolve)))
+          .catch(reject)
+          .finally(() => signal?.removeEventListener('abort', leaveLine));
+      }),
+  };
+}

@@ -16,8 +16,7 @@ CREATE TABLE scenarioRun (
   startedAt TEXT NOT NULL,
   finishedAt TEXT,
   score INTEGER NOT NULL DEFAULT 0 CHECK (score BETWEEN 0 AND 100),
-  countedAsFree INTEGER NOT NULL,
-  choices TEXT NOT NULL DEFAULT '[]'
+  countedAsFree INTEGER NOT NULL
 );
 CREATE INDEX runByScenario ON scenarioRun (scenarioId);
 CREATE TABLE feedbackItem (

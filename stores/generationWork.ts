@@ -1,0 +1,121 @@
+import { create } from 'zustand';
+
+import type { GenerationOutcome } from '@/domain/generation/outcome';
+import {
+  generateForImport,
+  generateForSections,
+  type GenerationDeps,
+  type GenerationProgress,
+  retrySkipped,
+  type RunOptions,
+  topUpThinSections,
+} from '@/jobs/generation';
+import { listUnfinishedSpreads } from '@/repositories/generation';
+import { apiUrl } from '@/services/apiUrl';
+import { systemClock } from '@/services/clock';
+import { createGenerationClient, oneAtATime } from '@/services/generationClient';
+import { isOnline } from '@/services/network';
+
+import { getDatabase } from './database';
+import { isUnlocked } from './entitlement';
+import { usePreferences } from './preferences';
+
+export interface GenerationWork extends GenerationProgress {
+  running: boolean;
+}
+
+interface Run {
+  protocolId: string;
+  isSpread: boolean;
+  controller: AbortController;
+  ended: Promise<unknown>;
+  progress: GenerationProgress;
+}
+
+const IDLE: GenerationWork = { running: false, written: 0, target: 0 };
+const client = oneAtATime(createGenerationClient({ baseUrl: apiUrl() }));
+const runs = new Set<Run>();
+const useWorkByProtocol = create<Record<string, GenerationWork>>(() => ({}));
+
+/** The protocol's newest run, while any is under way. An import shows its own progress. */
+export function useGenerationWork(protocolId: string): GenerationWork {
+  return useWorkByProtocol((work) => work[protocolId] ?? IDLE);
+}
+
+export function generationDeps(): GenerationDeps {
+  return {
+    db: getDatabase(),
+    client,
+    clock: systemClock,
+    isOnline,
+    level: () => usePreferences.getState().studyLevel ?? 'Everything',
+    unlocked: isUnlocked,
+  };
+}
+
+function publish(): void {
+  const entries = [...runs].map((run) => [run.protocolId, { running: true, ...run.progress }]);
+  useWorkByProtocol.setState(Object.fromEntries(entries), true);
+}
+
+function track(
+  protocolId: string,
+  job: (deps: GenerationDeps, options: RunOptions) => Promise<GenerationOutcome>,
+  isSpread = false,
+): Promise<GenerationOutcome> {
+  const controller = new AbortController();
+  const outcome = job(generationDeps(), {
+    signal: controller.signal,
+    onProgress(progress) {
+      run.progress = progress;
+      publish();
+    },
+  }).finally(() => {
+    runs.delete(run);
+    publish();
+  });
+  const run: Run = {
+    protocolId,
+    isSpread,
+    controller,
+    ended: outcome.catch(() => null),
+    progress: { written: 0, target: 0 },
+  };
+  runs.add(run);
+  publish();
+  return outcome;
+}
+
+/** Takes up the first questions of any protocol that was interrupted, or was written for another level. */
+export async function resumeSpreads(): Promise<void> {
+  const { db, level } = generationDeps();
+  if (!(await isOnline())) return;
+  const unfinished = await listUnfinishedSpreads(db, level());
+  const idle = unfinished.filter((id) => ![...runs].some((run) => run.isSpread && run.protocolId === id));
+  await Promise.all(
+    idle.map((id) => track(id, (deps, options) => generateForImport(deps, id, options), true)),
+  );
+}
+
+/** An outcome whose `stop` is 'limit' leads to the Paywall. */
+export function writeMoreQuestions(protocolId: string, sectionIds: string[]): Promise<GenerationOutcome> {
+  return track(protocolId, (deps, options) => generateForSections(deps, protocolId, sectionIds, options));
+}
+
+/** Nobody asked for these questions, so nobody is told when there can be none. */
+export function topUpPractised(protocolId: string, sectionIds: string[]): void {
+  track(protocolId, (deps, options) => topUpThinSections(deps, protocolId, sectionIds, options)).catch(
+    console.warn,
+  );
+}
+
+export function retrySkippedChunks(protocolId: string): Promise<GenerationOutcome> {
+  return track(protocolId, (deps, options) => retrySkipped(deps, protocolId, options));
+}
+
+/** Of one protocol, or of all. Resolves once nothing more will be written. */
+export async function stopGeneration(protocolId?: string): Promise<void> {
+  const stopping = [...runs].filter((run) => protocolId === undefined || run.protocolId === protocolId);
+  stopping.forEach((run) => run.controller.abort());
+  await Promise.all(stopping.map((run) => run.ended));
+}
