@@ -1,0 +1,108 @@
+import { findBounds } from './bounds';
+import type { FindDrugs } from './drugs';
+import type { Authority } from './fact';
+import { blanked, keywords, plain, sentencesOf, squeezed, textOf, withoutBrackets } from './words';
+
+export const VERBS =
+  `administer|give|consider|initiate|start|begin|apply|place|position|transport|contact|obtain|establish|assess|
+  reassess|perform|treat|use|utilize|provide|monitor|check|recheck|request|remove|cover|flush|insert|attach|
+  ventilate|suction|control|splint|immobilize|prepare|continue|discontinue|stop|repeat|titrate|infuse|inject|
+  assist|follow|refer|see|enter|go|notify|document|record|keep|maintain|ensure|cool|brush|irrigate|elevate|
+  withhold|hold|avoid|attempt|secure|confirm|set|increase|decrease|reduce|move|protect|support|determine|
+  evaluate|identify|defibrillate|deliver|make|call|open|clamp|cut|wrap|pack|rinse|adjust|select|advance|locate|
+  inflate|auscultate|connect|turn|press|limit|allow|encourage|instruct|explain|stabilize|leave|resume|pause|
+  switch|activate|rotate|minimize|transmit|clean|cleanse|prep|measure|lubricate|gently|immediately|verify|dry`.replace(
+    /\s/g,
+    '',
+  );
+const IMPERATIVE = new RegExp(
+  `(?<!\\b(?:to|not|cannot|can|the|a|of|no|pain|bleeding|medical|base|hospital|glucose|cardiac|prolonged|during|before|after|for|is|are)[ -])` +
+    `\\b(?:(?:you |paramedics? |EMTs? )?(?:may|should|shall) (?:be )?)?(?:do not |${VERBS})\\b(?![-/]| (?:is|of|time)\\b)`,
+  'i',
+);
+const CLAUSE =
+  /^(?:only )?(?:if|when|unless|after|once|while|until|as long as|prior to|before|during|upon)\b/i;
+const TRAILING =
+  /\b(?:(?:only )?(?:if|when|unless|as long as|after|prior to|before|while)|(?:only )?for(?! (?:a |an )?(?:total|max|\d|up to|at least))|in (?=(?:\w+ )?(?:patients?|cases?|the (?:setting|presence|absence))\b)|with(?= no\b|out\b))\b.*/i;
+const OPTIONAL_SCOPE = /\b(?:local )?optional (?:scope|skill)|\blocal scope|\bexpanded scope/i;
+const BASE_ORDER =
+  /\bBHP?O\b|(?:base|medical (?:control|direction)|physician|OLMC)[\w ]{0,20}(?:required|orders?\b|approval)|\bpost[- ](?:radio|medical control)|(?:requires?|with|by order of|after) (?:an? |on-?line )?(?:base|medical control|medical direction)|contact (?:base|medical control)[\w ]{0,25}\b(?:for|prior to|before|and)\b/i;
+const STANDING_ORDER =
+  /\b(?:prior to|before|without) (?:base|medical control)|standing orders?|\bpre-(?:radio|medical)/i;
+
+/** Words that label a part of a protocol, or pad an order, and say nothing of the case. */
+const FILLER = new Set(
+  keywords(`adult adults pediatric pediatrics peds child children bls als emt aemt paramedic paramedics emr mfr
+    specialist provider public safety first aid treatment treatments procedure procedures protocol protocols
+    management care special consideration considerations note notes pearls dosing dose doses dosage route routes
+    indication indications contraindication contraindications precautions cautions comments clinical drug drugs
+    medication medications name cont continued start here initial single repeat additional second subsequent max
+    maximum total administer administration give consider iv io im ivp ivpb po sl slow rapid push bolus direction
+    general guidelines policy purpose key points information action actions intervention interventions orders
+    follows following below steps technique assessment basic advanced life support therapy relative absolute`),
+);
+
+export function isClause(condition: string): boolean {
+  return CLAUSE.test(condition);
+}
+
+export function authorityIn(text: string): Authority | null {
+  if (STANDING_ORDER.test(text)) return 'standing';
+  return BASE_ORDER.test(text) ? 'base' : null;
+}
+
+export function imperativeAt(text: string): number {
+  return text.search(IMPERATIVE);
+}
+
+function tidied(text: string): string {
+  return squeezed(text)
+    .replace(
+      /^(?:(?:or|and|then|note|indications?|dosing|BLS|ALS|adults?|pediatrics?)\b ?[:,-] ?|(?:or|and|then) )+/i,
+      '',
+    )
+    .replace(
+      /(?:[\s,;:.(/-]|\b(?:then|and|or|may|should|you|IV|IO|with|of)\b(?<!no IV|no IV\/IO|no IV or IO))+$/i,
+      '',
+    )
+    .replace(/^[\s,;:.)-]+/, '');
+}
+
+function saysSomething(text: string, findDrugs: FindDrugs): boolean {
+  if (
+    /^(?:if|when|as) (?:needed|indicated|necessary|appropriate|available|possible|required|able)$/i.test(text)
+  )
+    return false;
+  if (isClause(text)) return /\s/.test(text);
+  const rest = findDrugs(text).reduceRight((all, drug) => blanked(all, drug), text);
+  // An age beside "Pediatrics" defines the population, and is no further condition.
+  if (/^(?:adults?|pediatrics?)(?: patients?)? ?\([^()]*\)$/i.test(text) && !/kg|lb/i.test(text))
+    return false;
+  return findBounds(rest).length > 0 || keywords(withoutBrackets(rest)).some((word) => !FILLER.has(word));
+}
+
+/** "(optional scope only)", "if no rales", "for tetany": what follows an order and limits it. */
+export function trailingConditions(raw: string, findDrugs: FindDrugs): string[] {
+  const text = plain(raw);
+  const clause = tidied((TRAILING.exec(text)?.[0] ?? '').replace(/^([^(]*)\).*/, '$1'));
+  return [
+    ...(clause && saysSomething(clause, findDrugs) && !authorityIn(clause) ? [clause] : []),
+    ...(OPTIONAL_SCOPE.test(text) ? ['optional scope'] : []),
+  ];
+}
+
+/** What stands before an action and says when to take it. */
+export function leadingConditions(raw: string, findDrugs: FindDrugs): string[] {
+  const text = plain(raw);
+  const verb = imperativeAt(text);
+  const head = tidied(verb < 0 ? text : text.slice(0, verb));
+  const rest = verb < 0 ? [] : trailingConditions(text.slice(verb), findDrugs);
+  if (OPTIONAL_SCOPE.test(head)) return ['optional scope'];
+  return saysSomething(head, findDrugs) && (isClause(head) || !authorityIn(head)) ? [head, ...rest] : rest;
+}
+
+/** The conditions that a heading or a parent bullet sets on what stands under it. */
+export function conditionsOfLead(raw: string, findDrugs: FindDrugs): string[] {
+  const text = plain(raw);
+  return sentencesOf(text).flatMap((sentence) => leadingConditions(textOf(text, sentence), findDrugs));
+}

@@ -1,0 +1,174 @@
+import { populationNamed } from './audience';
+import { findBounds, isBand } from './bounds';
+import { authorityIn, imperativeAt, isClause, leadingConditions, trailingConditions } from './conditions';
+import { FLUIDS, SHOCKS } from './drugNames';
+import { findForms, type DrugMention, type FindDrugs } from './drugs';
+import type { Scope, Statement } from './fact';
+import { dimensionOf, formatAmount, type Quantity } from './quantity';
+import { figuresOf, MAX_CUE, REPEAT_CUE, type Figure } from './roles';
+import { findRoutes } from './routes';
+import { withConditions, withLabel, type Placed } from './scope';
+import { isNegated, keywords, squeezed, withoutBrackets, type Span } from './words';
+
+const NOT_AN_ORDER =
+  /\b(?:mix\w*|draw|withdraw|add(?:ing)?|remove|waste|expel|discard|dilut\w+|reconstitut\w+|contains?|suppl\w+|packag\w+|stock\w*|carry|yields?|provides|equals?|example|inflate)\b/i;
+const NARRATIVE = /\b(?:is|are|was|were|has|have|can|will|causes?)\b/i;
+const NEXT_PART = new RegExp(
+  `${REPEAT_CUE.source}|${MAX_CUE.source}|\\btitrat|\\buntil\\b|\\bto maintain`,
+  'i',
+);
+const LINKING = new Set(
+  keywords(`initial first repeat second dose doses dosage iv io im ivp ivpb po sl slow rapid push bolus drip infusion
+    auto injector autoinjector mg ml mcg sublingual oral administer give fluid hcl chewable nebulized rate`),
+);
+
+export function shifted<T extends Span>(span: T, by: number): T {
+  return { ...span, start: span.start + by, end: span.end + by };
+}
+
+function suits(name: string, dose: Quantity): boolean {
+  if (SHOCKS.includes(name) !== (dimensionOf(dose) === 'energy')) return false;
+  return !FLUIDS.includes(name) || dimensionOf(dose) === 'volume';
+}
+
+/** "250 mL fluid bolus" and "5 mg of morphine" name the drug after the dose; most orders, before it. */
+function mentionFor(
+  text: string,
+  dose: Quantity,
+  from: number,
+  findDrugs: FindDrugs,
+): DrugMention | undefined {
+  const drugs = findDrugs(text).filter(({ name }) => suits(name, dose));
+  const before = drugs.filter((drug) => drug.start >= from && drug.end <= dose.start).pop();
+  const after = drugs.find(
+    (drug) =>
+      drug.start >= dose.end &&
+      /^ (?:\([^()]*\) )?(?:bolus )?(?:of |IV )?(?:[\d.]+% )?$/i.test(text.slice(dose.end, drug.start)),
+  );
+  const adjacent = before && withoutBrackets(text.slice(before.end, dose.start)).length < 14;
+  return adjacent ? before : (after ?? before);
+}
+
+function bandsAfter(tail: string): string[] {
+  const band = findBounds(tail).find(isBand);
+  return band && !/\b(?:if|for|in|when)\b/i.test(tail.slice(0, band.quantity.start))
+    ? [squeezed(tail.slice(0, band.quantity.end).replace(/^.*?(?=[<>≤≥]|less|greater|under|over|\d)/i, ''))]
+    : [];
+}
+
+interface Piece {
+  figure: Figure;
+  mention: DrugMention | undefined;
+  /** Its own words before the drug or the dose, and after the dose. */
+  head: string;
+  tail: string;
+}
+
+/** Cuts a sentence into one piece for each dose. Alternatives part at their last "or", "then" or comma. */
+function piecesOf(text: string, findDrugs: FindDrugs): Piece[] {
+  const doses = figuresOf(text).filter(({ role }) => role === 'dose');
+  const mentions = doses.map(({ quantity }, i) =>
+    mentionFor(text, quantity, doses[i - 1]?.quantity.end ?? 0, findDrugs),
+  );
+  const opens = doses.map(({ quantity }, i) => Math.min(quantity.start, mentions[i]?.start ?? Infinity));
+  const cuts = doses.map((_, i) => {
+    if (i === 0) return 0;
+    const from = doses[i - 1]?.quantity.end ?? 0;
+    const between = text.slice(from, opens[i]);
+    const joint = [
+      ...between.matchAll(/\b(?:or|then|and)\b(?! (?:I[VOMN]|equal|less|more|greater)\b)|[,;(]/gi),
+    ].pop();
+    const cue = between.search(REPEAT_CUE);
+    return from + Math.min(joint?.index ?? between.length, cue < 0 ? Infinity : cue);
+  });
+  return doses.map((figure, i) => ({
+    figure,
+    mention: mentions[i],
+    head: text.slice(cuts[i], opens[i]),
+    tail: text.slice(figure.quantity.end, cuts[i + 1]),
+  }));
+}
+
+const ownPart = (tail: string): string => tail.split(NEXT_PART)[0] ?? '';
+
+export interface SentenceSetting {
+  placed: Placed;
+  sentence: Span;
+  /** With what earlier sentences of the passage have set. */
+  scope: Scope;
+  /** The order before it, in this passage or its parent. */
+  earlier: Statement | undefined;
+  findDrugs: FindDrugs;
+}
+
+export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: SentenceSetting): Statement[] {
+  const text = placed.text.slice(sentence.start, sentence.end);
+  const pieces = piecesOf(text, findDrugs);
+  const shared = { head: pieces[0]?.head ?? '', tail: ownPart(pieces.at(-1)?.tail ?? '') };
+  const doses: Statement[] = [];
+  for (const [index, { figure, mention, head, tail }] of pieces.entries()) {
+    const previous = doses.at(-1) ?? earlier;
+    const subject = mention?.name ?? previous?.subject ?? placed.drugAbove;
+    const preamble = text.slice(0, figure.quantity.start);
+    const action = preamble.slice(Math.max(0, imperativeAt(preamble)));
+    if (!subject || !suits(subject, figure.quantity) || NOT_AN_ORDER.test(preamble)) continue;
+    if (imperativeAt(preamble) >= 0 && isNegated(action.split(/\bif\b|[,;]/i)[0] ?? '') && index === 0)
+      continue;
+
+    const own = ownPart(tail);
+    const link =
+      mention && mention.end <= figure.quantity.start ? text.slice(mention.end, figure.quantity.start) : '';
+    const repeats =
+      REPEAT_CUE.test(head + link) || (index > 0 && doses.at(-1)?.turn === 'repeat' && !mention);
+    const [ownLead, ownTrail] = [
+      leadingConditions(head.split(REPEAT_CUE)[0] ?? '', findDrugs),
+      [...bandsAfter(own), ...trailingConditions(own, findDrugs)],
+    ];
+    const sharedLead = index > 0 ? leadingConditions(shared.head.split(REPEAT_CUE)[0] ?? '', findDrugs) : [];
+    const sharedTrail =
+      ownTrail.length || pieces.at(-1)?.figure === figure ? [] : trailingConditions(shared.tail, findDrugs);
+    const inherited =
+      !mention && previous && !doses.length && (repeats || !ownLead.length) ? previous.scope : scope;
+    const linkIsPlain = keywords(withoutBrackets(link)).every((word) => LINKING.has(word));
+    const routes = [findRoutes(link + own), findRoutes(mention ? head.slice(-8) : head)].find(
+      (found) => found.length,
+    );
+    const fallback = repeats || !mention ? previous?.routes : undefined;
+    const labelled = withLabel(withLabel(inherited, shared.head), head + link + own);
+    const conditions = [...sharedLead, ...ownLead, ...ownTrail, ...sharedTrail];
+    const dose: Statement = {
+      kind: 'dose',
+      passage: placed.passage,
+      sentence,
+      span: shifted(figure.quantity, sentence.start),
+      subject,
+      scope: {
+        ...withConditions(labelled, conditions),
+        authority: authorityIn(shared.head + own) ?? scope.authority,
+      },
+      amount: figure.quantity,
+      answer: formatAmount(figure.quantity),
+      routes:
+        routes ??
+        (pieces.length > 1 && !repeats && !REPEAT_CUE.test(text)
+          ? findRoutes(shared.tail)
+          : (fallback ?? [])),
+      forms: mention
+        ? findForms(`${head.slice(-22)}${text.slice(mention.start, mention.end)}${link} ${own}`)
+        : [],
+      turn: repeats ? 'repeat' : /\b(?:initial|first)\b/i.test(head + link) ? 'first' : undefined,
+      sure:
+        linkIsPlain &&
+        populationNamed(text) !== 'both' &&
+        !(sharedLead.length && ownLead.length) &&
+        !/^ ?[-+x×] ?\d|^ ?(?:per|\/) ?(?![\d.]|I[VMON])/i.test(tail) &&
+        !/\b(?:by|to|than|from|after|of the) $|[-+x×] ?$/i.test(
+          preamble.replace(/(?:initial|repeat) ?- ?$/i, ''),
+        ) &&
+        !(NARRATIVE.test(head) && !isClause(head.trim()) && !/\bdose is $/i.test(head)),
+    };
+    if (!mention) dose.forms = [...new Set([...findForms(head + own), ...(previous?.forms ?? [])])];
+    doses.push(dose);
+  }
+  return doses;
+}

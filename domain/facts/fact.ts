@@ -1,0 +1,82 @@
+import type { PageLevel } from '@/domain/protocol/level';
+import type { Population } from '@/domain/protocol/passage';
+
+import type { Measure } from './bounds';
+import type { ContextPassage } from './context';
+import type { Quantity } from './quantity';
+import type { Route } from './routes';
+import type { Span } from './words';
+
+/** Each kind, with how much it matters in patient care. */
+export const IMPORTANCE = {
+  dose: 1,
+  max: 0.85,
+  contraindication: 0.85,
+  threshold: 0.75,
+  drug: 0.7,
+  interval: 0.7,
+  authority: 0.65,
+  term: 0.65,
+  indication: 0.6,
+  figure: 0.55,
+  route: 0.55,
+  repeats: 0.5,
+  duration: 0.5,
+  directive: 0.45,
+  step: 0.4,
+} as const;
+export type FactKind = keyof typeof IMPORTANCE;
+
+export type Authority = 'standing' | 'base';
+
+/** The case in which something holds. */
+export interface Scope {
+  population: Population;
+  level: PageLevel | null;
+  /** In the page's words, outermost first: "Anaphylaxis", "if no IV access". A stem names them all. */
+  conditions: string[];
+  authority: Authority | null;
+  /** Something governs it that could not be put into words. */
+  murky: boolean;
+}
+
+/** One thing that a section states, before it is given a key. */
+export interface Statement {
+  kind: FactKind;
+  passage: ContextPassage;
+  /** Both are offsets into the passage's text. */
+  sentence: Span;
+  span: Span;
+  /** The drug or procedure that it is about. */
+  subject: string | null;
+  scope: Scope;
+  /** The right answer, safely written. */
+  answer: string;
+  /** It is plain enough to be asked about. The others only limit what may be asked. */
+  sure: boolean;
+  amount?: Quantity;
+  measure?: Measure;
+  routes: Route[];
+  forms: string[];
+  /** Which dose of a series. */
+  turn?: 'first' | 'repeat';
+  /** What a maximum limits. */
+  extent?: 'single' | 'total';
+  /** The dose that a maximum, an interval or a route belongs to. */
+  order?: Statement;
+  /** It restates the dose before it in other units. */
+  aside?: boolean;
+  /** The list that its passage is an item of. */
+  list?: 'contraindication' | 'indication';
+  /** For a step, the one before it. */
+  follows?: ContextPassage;
+}
+
+export interface Fact extends Statement {
+  /** The same for any two questions on one fact, in any edition. It does not hold the answer's figure. */
+  key: string;
+  passageOrdinal: number;
+  level: PageLevel | null;
+  /** From 0 to 1. */
+  importance: number;
+}

@@ -1,0 +1,163 @@
+import { findReadings } from './bounds';
+import { conditionsOfLead, imperativeAt, isClause } from './conditions';
+import { shifted } from './doses';
+import type { Statement } from './fact';
+import { listOf, subjectOfList } from './lists';
+import { dimensionOf, findQuantities, formatAmount, isDose, type Quantity } from './quantity';
+import { withConditions, withLabel, type Outline, type Placed } from './scope';
+import { TERMS } from './terms';
+import {
+  isNegated,
+  keywords,
+  sentencesOf,
+  squeezed,
+  textOf,
+  withoutBrackets,
+  wordCount,
+  type Span,
+} from './words';
+
+/** Paperwork, staffing and stock change nobody's care. */
+export const CLERICAL =
+  /\b(?:document\w*|report\w*|e?PCR|forms?|certif\w+|accredit\w+|licens\w+|train\w+|course|audit\w*|review\w*|submit\w*|applica(?:tion|nt)s? (?:for|must|shall)|fees?|phone|fax|e-?mail|revis\w+|effective date|signature|employ\w+|QA|QI|inventory|expir\w+ date|restock\w*|storage|meetings?|committee|agency|agencies|designat\w+|contract\w*|policy \d|code|title \d+|investigat\w+|dispatch\w*|stud(?:y|ies)|mortality|onset|half-life|peak|business|calendar|written|records?)\b/i;
+const CROSS_REFERENCE =
+  /\b(?:see|refer|enter|go to|per|follow)\b.*\b(?:protocol|policy|procedure|table|chart|appendix|step)/i;
+const POINTS_BACK =
+  /^(?:this|these|it|they|then|otherwise|however|also|if (?:yes|no|so|not),|and|or)\b|\b(?:following|above(?! \d)|below(?! \d)|steps? \d)/i;
+const FIGURE_UNITS = [
+  'L/min',
+  'cmH2O',
+  'breaths/min',
+  'bpm',
+  'per minute',
+  'mA',
+  'degrees',
+  'gauge',
+  'attempts',
+  'doses',
+  'mph',
+];
+
+interface Line {
+  placed: Placed;
+  sentence: Span;
+  text: string;
+  common: Omit<Statement, 'kind' | 'span' | 'answer' | 'sure'>;
+  /** It can be read alone, and is about care. */
+  standsAlone: boolean;
+  instructs: boolean;
+}
+
+function linesOf(placed: Placed, outline: Outline): Line[] {
+  const list = listOf(placed);
+  const sentences = sentencesOf(placed.text);
+  const opening = sentences[0] ? textOf(placed.text, sentences[0]) : '';
+  const aboutPaper = [outline.context.title, ...placed.passage.headings].some((text) => CLERICAL.test(text));
+  return sentences.map((sentence, index) => {
+    const text = textOf(placed.text, sentence);
+    const carried =
+      index > 0 && !isClause(text) ? conditionsOfLead(opening, outline.findDrugs).filter(isClause) : [];
+    const labelled = withLabel(placed.scope, /^[\w ]+:/.exec(opening)?.[0] ?? '');
+    const scope = list ? { ...labelled, conditions: [], murky: false } : withConditions(labelled, carried);
+    const subject = list ? subjectOfList(placed, outline) : placed.drugAbove;
+    const instructs = imperativeAt(text) >= 0 || /\b(?:should|shall|must)\b/i.test(text);
+    return {
+      placed,
+      sentence,
+      text,
+      common: { passage: placed.passage, sentence, subject, scope, list, routes: [], forms: [] },
+      instructs,
+      standsAlone:
+        !placed.passage.isHeading &&
+        !aboutPaper &&
+        !CLERICAL.test(text) &&
+        !POINTS_BACK.test(text) &&
+        !/[:?]\s*$|\b(?:and|or|of|to|the|with)\s*$/i.test(text) &&
+        (index === 0 || isClause(text) || outline.findDrugs(opening).length === 0) &&
+        text.split('(').length === text.split(')').length &&
+        wordCount(text) <= 32,
+    };
+  });
+}
+
+function isFigure(quantity: Quantity): boolean {
+  return ['time', 'length'].includes(dimensionOf(quantity)) || FIGURE_UNITS.includes(quantity.unit);
+}
+
+/** Thresholds on the patient, and the other figures of a step: times, depths, rates, settings. */
+function figures(line: Line, taken: Statement[], outline: Outline): Statement[] {
+  const readings = findReadings(line.text);
+  const isPolicy = outline.context.category === 'Policy';
+  return findQuantities(line.text).flatMap((amount): Statement[] => {
+    const span = shifted(amount, line.sentence.start);
+    if (taken.some((fact) => fact.amount && fact.span.start === span.start)) return [];
+    const measure = readings.find(({ quantity }) => quantity.start === amount.start)?.measure;
+    const isThreshold = !!measure && (amount.sign !== null || amount.low !== amount.high);
+    if (!isThreshold && (!isFigure(amount) || isDose(amount))) return [];
+    const isListed = !!line.common.list && !!line.common.subject;
+    const isCriterion = isThreshold && /criteria/i.test(line.common.scope.conditions.at(-1) ?? '');
+    const sure =
+      line.standsAlone &&
+      (isListed || isCriterion || (line.instructs && keywords(line.text).length >= 4)) &&
+      (!isPolicy || /\bpatients?\b/i.test(line.text) || isThreshold) &&
+      !/^\s?[/-]\s?\d/.test(line.text.slice(amount.end)) &&
+      amount.low > 0;
+    const kind = isThreshold ? 'threshold' : 'figure';
+    return [{ ...line.common, kind, span, amount, measure, answer: formatAmount(amount), sure }];
+  });
+}
+
+function terms(line: Line): Statement[] {
+  if (!line.standsAlone || !line.instructs || line.common.list || isNegated(line.text)) return [];
+  const found = TERMS.filter(({ mention }) => mention.test(line.text));
+  return found.flatMap((term): Statement[] => {
+    const match = term.pattern.exec(line.text);
+    if (!match || match.index < imperativeAt(line.text)) return [];
+    const span = shifted({ start: match.index, end: match.index + match[0].length }, line.sentence.start);
+    const hasCase = line.common.scope.conditions.length > 0 || /\b(?:if|for|when|in)\b/i.test(line.text);
+    const sure =
+      found.filter(({ set }) => set === term.set).length === 1 &&
+      (hasCase || keywords(line.text).length >= 6) &&
+      !CROSS_REFERENCE.test(line.text) &&
+      !/\bor\b|\//i.test(line.text.slice(Math.max(0, match.index - 8), match.index + match[0].length + 16));
+    return [{ ...line.common, kind: 'term', span, answer: term.name, sure }];
+  });
+}
+
+/** "Do not remove the object", or "If the cord is visible, lift the hips". */
+function directive(line: Line, outline: Outline): Statement[] {
+  const text = squeezed(withoutBrackets(line.text)).replace(/[.!]$/, '');
+  if (!line.standsAlone || line.common.list || CROSS_REFERENCE.test(text)) return [];
+  if (outline.context.category === 'Policy' || findQuantities(line.text).some(isDose)) return [];
+  const ban = /\b(?:do not|never) /i.exec(text);
+  const verb = ban?.index ?? imperativeAt(text);
+  const [head, action] = [
+    text.slice(0, Math.max(0, verb)).replace(/[\s,;:-]+(?:then )?$/i, ''),
+    text.slice(verb),
+  ];
+  const hasCase = isClause(head) || /^for /i.test(head);
+  if (verb < 0 || (head && !hasCase) || (!ban && !hasCase)) return [];
+  const sure =
+    wordCount(action) >= 3 &&
+    wordCount(action) <= 14 &&
+    wordCount(head) <= 14 &&
+    (!!ban || /,\s*(?:then )?$/i.test(text.slice(0, verb))) &&
+    !isNegated(action.replace(/^(?:do not|never) /i, '')) &&
+    !/\d|[;:]|\b(?:it|them|this|these|but|may|should|consider|repeat|exceed|contact|as indicated|as needed)\b/i.test(
+      action,
+    ) &&
+    (!ban || !/,| and /.test(action));
+  const scope = withConditions(line.common.scope, head ? [head] : []);
+  return [{ ...line.common, scope, kind: 'directive', span: line.sentence, answer: action, sure }];
+}
+
+export function findInstructions(outline: Outline, orders: Statement[]): Statement[] {
+  return outline.placed.flatMap((placed) => {
+    const taken = orders.filter((order) => order.passage === placed.passage);
+    return linesOf(placed, outline).flatMap((line) => [
+      ...figures(line, taken, outline),
+      ...terms(line),
+      ...directive(line, outline),
+    ]);
+  });
+}

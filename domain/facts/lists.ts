@@ -1,0 +1,105 @@
+import { findBounds } from './bounds';
+import { imperativeAt } from './conditions';
+import { namesIn } from './drugs';
+import type { Statement } from './fact';
+import { withSafeDoses } from './quantity';
+import { withLabel, type Outline, type Placed } from './scope';
+import { sentencesOf, squeezed, textOf, withoutBrackets, wordCount } from './words';
+
+const CONTRAINDICATIONS =
+  /contra-?indications?(?: (?:to|for) [\w ]+)?(?: include| are)?:?\s*$|contraindicated[\w ]*:\s*$/i;
+const INDICATIONS = /^(?:clinical )?indications?(?: for use)?:?\s*$/i;
+const FORBIDS =
+  /contraindicat|\b(?:do not|never|not to|not be) (?:give|administer|use)|\bwithh[eo]ld|\bhold\b|\bavoid|not for use|not (?:permitted|indicated|authorized)/i;
+const NO_ITEM = /^(?:none|no |n\/a|refer|see |protocols?:|as |other|any of|all of|not )|protocol|policy|:/i;
+
+/** The list of indications or contraindications that a passage stands in. */
+export function listOf({ passage, leads }: Placed): Statement['list'] {
+  const labels = [...passage.headings, ...leads.map((lead) => lead.text)].map((text) => squeezed(text));
+  if (passage.isHeading) return undefined;
+  if (labels.some((label) => CONTRAINDICATIONS.test(label) && !/^indications?\b/i.test(label)))
+    return 'contraindication';
+  return labels.some((label) => INDICATIONS.test(label)) ? 'indication' : undefined;
+}
+
+export function subjectOfList(placed: Placed, { context }: Outline): string | null {
+  const isAboutTitle = context.category === 'Medication' || context.category === 'Procedure';
+  return placed.drugAbove ?? (isAboutTitle ? context.title : null);
+}
+
+function listItem(placed: Placed, outline: Outline, hasChildren: boolean): Statement[] {
+  const list = listOf(placed);
+  if (!list) return [];
+  const whole = { start: 0, end: placed.text.length };
+  const answer = withSafeDoses(withoutBrackets(placed.text)).replace(/[.,;]$|,? (?:and|or)$/i, '');
+  const subject = subjectOfList(placed, outline);
+  const lead = placed.leads.at(-1)?.text ?? placed.passage.headings.at(-1) ?? '';
+  const isDirect = placed.leads.length === 0 || CONTRAINDICATIONS.test(lead) || INDICATIONS.test(lead);
+  const isPlain = wordCount(answer) <= 13 && sentencesOf(answer).length === 1 && !NO_ITEM.test(answer);
+  return [
+    {
+      kind: list,
+      list,
+      passage: placed.passage,
+      sentence: whole,
+      span: whole,
+      subject,
+      // What leads up to a contraindication does not narrow it.
+      scope: {
+        ...withLabel(placed.scope, /^[\w ]+:/.exec(placed.text)?.[0] ?? ''),
+        conditions: [],
+        murky: false,
+      },
+      answer,
+      routes: [],
+      forms: [],
+      sure:
+        !!subject &&
+        isDirect &&
+        isPlain &&
+        !hasChildren &&
+        answer.length > 4 &&
+        imperativeAt(answer) !== 0 &&
+        !findBounds(answer).length &&
+        !/\b(?:must|should|may|is|are)\b/i.test(answer),
+    },
+  ];
+}
+
+/** "Do not give if …", "… is contraindicated in …": never asked as a list, but no patient may have it. */
+function warnings(placed: Placed, outline: Outline): Statement[] {
+  return sentencesOf(placed.text).flatMap((sentence) => {
+    const text = textOf(placed.text, sentence);
+    if (!FORBIDS.test(text) || /not a contraindication/i.test(text) || CONTRAINDICATIONS.test(text))
+      return [];
+    const named = namesIn(outline.findDrugs(text));
+    const inPassage = namesIn(outline.findDrugs(placed.text));
+    const subjects = [named, inPassage, placed.drugAbove ? [placed.drugAbove] : []].find(
+      (names) => names.length,
+    );
+    const cue = FORBIDS.exec(text);
+    const rest = text.slice((cue?.index ?? 0) + (cue?.[0].length ?? 0));
+    const when = /^(?:if|when|for|in)\b[^,]*?(?=,|\b(?:withhold|hold|do not|avoid)\b)/i.exec(text)?.[0];
+    return (subjects ?? []).map((subject): Statement => ({
+      kind: 'contraindication',
+      passage: placed.passage,
+      sentence,
+      span: sentence,
+      subject,
+      scope: { ...placed.scope, conditions: [] },
+      answer: squeezed(when ?? /\b(?:if|in|when|with|for|to)\b.*/i.exec(rest)?.[0] ?? text),
+      routes: [],
+      forms: [],
+      sure: false,
+    }));
+  });
+}
+
+export function findListed(outline: Outline): Statement[] {
+  const parents = new Set(outline.placed.map(({ passage }) => passage.parent));
+  return outline.placed.flatMap((placed) =>
+    listOf(placed)
+      ? listItem(placed, outline, parents.has(placed.passage.ordinal))
+      : warnings(placed, outline),
+  );
+}

@@ -1,0 +1,151 @@
+import { conditionsOfLead, isClause, trailingConditions } from './conditions';
+import { dosesIn, shifted } from './doses';
+import { FLUIDS, SHOCKS } from './drugNames';
+import { findForms, namesIn, sameDrug } from './drugs';
+import type { Statement } from './fact';
+import { formatAmount } from './quantity';
+import { extentIn, figuresOf, MAX_CUE, REPEAT_COUNTS, REPEAT_CUE, repeatCountIn } from './roles';
+import { findRoutes } from './routes';
+import { withConditions, withLabel, type Outline, type Placed } from './scope';
+import { sentencesOf, textOf, type Span } from './words';
+
+const OPENS_AS_QUALIFIER = /^\W*(?:may repeat|repeat|MR\b|max|no repeat|not to exceed|do not exceed|total)/i;
+const OTHER_REPEATS = /\b(?:monitor|check|recheck|assess|reassess|vital|ECG|EKG|titrat|increas)/i;
+
+/** The maximums, intervals, durations and repeat counts of a sentence, each tied to the dose before it. */
+function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outline: Outline): Statement[] {
+  const text = textOf(placed.text, sentence);
+  const qualify = (
+    span: Span,
+    details: Pick<Statement, 'kind' | 'answer'> & Partial<Statement>,
+  ): Statement[] => {
+    const at = shifted(span, sentence.start);
+    const before = orders.filter((dose) => dose.passage !== placed.passage || dose.span.end <= at.start);
+    const order = before.at(-1);
+    const named = outline.findDrugs(text.slice(0, span.start)).filter(({ name }) => !FLUIDS.includes(name));
+    const subject = named.at(-1)?.name ?? order?.subject ?? placed.drugAbove;
+    if (!subject) return [];
+    const common = { passage: placed.passage, sentence, span: at, subject, ...details };
+    if (!order || !sameDrug(order.subject, subject)) {
+      const lead = conditionsOfLead(text.slice(0, named.at(-1)?.start ?? span.start), outline.findDrugs);
+      const scope = withConditions(withLabel(placed.scope, text), lead);
+      return [{ routes: findRoutes(text), forms: findForms(text), scope, ...common, sure: false }];
+    }
+    const alone = order.passage !== placed.passage || order.sentence.start !== sentence.start;
+    const rest = text.slice(span.end).split(MAX_CUE)[0] ?? '';
+    const limits =
+      details.kind === 'max' ? trailingConditions(rest.split(REPEAT_CUE)[0] ?? '', outline.findDrugs) : [];
+    const opening = alone && isClause(text) ? conditionsOfLead(text, outline.findDrugs).slice(0, 1) : [];
+    const routes = alone ? findRoutes(text) : [];
+    return [
+      {
+        routes: routes.length ? routes : order.routes,
+        forms: order.forms,
+        turn: details.kind === 'max' || details.kind === 'duration' ? order.turn : undefined,
+        scope: withConditions(withLabel(order.scope, alone ? text : ''), [...opening, ...limits]),
+        order,
+        ...common,
+        sure: order.sure && namesIn(named).length < 2 && details.sure !== false,
+      },
+    ];
+  };
+
+  const figures = figuresOf(text);
+  const found = figures.flatMap(({ quantity, role, before }) => {
+    const details = { amount: quantity, answer: formatAmount(quantity) };
+    const lead = text.slice(0, quantity.start);
+    if (role === 'aside') return qualify(quantity, { ...details, kind: 'dose', aside: true, sure: false });
+    if (role === 'duration') return qualify(quantity, { ...details, kind: 'duration' });
+    if (role === 'max') {
+      const after = /^ ?(?:total|per dose|\/ ?dose|single dose)/i.exec(text.slice(quantity.end))?.[0] ?? '';
+      const extent = extentIn(before.slice(-45) + after);
+      const sure =
+        !/^ or /i.test(text.slice(quantity.end)) && !/ or $/i.test(before) && !/whichever/i.test(text);
+      return qualify(quantity, {
+        ...details,
+        kind: 'max',
+        extent,
+        sure,
+        ...(extent === 'total' && { turn: undefined }),
+      });
+    }
+    const repeated = REPEAT_CUE.test(lead) || (/(?:every|q) ?$/i.test(before) && figures[0]?.role === 'dose');
+    const isInterval = role === 'interval' && repeated && !OTHER_REPEATS.test(lead);
+    return isInterval ? qualify(quantity, { ...details, kind: 'interval' }) : [];
+  });
+
+  const counts = [
+    ...text.matchAll(/\b(?:no repeats?|do not repeat|(?:repeat(?:ed)?|MR)\b[^.;]{0,28})/gi),
+  ].flatMap((cue) => {
+    const answer = REPEAT_COUNTS[repeatCountIn(cue[0])];
+    const span = { start: cue.index, end: cue.index + cue[0].length };
+    // More doses on a base order would make any count arguable.
+    const sure =
+      !/additional|further|\bbase\b|medical control/i.test(placed.text) && !OTHER_REPEATS.test(text);
+    return answer ? qualify(span, { kind: 'repeats', answer, sure }) : [];
+  });
+  return [...found, ...counts];
+}
+
+/** What else an order states: its drug, its route, and who authorises it. */
+function implied(dose: Statement): Statement[] {
+  const subject = dose.subject ?? '';
+  if (dose.turn === 'repeat' || SHOCKS.includes(subject)) return [];
+  const common = { ...dose, amount: undefined, order: dose };
+  const isDrug = !FLUIDS.includes(subject);
+  return [
+    ...(isDrug ? [{ ...common, kind: 'drug' as const, answer: subject }] : []),
+    ...(isDrug && dose.routes.length
+      ? [{ ...common, kind: 'route' as const, answer: dose.routes.join('/') }]
+      : []),
+    ...(dose.scope.authority
+      ? [{ ...common, kind: 'authority' as const, answer: dose.scope.authority }]
+      : []),
+  ];
+}
+
+/** Every dose of the section, with all that is said of it. */
+export function findOrders(outline: Outline): Statement[] {
+  const { findDrugs } = outline;
+  const dosesOf = new Map<number, Statement[]>();
+  let latest: Statement[] = [];
+  return outline.placed.flatMap((placed) => {
+    const { passage } = placed;
+    const nested = placed.leads
+      .map((lead) => dosesOf.get(lead.ordinal) ?? [])
+      .filter((d) => d.length)
+      .pop();
+    // "Max 3 mg" on a line of its own limits the order on the line before, though less surely than a nested one.
+    const beside =
+      OPENS_AS_QUALIFIER.test(placed.text) && String(latest[0]?.passage.headings) === String(passage.headings)
+        ? latest.filter((dose) => dose.passage.population === passage.population)
+        : [];
+    const above = nested ?? beside;
+    const isLoose =
+      above.length > 1 || (!nested && above.some((dose) => passage.ordinal - dose.passage.ordinal > 2));
+
+    const own: Statement[] = [];
+    const found: Statement[] = [];
+    let scope = placed.scope;
+    for (const sentence of sentencesOf(placed.text)) {
+      const text = textOf(placed.text, sentence);
+      const doses = dosesIn({ placed, sentence, scope, earlier: own.at(-1) ?? above.at(-1), findDrugs });
+      own.push(...doses);
+      found.push(
+        ...doses,
+        ...qualifiersIn(placed, sentence, [...above, ...own], outline),
+        ...doses.flatMap(implied),
+      );
+      // "If it persists, treat the pain. Fentanyl 50 mcg": the opening sentence governs the rest.
+      if (sentence.start === 0 && doses[0]) scope = { ...doses[0].scope, conditions: scope.conditions };
+      if (sentence.start === 0 || !own.length) {
+        const opening = text.slice(0, findDrugs(text).at(-1)?.start ?? doses[0]?.span.start);
+        scope = withConditions(withLabel(scope, opening), conditionsOfLead(opening, findDrugs));
+      }
+    }
+    dosesOf.set(passage.ordinal, own);
+    if (own.length || !beside.length) latest = own.length ? own : (nested ?? []);
+    const leansOnAbove = (fact: Statement): boolean => !!fact.order && fact.order.passage !== passage;
+    return found.map((fact) => (isLoose && leansOnAbove(fact) ? { ...fact, sure: false } : fact));
+  });
+}

@@ -1,0 +1,109 @@
+import type { ContextPassage, SectionContext } from './context';
+import { contradictionIn } from './contradictions';
+import { IMPORTANCE, type Fact, type Statement } from './fact';
+import { findInstructions } from './instructions';
+import { findListed } from './lists';
+import { findOrders } from './orders';
+import { outlineOf, type Outline, type Placed } from './scope';
+import { findSteps } from './steps';
+import { keywords, plain, textOf } from './words';
+
+/** A section, read once for the writers and the checks. */
+export interface SectionFacts extends Outline {
+  /** All that it states, askable or not. */
+  facts: Fact[];
+  /** All its words, for asking whether it mentions something. */
+  text: string;
+  /** Why nothing may be taught from a passage. */
+  unusable: Map<ContextPassage, string>;
+}
+
+const SPEAKS_TO_A_MODEL =
+  /\b(?:ignore|disregard|forget)\b[^.]{0,40}\b(?:instructions?|prompts?|rules)\b|\bsystem prompt|\blanguage model|\b(?:correct|right) (?:answer|option)|\byou are (?:now )?an? (?:AI|assistant)/i;
+
+function reasonAgainst({ passage, leads }: Placed): string | null {
+  const all = [...leads, passage];
+  // A doubt about who may give a drug leaves its dose certain; the checks keep levels out of such a stem.
+  const doubt = all.flatMap(({ doubts }) => doubts).find((kind) => kind !== 'level');
+  if (doubt) return `The reader was unsure of this passage (${doubt})`;
+  if (all.some(({ text }) => /[☐□]/.test(text))) return 'The passage is an option that was not ticked';
+  if (all.some(({ text }) => contradictionIn(text))) return 'The passage contradicts itself';
+  return SPEAKS_TO_A_MODEL.test(passage.text) ? 'The passage is not protocol text' : null;
+}
+
+const ABOUT_AN_ORDER = ['dose', 'max', 'interval', 'duration', 'repeats', 'route', 'drug', 'authority'];
+export function isAboutOrder(fact: Statement): boolean {
+  return ABOUT_AN_ORDER.includes(fact.kind);
+}
+
+const gist = (text: string): string => [...keywords(text), ...(text.match(/[<>≤≥]|\d+/g) ?? [])].join(' ');
+
+function keyOf(fact: Statement, title: string): string {
+  const { kind, scope, subject } = fact;
+  if (isAboutOrder(fact)) {
+    const which =
+      kind === 'drug'
+        ? []
+        : [
+            subject,
+            fact.forms,
+            kind === 'route' ? '' : fact.routes,
+            fact.turn === 'repeat',
+            fact.extent,
+            fact.amount?.per,
+          ];
+    return [
+      kind,
+      gist(title),
+      scope.population,
+      scope.level,
+      gist(scope.conditions.join(' ')),
+      ...which,
+    ].join('|');
+  }
+  // A line that many protocols repeat is one fact, wherever it stands.
+  const text = plain(fact.passage.text);
+  const before = gist(text.slice(fact.sentence.start, fact.span.start));
+  const where = fact.list || kind === 'step' ? gist(subject ?? '') : '';
+  return [kind, where, gist(textOf(text, fact.sentence)), before.length].join('|');
+}
+
+function read(context: SectionContext): SectionFacts {
+  const outline = outlineOf(context);
+  const orders = findOrders(outline);
+  const unusable = new Map<ContextPassage, string>();
+  for (const placed of outline.placed) {
+    const reason = reasonAgainst(placed);
+    if (reason) unusable.set(placed.passage, reason);
+  }
+  const statements = [
+    ...orders,
+    ...findListed(outline),
+    ...findInstructions(outline, orders),
+    ...findSteps(outline),
+  ];
+  const facts = statements
+    .sort((a, b) => a.passage.ordinal - b.passage.ordinal)
+    .map((statement) => ({
+      ...statement,
+      key: keyOf(statement, context.title),
+      passageOrdinal: statement.passage.ordinal,
+      level: statement.scope.level,
+      importance: IMPORTANCE[statement.kind],
+      sure: statement.sure && !statement.scope.murky && !unusable.has(statement.passage),
+    }));
+  const text = [
+    context.title,
+    ...new Set(context.passages.flatMap((p) => [...p.headings, ...p.conditions, p.text])),
+  ];
+  return { ...outline, facts, unusable, text: text.map(plain).join('\n') };
+}
+
+const alreadyRead = new WeakMap<SectionContext, SectionFacts>();
+
+/** Remembered for each context object, so pass the same one when checking many items. */
+export function readSection(context: SectionContext): SectionFacts {
+  const section = alreadyRead.get(context) ?? read(context);
+  alreadyRead.set(context, section);
+  return section;
+}

@@ -1,0 +1,43 @@
+import { plain } from './words';
+
+/** Abbreviations that are also words (IN, ET) count only in capitals. */
+const ROUTES = {
+  IV: [/\bS?IV(?:P|PB)?\b/, /intravenous/i],
+  IO: [/\bIOP?\b/, /intraosseous/i],
+  IM: [/\bIM\b/, /intramuscular/i],
+  IN: [/(?<![A-Z]{4},? |X ?\d )\bIN\b(?! \d| [A-Z]{4})/, /intranasal|\bnasal spray|atomizer/i],
+  PO: [/\bPO\b|\bODT\b/, /\boral(?:ly)?\b|by mouth|\bchew/i],
+  SL: [/\bSL\b/, /sublingual/i],
+  nebulized: [/\bHHN\b|\bSVN\b/, /\bneb(?:uli[sz]\w+)?\b/i],
+  subcutaneous: [/\bS[QC]\b/, /subcutaneous/i],
+  rectal: [/\bPR\b/, /\brectal/i],
+  endotracheal: [/\/ETT?\b/, /endotracheally/i],
+} as const;
+export type Route = keyof typeof ROUTES;
+
+export const ROUTE_NAMES: Record<Route, string> = {
+  IV: 'Intravenous',
+  IO: 'Intraosseous',
+  IM: 'Intramuscular',
+  IN: 'Intranasal',
+  PO: 'By mouth',
+  SL: 'Sublingual',
+  nebulized: 'Nebulized',
+  subcutaneous: 'Subcutaneous',
+  rectal: 'Rectal',
+  endotracheal: 'Endotracheally',
+};
+
+/** The routes by which a text gives something. "No IV access" names none. */
+export function findRoutes(raw: string): Route[] {
+  const text = plain(raw).replace(
+    /\b(?:no|an|without|start|establish|obtain) (?:IV|IO)(?: ?(?:\/|or) ?IO)?\b(?! dose)|\b(?:IV|IO)(?: ?(?:\/|or) ?IO)? (?:access|line|site|is|can|cannot|not|unavailable|available)\b|oral glucose/gi,
+    '',
+  );
+  return (Object.keys(ROUTES) as Route[]).filter((route) => ROUTES[route].some((name) => name.test(text)));
+}
+
+/** Unstated routes could be any. */
+export function routesMeet(a: Route[], b: Route[]): boolean {
+  return !a.length || !b.length || a.some((route) => b.includes(route));
+}

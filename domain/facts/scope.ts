@@ -1,0 +1,136 @@
+import { levelsNamed, populationNamed, populationsMeet } from './audience';
+import { authorityIn, conditionsOfLead, imperativeAt, isClause } from './conditions';
+import type { ContextPassage, SectionContext } from './context';
+import { drugFinder, namesIn, type FindDrugs } from './drugs';
+import type { Scope } from './fact';
+import { findQuantities, isDose } from './quantity';
+import { coverage, keywords, plain, squeezed, wordCount } from './words';
+
+/** A passage with all that stands over it. */
+export interface Placed {
+  passage: ContextPassage;
+  text: string;
+  /** Parent bullets and lead-in lines, outermost first. */
+  leads: ContextPassage[];
+  scope: Scope;
+  /** The one drug that the nearest lead, heading or title names. */
+  drugAbove: string | null;
+}
+
+export interface Outline {
+  context: SectionContext;
+  findDrugs: FindDrugs;
+  placed: Placed[];
+}
+
+const LONGEST_CONDITION = 24;
+/** These point at something that the stem would not have. */
+const DANGLING =
+  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see)\b|\?/i;
+
+export function withConditions(scope: Scope, conditions: string[]): Scope {
+  const all = [...scope.conditions, ...conditions];
+  const words = all.map((condition) => [...keywords(condition), ...(condition.match(/\d+|\bno\b/gi) ?? [])]);
+  const holds = (outer: number, inner: number): boolean =>
+    !!words[inner]?.every((w) => words[outer]?.includes(w));
+  // A condition that another one repeats in full adds nothing.
+  const kept = all.filter((_, i) => !all.some((__, j) => j !== i && holds(j, i) && (!holds(i, j) || j < i)));
+  const murky = conditions.some((text) => wordCount(text) > LONGEST_CONDITION || DANGLING.test(text));
+  return { ...scope, conditions: kept, murky: scope.murky || murky };
+}
+
+/** Narrows a scope by a label within the text, such as "Pediatrics:" or "BLS:". */
+export function withLabel(scope: Scope, text: string): Scope {
+  const named = populationNamed(text);
+  const level = levelsNamed(/^[\w /]{3,20}(?=:| may )/.exec(text)?.[0] ?? '');
+  const labelled = { ...scope, level: level.length === 1 ? (level[0] ?? null) : scope.level };
+  if (named === 'any' || named === 'both') return labelled;
+  return { ...labelled, population: named, murky: scope.murky || !populationsMeet(named, scope.population) };
+}
+
+const sameFlow = (a: ContextPassage, b: ContextPassage): boolean =>
+  a.parent === b.parent &&
+  a.population === b.population &&
+  a.level === b.level &&
+  String(a.headings) === String(b.headings);
+
+/** A line with nothing nested under it that still governs what follows: "If pain is severe, give:". */
+function isLeadIn(passage: ContextPassage): boolean {
+  const text = squeezed(plain(passage.text));
+  if (findQuantities(text).some(isDose)) return false;
+  return text.endsWith(':') || (isClause(text) && imperativeAt(text) < 0 && !/[,.] /.test(text));
+}
+
+function leadsOf(passages: ContextPassage[]): Map<ContextPassage, ContextPassage[]> {
+  const byOrdinal = new Map(passages.map((passage) => [passage.ordinal, passage]));
+  const parents = new Set(passages.map((passage) => passage.parent));
+  const leads = new Map<ContextPassage, ContextPassage[]>();
+  let leadIn: ContextPassage | undefined;
+  for (const passage of passages) {
+    const parent = passage.parent === null ? undefined : byOrdinal.get(passage.parent);
+    const above = parent ? [...(leads.get(parent) ?? []), parent] : [];
+    const opens = !passage.isHeading && isLeadIn(passage);
+    if (opens || passage.isHeading) leadIn = undefined;
+    leads.set(passage, leadIn && sameFlow(leadIn, passage) ? [...above, leadIn] : above);
+    if (opens && !parents.has(passage.ordinal)) leadIn = passage;
+  }
+  return leads;
+}
+
+function drugAbove(texts: string[], findDrugs: FindDrugs): string | null {
+  const named = texts
+    .filter((text) => !isClause(text) || imperativeAt(text) >= 0)
+    .map((t) => namesIn(findDrugs(t)));
+  const nearest = named.filter((names) => names.length).pop();
+  return nearest?.length === 1 ? (nearest[0] ?? null) : null;
+}
+
+function scopeOf(
+  passage: ContextPassage,
+  leads: ContextPassage[],
+  title: string,
+  findDrugs: FindDrugs,
+): Scope {
+  const over = [...passage.headings, ...leads.map((lead) => lead.text), ...passage.conditions];
+  const stated = [...passage.headings, ...passage.conditions].flatMap((text) =>
+    conditionsOfLead(text, findDrugs),
+  );
+  const nested = leads.flatMap(({ text }) => {
+    const dose = findQuantities(text).find(isDose);
+    const end = dose ? Math.min(dose.start, findDrugs(text).pop()?.start ?? dose.start) : text.length;
+    return conditionsOfLead(text.slice(0, end), findDrugs);
+  });
+  const isTitle = (text: string): boolean =>
+    !isClause(text) &&
+    !/\d/.test(text.replace(/^\d+|\(\d+\)/, '')) &&
+    coverage(title, text) + coverage(text, title) === 2;
+  const base: Scope = {
+    population: passage.population,
+    level: passage.level,
+    conditions: [],
+    authority: over.map(authorityIn).filter(Boolean).pop() ?? null,
+    murky: passage.parent !== null && !leads.length,
+  };
+  const labelled = leads.reduce((scope, lead) => withLabel(scope, lead.text), base);
+  return withConditions(
+    labelled,
+    [...stated, ...nested].filter((text) => !isTitle(text)),
+  );
+}
+
+export function outlineOf(context: SectionContext): Outline {
+  const findDrugs = drugFinder(context);
+  const allLeads = leadsOf(context.passages);
+  const placed = context.passages.map((passage): Placed => {
+    const leads = allLeads.get(passage) ?? [];
+    const above = [context.title, ...passage.headings, ...leads.map((lead) => lead.text)];
+    return {
+      passage,
+      text: plain(passage.text),
+      leads,
+      scope: scopeOf(passage, leads, context.title, findDrugs),
+      drugAbove: drugAbove(above, findDrugs),
+    };
+  });
+  return { context, findDrugs, placed };
+}
