@@ -1,7 +1,7 @@
 import { checkScenario } from '@/domain/checks/checkScenario';
 import { sectionWeight } from '@/domain/generation/budget';
 import type { Item } from '@/domain/generation/contract';
-import { type GenerationOutcome, outcomeOf } from '@/domain/generation/outcome';
+import { type GenerationOutcome, outcomeOf, type Stop } from '@/domain/generation/outcome';
 import { requestAbout } from '@/domain/generation/plan';
 import { type Survey, surveySection } from '@/domain/generation/survey';
 import { type StudyLevel, suitsLevel } from '@/domain/protocol/level';
@@ -82,4 +82,20 @@ export async function generateScenarios(
     if (added === count) return outcomeOf('done', added);
   }
   return outcomeOf('used-up', added);
+}
+
+/** An unplayed scenario if one is stored, else a new one, else the one played longest ago; or why there is none. */
+export async function chooseScenario(
+  deps: GenerationDeps,
+  protocolId: string,
+  options: Omit<ScenarioOptions, 'count'>,
+): Promise<Scenario | Stop> {
+  const nextInLine = async () =>
+    (await listScenarios(deps.db, protocolId, deps.level())).find(
+      ({ sectionId }) => options.sectionIds?.includes(sectionId) ?? true,
+    );
+  const stored = await nextInLine();
+  if (stored && stored.lastStartedAt === null) return stored;
+  const { stop } = await generateScenarios(deps, protocolId, { ...options, count: 1 });
+  return (await nextInLine()) ?? stop;
 }

@@ -103,10 +103,10 @@ export async function markSpreadFinished(
   ]);
 }
 
-/** Imported protocols whose first questions were interrupted, or were written for another level. */
+/** Ready protocols whose first questions were interrupted, or were written for another level. */
 export async function listUnfinishedSpreads(db: SqlReader, level: StudyLevel): Promise<string[]> {
   const rows = await db.all<{ id: string }>(
-    `SELECT id FROM protocol WHERE status = 'Ready' AND NOT importPending AND replacesId IS NULL
+    `SELECT id FROM protocol WHERE status = 'Ready' AND replacesId IS NULL
      AND id NOT IN (SELECT protocolId FROM finishedSpread WHERE studyLevel = ?)`,
     [level],
   );

@@ -73,12 +73,10 @@ export async function getScenarioRun(db: SqlReader, id: string): Promise<Scenari
   return { id, scenario: { ...scenario, stages: JSON.parse(stages) }, choices, finishedAt, score };
 }
 
-/** The protocol's latest run, if it was left before its end. */
-export async function findUnfinishedRun(db: SqlReader, protocolId: string): Promise<ScenarioRun | null> {
+/** The latest run, if it was left before its end. */
+export async function findUnfinishedRun(db: SqlReader): Promise<ScenarioRun | null> {
   const latest = await db.first<{ id: string; finishedAt: string | null }>(
-    `SELECT scenarioRun.id, finishedAt FROM scenarioRun JOIN scenario ON scenario.id = scenarioId
-     WHERE protocolId = ? ORDER BY scenarioRun.rowid DESC LIMIT 1`,
-    [protocolId],
+    'SELECT id, finishedAt FROM scenarioRun ORDER BY rowid DESC LIMIT 1',
   );
   return latest && !latest.finishedAt ? getScenarioRun(db, latest.id) : null;
 }

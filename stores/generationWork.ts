@@ -28,7 +28,7 @@ interface Run {
   protocolId: string;
   isSpread: boolean;
   controller: AbortController;
-  ended: Promise<unknown>;
+  outcome: Promise<GenerationOutcome>;
   progress: GenerationProgress;
 }
 
@@ -37,7 +37,7 @@ const client = oneAtATime(createGenerationClient({ baseUrl: apiUrl() }));
 const runs = new Set<Run>();
 const useWorkByProtocol = create<Record<string, GenerationWork>>(() => ({}));
 
-/** The protocol's newest run, while any is under way. An import shows its own progress. */
+/** The protocol's newest run, while any is under way. */
 export function useGenerationWork(protocolId: string): GenerationWork {
   return useWorkByProtocol((work) => work[protocolId] ?? IDLE);
 }
@@ -62,7 +62,7 @@ function track(
   protocolId: string,
   job: (deps: GenerationDeps, options: RunOptions) => Promise<GenerationOutcome>,
   isSpread = false,
-): Promise<GenerationOutcome> {
+): Run {
   const controller = new AbortController();
   const outcome = job(generationDeps(), {
     signal: controller.signal,
@@ -74,48 +74,49 @@ function track(
     runs.delete(run);
     publish();
   });
-  const run: Run = {
-    protocolId,
-    isSpread,
-    controller,
-    ended: outcome.catch(() => null),
-    progress: { written: 0, target: 0 },
-  };
+  const run: Run = { protocolId, isSpread, controller, outcome, progress: { written: 0, target: 0 } };
   runs.add(run);
   publish();
+  return run;
+}
+
+/** Writes a protocol's first questions, or joins the run that is already writing them. */
+export function spreadQuestions(protocolId: string, signal?: AbortSignal): Promise<GenerationOutcome> {
+  const { controller, outcome } =
+    [...runs].find(
+      (run) => run.isSpread && run.protocolId === protocolId && !run.controller.signal.aborted,
+    ) ?? track(protocolId, (deps, options) => generateForImport(deps, protocolId, options), true);
+  if (signal?.aborted) controller.abort();
+  signal?.addEventListener('abort', () => controller.abort());
   return outcome;
 }
 
-/** Takes up the first questions of any protocol that was interrupted, or was written for another level. */
+/** Takes up any protocol whose first questions were interrupted, or were written for another level. */
 export async function resumeSpreads(): Promise<void> {
   const { db, level } = generationDeps();
-  if (!(await isOnline())) return;
-  const unfinished = await listUnfinishedSpreads(db, level());
-  const idle = unfinished.filter((id) => ![...runs].some((run) => run.isSpread && run.protocolId === id));
-  await Promise.all(
-    idle.map((id) => track(id, (deps, options) => generateForImport(deps, id, options), true)),
-  );
+  await Promise.all((await listUnfinishedSpreads(db, level())).map((id) => spreadQuestions(id)));
 }
 
 /** An outcome whose `stop` is 'limit' leads to the Paywall. */
 export function writeMoreQuestions(protocolId: string, sectionIds: string[]): Promise<GenerationOutcome> {
-  return track(protocolId, (deps, options) => generateForSections(deps, protocolId, sectionIds, options));
+  return track(protocolId, (deps, options) => generateForSections(deps, protocolId, sectionIds, options))
+    .outcome;
 }
 
 /** Nobody asked for these questions, so nobody is told when there can be none. */
 export function topUpPractised(protocolId: string, sectionIds: string[]): void {
-  track(protocolId, (deps, options) => topUpThinSections(deps, protocolId, sectionIds, options)).catch(
-    console.warn,
-  );
+  track(protocolId, (deps, options) =>
+    topUpThinSections(deps, protocolId, sectionIds, options),
+  ).outcome.catch(console.warn);
 }
 
 export function retrySkippedChunks(protocolId: string): Promise<GenerationOutcome> {
-  return track(protocolId, (deps, options) => retrySkipped(deps, protocolId, options));
+  return track(protocolId, (deps, options) => retrySkipped(deps, protocolId, options)).outcome;
 }
 
 /** Of one protocol, or of all. Resolves once nothing more will be written. */
 export async function stopGeneration(protocolId?: string): Promise<void> {
   const stopping = [...runs].filter((run) => protocolId === undefined || run.protocolId === protocolId);
   stopping.forEach((run) => run.controller.abort());
-  await Promise.all(stopping.map((run) => run.ended));
+  await Promise.allSettled(stopping.map((run) => run.outcome));
 }
