@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ReaderMount } from './ReaderMount';
+
 /** What carries on whichever screen is showing. */
 export function BackgroundWork(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <ReaderMount />
+    </>
+  );
 }

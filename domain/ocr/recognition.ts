@@ -1,0 +1,22 @@
+import type { RawPage } from '@/domain/layout/rawPage';
+import type { Rect } from '@/domain/layout/rect';
+import type { Picture } from './picture';
+
+/** In pixels of the picture that was read. */
+export interface SeenWord extends Rect {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+  doubtful?: boolean;
+}
+
+export interface SeenLine extends Rect {
+  words: SeenWord[];
+  baseline: number;
+}
+
+/** Tesseract, as the rules here need it. */
+export type ReadPrint = (picture: Picture, as: 'page' | 'block' | 'line') => SeenLine[];
+
+/** What OCR found on a page, in points, held upright and level. */
+export type Recognition = Pick<RawPage, 'words' | 'rules' | 'width' | 'height' | 'turn'>;
