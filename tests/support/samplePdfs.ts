@@ -1,6 +1,14 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import {
+  concatTransformationMatrix,
+  drawObject,
+  PDFDocument,
+  rotateDegrees,
+  translate,
+} from '@cantoo/pdf-lib';
 
 import { buildSample } from '@/scripts/sample/buildSample';
+
+import { openBytes } from './openBytes';
 
 export { SECOND_EDITION } from '@/scripts/sample/content/editions';
 export { planSample } from '@/scripts/sample/plan';
@@ -36,4 +44,41 @@ export async function pdfOfBytes(size: number, pageCount?: number) {
   const exact = new Uint8Array(size).fill(0x0a);
   exact.set(file);
   return exact;
+}
+
+interface ScanOptions {
+  dpi?: number;
+  skewDegrees?: number;
+  /** Quarter turns, as when a sheet is fed sideways. */
+  turn?: 0 | 1 | 2 | 3;
+}
+
+/** These pages of the sample as pictures with no text: by default, Chest Pain and Anaphylaxis. */
+export async function scannedPdf(
+  pages = [5, 11],
+  { dpi = 200, skewDegrees = 0, turn = 0 }: ScanOptions = {},
+) {
+  const sample = await openBytes(await buildSample());
+  const document = await PDFDocument.create({ updateMetadata: false });
+  for (const pageNumber of pages) {
+    const { width, height } = sample.pageSize(pageNumber);
+    const pixels = sample.renderPage(pageNumber, dpi / 72, 'grey');
+    const picture = document.context.flateStream(pixels.data, {
+      Type: 'XObject',
+      Subtype: 'Image',
+      Width: pixels.width,
+      Height: pixels.height,
+      ColorSpace: 'DeviceGray',
+      BitsPerComponent: 8,
+    });
+    const page = document.addPage(turn % 2 ? [height, width] : [width, height]);
+    page.pushOperators(
+      translate(page.getWidth() / 2, page.getHeight() / 2),
+      rotateDegrees(skewDegrees - turn * 90),
+      concatTransformationMatrix(width, 0, 0, height, -width / 2, -height / 2),
+      drawObject(page.node.newXObject('Scan', document.context.register(picture))),
+    );
+  }
+  sample.close();
+  return document.save();
 }

@@ -1,0 +1,111 @@
+import { findKnownDrugs } from '@/domain/facts/drugs';
+import { CATEGORIES, type Category } from '@/domain/protocol/model';
+
+import { isDrugName } from './titleScore';
+
+export interface CategoryEvidence {
+  title: string;
+  /** What is printed around the title: the chapter, "Policy 12". */
+  labels: string[];
+  /** The section's first lines. */
+  lines: string[];
+}
+
+type Scores = Record<Category, number>;
+type Vocabulary = Record<Category, RegExp>;
+
+const words = (list: string): RegExp =>
+  new RegExp(
+    `\\b(?:${list
+      .trim()
+      .split(/\s*[,\n]\s*/)
+      .join('|')})`,
+    'gi',
+  );
+
+const IN_LABELS: Vocabulary = {
+  Treatment: words(
+    'treatment, patient care (?:protocol|guideline), (?:adult|pediatric|medical|trauma|cardiac|clinical) \\w* ?(?:protocol|guideline|emergenc), emergencies',
+  ),
+  Medication: words('medications?\\b, drugs?\\b, formulary, pharmacolog'),
+  Procedure: words('procedures?\\b, skills?\\b'),
+  Policy: words('polic(?:y|ies), administrative, operations, operational'),
+};
+
+const IN_TITLES: Vocabulary = {
+  Treatment:
+    words(`pain\\b, arrest, \\w*cardia\\b, asystole, pea\\b, v-?fib, fibrillation, dysrhythm, arrhythm, coronary, ischemi, shock, sepsis
+    stroke, seizure, syncope, altered, diabet, \\w+glycemi, \\w+thermi, \\w+kalemi, \\w+tension, allerg, anaphyla, asthma, copd, distress, edema, dyspnea
+    respiratory, croup, overdose, poison, ingestion, toxic, exposure, burns?\\b, trauma, injur, hemorrhag, bleed, epistaxis, bites?\\b, stings?\\b
+    envenom, drown, submersion, heat\\b, nausea, vomit, fever, childbirth, obstetric, pregnan, labor\\b, \\w*eclampsia, newborn, neonat, resuscitation
+    behavior, psychiatric, agitat, delirium, emergenc(?:y$|ies), obstruction, syndrome, failure, illness, unexplained, (?:routine|universal|general) \\w* ?care, rosc\\b, inhalation`),
+  Medication: words('medications?\\b, drugs?\\b, formulary, dos(?:e|es|age|ing)\\b, drips?\\b'),
+  Procedure:
+    words(`procedure, skill, intubat, \\w+otomy, \\w+ostomy, \\w+scopy, \\w+graphy, oximetry, decompression, cpap, bipap, positive (?:airway )?pressure
+    ventilator, suction, supraglottic, airway management, defibrillat, cardioversion, pacing, lead\\b, e[ck]g\\b, access\\b, int(?:ra|er)osseous, intravenous, intranasal
+    catheter, injection, tourniquet, splint, immobiliz, motion restriction, restraint, insertion, placement, application, removal, measurement, monitoring, maneuver, tube\\b`),
+  Policy:
+    words(`polic(?:y|ies), refus, consent, destination, diversion, transfer, transport, triage, determination, death, dnr\\b, do not resuscitate, directive, documentation
+    report, records?\\b, certif, accredit, licens, training, education, approval, designation, authoriz, scope of, quality, requirement, standards\\b, provisions, responsibilit, roles?\\b
+    abuse, confidential, communication, dispatch, staffing, equipment, inventory, controlled substance, casualty, mutual aid, air (?:ambulance|medical), law enforcement, on.scene
+    abbreviation, definitions, glossary, introduction, program, system\\b, agency, discipl, criteria`),
+};
+
+/** Tested against each line. */
+const IN_TEXT: Vocabulary = {
+  Treatment:
+    /^(?:[BA]LS|EM[RT]|AEMT|paramedic)\b.{0,25}$|^(?:signs (?:and|&) symptoms|differential|pearls|standing orders)\b|^(?:give|administer|treat|consider)\b|\d ?(?:mg|mcg)\b/i,
+  Medication:
+    /^(?:class(?:ification)?|pharmacolog\w+|(?:mechanism of )?actions?|side effects|adverse \w+|onset|duration|how supplied|(?:drug )?interactions|routes?)\b.{0,12}(?::|$)/i,
+  Procedure:
+    /^(?:(?:procedure|technique|equipment|complications|(?:clinical |contra)?indications)\b.{0,12}(?::|$)|(?:insert|attach|connect|inflate|advance|secure|clean|select|confirm|remove)\b)/i,
+  Policy:
+    /^(?:purpose|authority|policy|definitions)\b.{0,12}(?::|$)|\b(?:shall|personnel|agency|pursuant|regulations?|responsible)\b/i,
+};
+
+const scoresBy = (score: (category: Category) => number): Scores =>
+  Object.fromEntries(CATEGORIES.map((category) => [category, score(category)])) as Scores;
+const countOf = (pattern: RegExp, text: string): number => text.match(pattern)?.length ?? 0;
+
+/** "Policies, Procedures and Protocols" names the whole manual, and says nothing of one section. */
+function labelCategory(label: string): Category | null {
+  const named = CATEGORIES.filter((category) => countOf(IN_LABELS[category], label));
+  return named.length === 1 ? named[0]! : null;
+}
+
+function scoreSection(
+  { title, labels, lines }: CategoryEvidence,
+  weightOf: (label: string) => number,
+): Scores {
+  const hits = scoresBy((category) => lines.filter((line) => IN_TEXT[category].test(line)).length);
+  hits.Medication *= 3;
+  const allHits = CATEGORIES.reduce((sum, category) => sum + hits[category], 3);
+  const scores = scoresBy(
+    (category) =>
+      Math.max(0, ...labels.filter((label) => labelCategory(label) === category).map(weightOf)) +
+      Math.min(3, 2.2 * Math.sqrt(countOf(IN_TITLES[category], title))) +
+      (2.5 * hits[category]) / allHits,
+  );
+  if (isDrugName(title)) scores.Medication += 4;
+  else if (findKnownDrugs(title).length) scores.Medication += 1;
+  return scores;
+}
+
+/** Manuals keep like with like, so a section that says little of itself follows its neighbours. */
+export function categorise(sections: CategoryEvidence[]): Category[] {
+  const uses = new Map<string, number>();
+  for (const { labels } of sections)
+    for (const label of new Set(labels)) uses.set(label, (uses.get(label) ?? 0) + 1);
+  // A label on every section may be only the name of the manual.
+  const weightOf = (label: string): number => (uses.get(label)! > sections.length * 0.9 ? 2 : 3.5);
+  const scores = sections.map((section) => scoreSection(section, weightOf));
+  const winner = (of: Scores): Category =>
+    CATEGORIES.reduce((best, next) => (of[next] > of[best] ? next : best));
+  const alone = scores.map(winner);
+  return scores.map((own, index) => {
+    const neighbours = [-2, -1, 1, 2].map((step) => alone[index + step]);
+    return winner(
+      scoresBy((category) => own[category] + 0.4 * neighbours.filter((other) => other === category).length),
+    );
+  });
+}

@@ -1,0 +1,88 @@
+import type { Line, PageLayout } from '@/domain/layout/pageLayout';
+import { populationOfTitle } from '@/domain/layout/population';
+import type { FoundSection } from '@/domain/protocol/model';
+import type { Population } from '@/domain/protocol/passage';
+
+import { categorise } from './category';
+import { gatherEvidence, type PageEvidence } from './evidence';
+import { findStarts, type Start } from './starts';
+import { readableCase } from './titleText';
+
+/** A section, or a run of pages that is not study material, from where it begins to the next. */
+export interface Stretch {
+  page: number;
+  /** An index into the page's lines. */
+  line: number;
+  population: Population;
+  section: FoundSection | null;
+}
+
+const LINES_TO_CATEGORISE = 120;
+
+function lastPageOf(start: Start, next: Start | undefined, pages: PageEvidence[]): number {
+  let last = next ? next.page - (next.line > 0 ? 0 : 1) : pages.length;
+  while (last > start.page && pages[last - 1]!.role === 'blank') last -= 1;
+  return last;
+}
+
+function firstLines(start: Start, next: Start | undefined, pages: PageEvidence[]): Line[] {
+  return pages
+    .slice(start.page - 1, Math.min(lastPageOf(start, next, pages), start.page + 2))
+    .flatMap(({ layout: { lines, pageNumber } }) =>
+      lines.slice(
+        pageNumber === start.page ? start.line : 0,
+        pageNumber === next?.page ? next.line : undefined,
+      ),
+    )
+    .slice(0, LINES_TO_CATEGORISE);
+}
+
+function tellApart(stretches: Stretch[]): void {
+  const countTitles = (): Map<string, number> => {
+    const counts = new Map<string, number>();
+    for (const { section } of stretches)
+      if (section) counts.set(section.title, (counts.get(section.title) ?? 0) + 1);
+    return counts;
+  };
+  let counts = countTitles();
+  for (const { section, population } of stretches) {
+    if (!section || populationOfTitle(section.title) !== 'any') continue;
+    if (population === 'pediatric') section.title += ' (Pediatric)';
+    else if (population === 'adult' && counts.get(section.title)! > 1) section.title += ' (Adult)';
+  }
+  counts = countTitles();
+  for (const { section } of stretches)
+    if (section && counts.get(section.title)! > 1) section.title += ` (p. ${section.startPage})`;
+}
+
+/** Divides the whole document, in order. `layouts` holds every page, in order. */
+export function findSections(layouts: PageLayout[]): Stretch[] {
+  const pages = gatherEvidence(layouts);
+  const starts = findStarts(pages);
+  const described = starts.map((start, index) => {
+    const endPage = lastPageOf(start, starts[index + 1], pages);
+    const untitled = endPage > start.page ? `Pages ${start.page}–${endPage}` : `Page ${start.page}`;
+    return {
+      start,
+      endPage,
+      title: start.heading ? readableCase(start.heading.title) : untitled,
+      labels: pages[start.page - 1]!.labels,
+      lines: firstLines(start, starts[index + 1], pages).map((line) => line.text),
+    };
+  });
+  const studied = described.filter(({ start }) => start.isStudy);
+  const categories = new Map(categorise(studied).map((category, index) => [studied[index], category]));
+  const stretches = described.map((item): Stretch => {
+    const { start, title, endPage } = item;
+    const category = categories.get(item);
+    const titled = populationOfTitle(title);
+    return {
+      page: start.page,
+      line: start.line,
+      population: titled === 'any' ? pages[start.page - 1]!.population : titled,
+      section: category ? { title, category, startPage: start.page, endPage } : null,
+    };
+  });
+  tellApart(stretches);
+  return stretches;
+}
