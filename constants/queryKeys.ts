@@ -1,6 +1,15 @@
 /** Every query's key, in one place, so that no two collide. */
 export const queryKeys = {
+  protocols: (level: string) => ['protocols', level],
+  protocolSummary: (id: string, level: string) => ['protocolSummary', id, level],
+  protocolDetail: (id: string, level: string) => ['protocolDetail', id, level],
+  sectionText: (id: string) => ['sectionText', id],
+  sectionOverview: (id: string, level: string) => ['sectionOverview', id, level],
+  textSearch: (id: string, query: string) => ['textSearch', id, query],
+  importReport: (id: string) => ['importReport', id],
+  editionChanges: (id: string, level: string) => ['editionChanges', id, level],
   feedback: ['feedback'],
+  viewerSource: (request: object) => ['viewerSource', request],
   products: ['products'],
   scenarioRun: (id: string) => ['scenarioRun', id],
   unfinishedScenario: ['unfinishedScenario'],

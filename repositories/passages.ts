@@ -50,3 +50,39 @@ export async function listProtocolPassages(db: SqlReader, protocolId: string): P
   ]);
   return rows.map((row) => ({ ...passageFromRow(row), sectionId: row.sectionId }));
 }
+
+export interface SearchHit extends StoredPassage {
+  sectionTitle: string | null;
+}
+
+/**
+ * Passages that hold one of the words, and have the others in themselves, their headings or their section's
+ * title. So "pediatric epinephrine" finds a dose under a pediatric column. The closest matches come first.
+ */
+export async function searchPassages(
+  db: SqlReader,
+  protocolId: string,
+  words: string[],
+  limit: number,
+): Promise<SearchHit[]> {
+  if (words.length === 0) return [];
+  const within = (text: string) =>
+    words.map((_, index) => `(instr(lower(${text}), lower(?${index + 3})) > 0)`);
+  const inText = within('text').join(' + ');
+  const surroundings = `text || ' ' || coalesce(title, '') || json_extract(context, '$.headings', '$.population')`;
+  const rows = await db.all<PassageRow & { title: string | null }>(
+    `SELECT passage.*, title FROM passage LEFT JOIN section ON section.id = sectionId
+     WHERE passage.protocolId = ?1 AND ${inText} > 0 AND ${within(surroundings).join(' AND ')}
+     ORDER BY sectionId IS NULL, ${inText} DESC, ordinal LIMIT ?2`,
+    [protocolId, limit, ...words],
+  );
+  return rows.map((row) => ({ ...passageFromRow(row), sectionId: row.sectionId, sectionTitle: row.title }));
+}
+
+export async function listPagePassages(db: SqlReader, protocolId: string, page: number): Promise<Passage[]> {
+  const rows = await db.all<PassageRow>(
+    'SELECT * FROM passage WHERE protocolId = ? AND page = ? ORDER BY ordinal',
+    [protocolId, page],
+  );
+  return rows.map(passageFromRow);
+}

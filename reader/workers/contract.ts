@@ -26,7 +26,7 @@ export interface PdfEngine {
   /** Stands for a page that crashes or hangs the reader, so that the import report lists it. */
   layOutUnreadable(pageNumber: number): Promise<ReadPage>;
   assemble(pages: ReadPage[]): Promise<AssembledProtocol>;
-  pageSize(pageNumber: number): Promise<PageSize>;
+  pageSizes(): Promise<PageSize[]>;
   drawPage(pageNumber: number, width: number): Promise<PageImage>;
 }
 

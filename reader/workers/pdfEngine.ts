@@ -84,7 +84,10 @@ export function createPdfEngine(wasmBinary: Uint8Array): PdfEngine {
           .sort((a, b) => a.pageNumber - b.pageNumber)
           .map((page) => JSON.parse(page.layout) as PageLayout),
       ),
-    pageSize: async (pageNumber) => (await document()).pageSize(pageNumber),
+    async pageSizes() {
+      const pdf = await document();
+      return Array.from({ length: pdf.pageCount }, (_, index) => pdf.pageSize(index + 1));
+    },
     async drawPage(pageNumber, wantedWidth) {
       const pdf = await document();
       const scale = wantedWidth / pdf.pageSize(pageNumber).width;
