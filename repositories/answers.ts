@@ -92,6 +92,7 @@ export async function recordScenarioAnswer(tx: Transaction, answer: ScenarioAnsw
   await storeAnswer(tx, answer, {
     id,
     scenarioRunId,
+    stageIndex,
     protocolId,
     sectionId,
     tier: tierOfMaterial(level),

@@ -27,8 +27,3 @@ export async function scheduleAfterAnswer(
     [next.stability, next.difficulty, next.lastDate, next.due, next.mastery, !correct, questionId],
   );
 }
-
-/** These questions cover what a new edition changed. Each leads today's quiz until it has been answered. */
-export async function askFirst(tx: Transaction, questionIds: string[]): Promise<void> {
-  for (const id of questionIds) await tx.run('UPDATE card SET askFirst = 1 WHERE questionId = ?', [id]);
-}

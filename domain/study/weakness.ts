@@ -43,3 +43,13 @@ export function trendOf(results: boolean[]): Trend | null {
   // A difference of one answer is one lucky guess.
   return { direction: gain > 1 ? 'improving' : gain < -1 ? 'slipping' : 'steady', earlier, later };
 }
+
+export type WeaknessChange = 'becameWeak' | 'stillWeak' | 'recovered';
+
+/** Null for a section that neither was nor is weak. */
+export function weaknessChange(before: boolean[], after: boolean[]): WeaknessChange | null {
+  const wasWeak = judgeSection(before).verdict === 'weak';
+  const { verdict } = judgeSection(after);
+  if (verdict === 'weak') return wasWeak ? 'stillWeak' : 'becameWeak';
+  return wasWeak && verdict === 'sound' ? 'recovered' : null;
+}

@@ -14,9 +14,12 @@ CREATE TABLE quizSession (
   startedAt TEXT NOT NULL,
   finishedAt TEXT,
   total INTEGER NOT NULL,
-  correct INTEGER NOT NULL DEFAULT 0
+  correct INTEGER NOT NULL DEFAULT 0,
+  -- The item on screen, which stays there after its answer until the user moves on.
+  shownPosition INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX quizSessionByProtocol ON quizSession (protocolId);
+CREATE INDEX unfinishedQuiz ON quizSession (finishedAt) WHERE finishedAt IS NULL;
 
 CREATE TABLE quizItem (
   sessionId TEXT NOT NULL REFERENCES quizSession ON DELETE CASCADE,
@@ -38,6 +41,7 @@ CREATE TABLE answer (
   id TEXT NOT NULL UNIQUE,
   sessionId TEXT REFERENCES quizSession ON DELETE SET NULL,
   scenarioRunId TEXT REFERENCES scenarioRun ON DELETE SET NULL,
+  stageIndex INTEGER,
   questionId TEXT REFERENCES question ON DELETE CASCADE,
   sectionId TEXT NOT NULL REFERENCES section ON DELETE CASCADE,
   protocolId TEXT NOT NULL,

@@ -47,9 +47,14 @@ CREATE TRIGGER sectionChanged AFTER UPDATE OF protocolId, category, excluded ON 
 END;
 
 CREATE TRIGGER questionAdded AFTER INSERT ON question BEGIN
-  INSERT INTO card (questionId, protocolId, sectionId, tier, pool, turn)
+  INSERT INTO card (questionId, protocolId, sectionId, tier, pool, turn, askFirst)
   VALUES (new.id, new.protocolId, new.sectionId, ${tierOfNewQuestion}, ${poolOfNewQuestion},
-    (SELECT count(*) FROM card WHERE sectionId = new.sectionId));
+    (SELECT count(*) FROM card WHERE sectionId = new.sectionId),
+    EXISTS (SELECT 1 FROM editionChange WHERE protocolId = new.protocolId AND passageOrdinal = new.passageOrdinal));
+END;
+CREATE TRIGGER editionChangeAdded AFTER INSERT ON editionChange BEGIN
+  UPDATE card SET askFirst = 1 WHERE +due IS NULL AND questionId IN (
+    SELECT id FROM question WHERE protocolId = new.protocolId AND passageOrdinal = new.passageOrdinal);
 END;
 CREATE TRIGGER questionChanged AFTER UPDATE OF protocolId, sectionId, level, flagged, retired ON question BEGIN
   UPDATE card SET protocolId = new.protocolId, sectionId = new.sectionId, tier = ${tierOfNewQuestion},

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { useLocalMutation } from '@/hooks/useLocalMutation';
+import { writeMoreQuestions } from '@/stores/generationWork';
+
+interface WaysForwardProps {
+  protocolId: string;
+  sectionIds: string[];
+  /** Absent when nothing is narrowed. */
+  onWiden?: () => void;
+}
+
+/** What to do when too few questions match. */
+export function WaysForward({ protocolId, sectionIds, onWiden }: WaysForwardProps): ReactElement {
+  const write = useLocalMutation(() => writeMoreQuestions(protocolId, sectionIds), {
+    onSuccess: ({ stop }) => stop === 'limit' && router.navigate('/paywall?reason=questions'),
+  });
+  return (
+    <>
+      <Notice tone="caution" message={write.error?.message ?? write.data?.message} />
+      <Row wrap>
+        {onWiden && (
+          <ActionButton
+            label="Use all sections"
+            look="soft"
+            size="compact"
+            onPress={onWiden}
+            style={styles.way}
+          />
+        )}
+        {sectionIds.length > 0 && (
+          <ActionButton
+            label="Write more"
+            spokenLabel="Write more questions"
+            look="soft"
+            size="compact"
+            busy={write.isPending}
+            onPress={write.mutate}
+            style={styles.way}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ way: { flexGrow: 1 } });
