@@ -84,7 +84,8 @@ export async function generateForImport(
   const count = scenarios - (await listScenarios(db, protocolId, level)).length;
   const { stop } = await generateScenarios(deps, protocolId, { count, signal: options.signal });
   if (stop === 'cancelled') return outcomeOf(stop, outcome.added);
-  if (!isInterruption(stop)) await db.write((tx) => markSpreadFinished(tx, protocolId, level));
+  const isFinished = !isInterruption(stop) && target >= QUESTIONS_AT_IMPORT;
+  if (isFinished) await db.write((tx) => markSpreadFinished(tx, protocolId, level));
   return outcome;
 }
 
