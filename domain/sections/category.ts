@@ -51,6 +51,9 @@ const IN_TITLES: Vocabulary = {
     abbreviation, definitions, glossary, introduction, program, system\\b, agency, discipl, criteria`),
 };
 
+const DRUG_LIST =
+  /\b(?:formulary|(?:drug|medication|dos(?:e|age|ing))s? (?:list|table|chart|reference|guide|card))/i;
+
 /** Tested against each line. */
 const IN_TEXT: Vocabulary = {
   Treatment:
@@ -86,7 +89,7 @@ function scoreSection(
       Math.min(3, 2.2 * Math.sqrt(countOf(IN_TITLES[category], title))) +
       (2.5 * hits[category]) / allHits,
   );
-  if (isDrugName(title)) scores.Medication += 4;
+  if (isDrugName(title) || DRUG_LIST.test(title)) scores.Medication += 4;
   else if (findKnownDrugs(title).length) scores.Medication += 1;
   return scores;
 }

@@ -1,12 +1,14 @@
 import type { PageLayout } from '@/domain/layout/pageLayout';
-import { populationOfTitle } from '@/domain/layout/population';
+import { populationOfHeading } from '@/domain/layout/population';
 import type { Population } from '@/domain/protocol/passage';
 
+import { findChapters } from './chapters';
 import { findHeadings, type Heading } from './headings';
 import { findListings } from './listings';
-import { findPageCounter, type PageCounter } from './pageCounter';
+import { findPageCounter, LONGEST_PROTOCOL, type PageCounter } from './pageCounter';
 import { findPageRoles, type PageRole } from './pageRoles';
 import { bestOf, scoreHeadings, type ScoredHeading } from './titleScore';
+import { isCode } from './titleText';
 
 /** What is known of one page. */
 export interface PageEvidence {
@@ -16,24 +18,33 @@ export interface PageEvidence {
   counter: PageCounter | null;
   /** Running lines and others around the title: the chapter, the protocol's number. */
   labels: string[];
+  /** Whom the labels say that the page is about. */
   population: Population;
+  /** The names of the chapters that it lies in, which the page itself may not print. */
+  chapters: string[];
+  /** The number of its protocol, where it prints one. */
+  code: string | null;
 }
 
-function solePopulation(texts: string[]): Population {
-  const named = new Set(texts.map(populationOfTitle).filter((population) => population !== 'any'));
-  return named.size === 1 ? [...named][0]! : 'any';
+export function solePopulation(texts: string[]): Population {
+  const named = new Set(texts.map(populationOfHeading).filter((population) => population !== 'any'));
+  const [only = 'any'] = named;
+  return named.size > 1 || only === 'both' ? 'any' : only;
 }
 
 function labelsAround(headings: ScoredHeading[]): string[] {
   const title = bestOf(headings.filter((heading) => heading.zone === 'head'));
   const isLabel = (heading: Heading): boolean =>
-    heading.sideways ||
+    (heading.sideways && /section|protocol|guideline/i.test(heading.printed)) ||
     (heading.zone === 'foot' && heading.pages > 2 && heading.printed.length < 60) ||
-    (!!title && heading.top < title.bottom);
+    (!!title && !heading.sideways && heading.top < title.bottom);
   return headings
     .filter((heading) => heading !== title && isLabel(heading))
     .map((heading) => heading.printed);
 }
+
+const codeOn = (headings: Heading[]): string | null =>
+  headings.find((heading) => heading.zone !== 'body' && isCode(heading.printed))?.printed ?? null;
 
 export function gatherEvidence(layouts: PageLayout[]): PageEvidence[] {
   const headings = findHeadings(layouts);
@@ -45,7 +56,12 @@ export function gatherEvidence(layouts: PageLayout[]): PageEvidence[] {
     listings,
     roles.map((role) => role === 'study'),
   );
+  const chapters = findChapters(layouts, roles);
+  const codes = headings.byPage.map(codeOn);
+  const uses = new Map<string | null, number>();
+  for (const code of codes) uses.set(code, (uses.get(code) ?? 0) + 1);
   return layouts.map((layout, index) => {
+    const code = codes[index]!;
     const labels = labelsAround(scored[index]!);
     return {
       layout,
@@ -54,6 +70,8 @@ export function gatherEvidence(layouts: PageLayout[]): PageEvidence[] {
       counter: findPageCounter(layout),
       labels,
       population: solePopulation(labels),
+      chapters: chapters[index]!,
+      code: uses.get(code)! <= LONGEST_PROTOCOL ? code : null,
     };
   });
 }

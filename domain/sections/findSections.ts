@@ -1,10 +1,10 @@
 import type { Line, PageLayout } from '@/domain/layout/pageLayout';
-import { populationOfTitle } from '@/domain/layout/population';
-import type { FoundSection } from '@/domain/protocol/model';
+import { populationOfHeading } from '@/domain/layout/population';
+import type { Category, FoundSection } from '@/domain/protocol/model';
 import type { Population } from '@/domain/protocol/passage';
 
 import { categorise } from './category';
-import { gatherEvidence, type PageEvidence } from './evidence';
+import { gatherEvidence, solePopulation, type PageEvidence } from './evidence';
 import { findStarts, type Start } from './starts';
 import { readableCase } from './titleText';
 
@@ -37,22 +37,35 @@ function firstLines(start: Start, next: Start | undefined, pages: PageEvidence[]
     .slice(0, LINES_TO_CATEGORISE);
 }
 
+/** The nearest word wins: the title, then the lines around it, then the chapter. */
+function populationOf(title: string, category: Category, page: PageEvidence): Population {
+  // A policy on child abuse or a lost child is not a rule for treating children.
+  if (category === 'Policy' && !/adult|pediatric/i.test(title.split(' ')[0]!)) return 'any';
+  const sources = [[title], page.labels, category === 'Treatment' ? page.chapters : []];
+  return solePopulation(
+    sources.find((texts) => texts.some((text) => populationOfHeading(text) !== 'any')) ?? [],
+  );
+}
+
 function tellApart(stretches: Stretch[]): void {
   const countTitles = (): Map<string, number> => {
     const counts = new Map<string, number>();
     for (const { section } of stretches)
-      if (section) counts.set(section.title, (counts.get(section.title) ?? 0) + 1);
+      if (section)
+        counts.set(section.title.toLowerCase(), (counts.get(section.title.toLowerCase()) ?? 0) + 1);
     return counts;
   };
   let counts = countTitles();
   for (const { section, population } of stretches) {
-    if (!section || populationOfTitle(section.title) !== 'any') continue;
+    if (!section || populationOfHeading(section.title) !== 'any') continue;
     if (population === 'pediatric') section.title += ' (Pediatric)';
-    else if (population === 'adult' && counts.get(section.title)! > 1) section.title += ' (Adult)';
+    else if (population === 'adult' && counts.get(section.title.toLowerCase())! > 1)
+      section.title += ' (Adult)';
   }
   counts = countTitles();
   for (const { section } of stretches)
-    if (section && counts.get(section.title)! > 1) section.title += ` (p. ${section.startPage})`;
+    if (section && counts.get(section.title.toLowerCase())! > 1)
+      section.title += ` (p. ${section.startPage})`;
 }
 
 /** Divides the whole document, in order. `layouts` holds every page, in order. */
@@ -66,7 +79,7 @@ export function findSections(layouts: PageLayout[]): Stretch[] {
       start,
       endPage,
       title: start.heading ? readableCase(start.heading.title) : untitled,
-      labels: pages[start.page - 1]!.labels,
+      labels: [...pages[start.page - 1]!.labels, ...pages[start.page - 1]!.chapters],
       lines: firstLines(start, starts[index + 1], pages).map((line) => line.text),
     };
   });
@@ -75,11 +88,11 @@ export function findSections(layouts: PageLayout[]): Stretch[] {
   const stretches = described.map((item): Stretch => {
     const { start, title, endPage } = item;
     const category = categories.get(item);
-    const titled = populationOfTitle(title);
+
     return {
       page: start.page,
       line: start.line,
-      population: titled === 'any' ? pages[start.page - 1]!.population : titled,
+      population: category ? populationOf(title, category, pages[start.page - 1]!) : 'any',
       section: category ? { title, category, startPage: start.page, endPage } : null,
     };
   });

@@ -7,7 +7,7 @@ export interface PageCounter {
 }
 
 /** A longer count is of a chapter or of the whole manual. */
-const LONGEST_PROTOCOL = 15;
+export const LONGEST_PROTOCOL = 15;
 const COUNTER =
   /(?:\b(?:page|pg\.?):? ?(\d{1,3}) ?(?:of|\/) ?(\d{1,3})\b|(?:^|\()(\d{1,2}) of (\d{1,2})(?:\)|$))/gi;
 

@@ -29,12 +29,12 @@ function countOwnWords({ lines }: PageLayout, headings: Heading[], enough: numbe
 }
 
 /** Whether most of a page's lines are titles that are printed at the head of other pages. */
-function listsTitles(layout: PageLayout, headPages: Map<string, number[]>): boolean {
+function listsTitles(layout: PageLayout, headPages: Map<string, number[]>, fewest: number): boolean {
   if (layout.lines.filter((line) => line.text.length > 50 && /[a-z][.,;]( |$)/.test(line.text)).length > 4)
     return false;
   const entries = readEntries(layout);
   const elsewhere = entries.filter(({ key }) => headPages.get(key)?.some((page) => page > layout.pageNumber));
-  return elsewhere.length >= 4 && elsewhere.length >= entries.length * 0.4;
+  return elsewhere.length >= fewest && elsewhere.length >= entries.length * 0.4;
 }
 
 function indexHeads(byPage: Heading[][]): Map<string, number[]> {
@@ -69,7 +69,11 @@ export function findPageRoles(layouts: PageLayout[], { byPage, bodySize }: Headi
     else if (words <= MOST_WORDS_ON_DIVIDER && layout.lines.some((line) => LEFT_BLANK.test(line.text)))
       roles.push('blank');
     else if (hasLeaders(layout) && !givesDose(layout)) roles.push('contents');
-    else if ((titled(CONTENTS_TITLE) || (mayList && listsTitles(layout, headPages))) && !givesDose(layout))
+    else if (
+      (titled(CONTENTS_TITLE) ||
+        (mayList && listsTitles(layout, headPages, previous === 'contents' ? 1 : 4))) &&
+      !givesDose(layout)
+    )
       roles.push('contents');
     else if (titled(HOUSEKEEPING_TITLE)) roles.push('housekeeping');
     else if (mayBeCover && words < MOST_WORDS_ON_COVER && isDisplay && !givesDose(layout))

@@ -1,7 +1,7 @@
 import type { PageEvidence } from './evidence';
 import type { PageCounter } from './pageCounter';
 import { findRunOnTitles } from './runOnTitles';
-import { bestOf, TITLE_SCORE, type ScoredHeading } from './titleScore';
+import { bestOf, samePlace, TITLE_SCORE, type ScoredHeading } from './titleScore';
 import { likeness, saysContinued } from './titleText';
 
 /** Where a section begins, or a stretch that is left out. */
@@ -38,7 +38,8 @@ function beginsSection(
   const carried = bestOf(
     page.headings.filter((heading) => heading.zone !== 'body' && repeats(heading, title)),
   );
-  if (saysContinued(best.printed)) return false;
+  const isRetitled = !!page.code && page.code === before.code && likeness(best.words, title.words) >= 0.6;
+  if (saysContinued(best.printed) || isRetitled) return false;
   if (carried && carried.score > best.score - 1.5) {
     const otherAge =
       page.population !== before.population && page.population !== 'any' && before.population !== 'any';
@@ -51,8 +52,13 @@ function beginsSection(
   }
   // A bookmark or the contents outweighs a count that runs through a whole chapter.
   const against = best.pointedAt && best.inTitleStyle ? Math.max(-1, counted) : counted;
-  const isLesser = best.size < title.size * 0.85 && !best.inTitleStyle && !best.pointedAt;
-  return best.score + against - (carried ? 1.5 : 0) - (isLesser ? 2 : 0) >= TITLE_SCORE;
+  const isLesser = best.size < title.size * 0.85 && !best.inTitleStyle && !best.pointedAt && !best.listed;
+  const takesItsPlace = best.inTitleStyle && samePlace(best, title);
+  const coded = page.code && before.code ? (page.code === before.code ? -2.5 : 1) : 0;
+  return (
+    best.score + against + coded + (takesItsPlace ? 1 : 0) - (carried ? 1.5 : 0) - (isLesser ? 2 : 0) >=
+    TITLE_SCORE
+  );
 }
 
 export function findStarts(pages: PageEvidence[]): Start[] {

@@ -35,10 +35,13 @@ const ORDER =
 const DOSE = /\d ?(?:mg|mcg|ml|meq|mmhg|kg|j)\b/i;
 
 /** Below zero where the words are not those of a title. */
-export function scoreWording({ title, printed, key }: Heading): number {
+export function scoreWording({ title, printed, key, zone, runs }: Heading): number {
   const words = title.split(' ');
   if (key.length < 3 || PAPERWORK.test(printed) || !/[A-Za-z]{3}/.test(title)) return -9;
-  if (INNER_HEADING.test(title) || KIND_OF_DOCUMENT.test(title)) return -5;
+  if (INNER_HEADING.test(title) || KIND_OF_DOCUMENT.test(title)) {
+    // "Documentation" may head a policy, unless it heads a part of many.
+    return zone === 'head' && runs <= 2 ? -3 : -5;
+  }
   const lowerCaseWords = words.filter((word) => /^[a-z]{4}/.test(word)).length;
   let score = hasFieldLabel(printed) ? 3 : 0;
   if (ORGANISATION.test(title)) score -= words.length > 8 || /emergency department/i.test(title) ? 0.5 : 3;
@@ -107,7 +110,7 @@ function scoreAlone(
     const next = heading.lines.at(-1)! + 1;
     const opens = layout.lines.slice(next, next + 2).some((line) => OPENING_HEADING.test(line.text));
     score +=
-      (pointedAt ? 2 : listed ? 1.5 : 0) +
+      (pointedAt ? 2.5 : listed ? 1.5 : 0) +
       (echoed ? 1 : 0) +
       (opens ? (isDrugName(heading.title) ? 2 : 0.7) : 0);
     return { ...heading, score, pointedAt, listed, opens, inTitleStyle: false };
@@ -124,8 +127,11 @@ export const sameStyle = (a: Heading, b: Heading): boolean =>
   Math.abs(a.size - b.size) < 0.6 && a.bold === b.bold;
 
 /** Long titles are often set a little smaller, or start a line higher. */
-const samePlace = (a: Heading, b: Heading): boolean =>
-  Math.abs(a.size - b.size) <= a.size * 0.2 && a.bold === b.bold && a.top < b.bottom && b.top < a.bottom;
+export const samePlace = (a: Heading, b: Heading): boolean =>
+  Math.abs(a.size - b.size) <= Math.max(a.size, b.size) * 0.25 &&
+  a.bold === b.bold &&
+  a.top < b.bottom &&
+  b.top < a.bottom;
 
 /**
  * Scores every heading alone, then learns from the winners where and how this document sets its
@@ -156,7 +162,10 @@ export function scoreHeadings(
     page.map((heading) => {
       if (!hasHouseStyle || heading.score < -2) return heading;
       const inTitleStyle = supportFor(heading) >= Math.max(2, strongest * 0.2);
-      return { ...heading, inTitleStyle, score: heading.score + (inTitleStyle ? 1.5 : -1) };
+      const isShifted =
+        heading.zone === 'head' &&
+        examples.filter((example) => sameStyle(example, heading)).length > examples.length / 2;
+      return { ...heading, inTitleStyle, score: heading.score + (inTitleStyle ? 1.5 : isShifted ? 0 : -1) };
     }),
   );
 }

@@ -25,6 +25,13 @@ export function bareTitle(printed: string): string {
   return title.replace(/^[^\p{L}\d("“]+|[\s:*–—,.-]+$/gu, '');
 }
 
+const WHOLE_CODE = new RegExp(
+  String.raw`^(?:(?:protocol|policy|procedure|guideline|no\.)(?: ?(?:no\.?|number|#))?:? ?#?${CODE}(?:-[A-Z])?|(?!page|rev|pg)[A-Z]{1,4}[- ]\d{1,4}[A-Z]?)$`,
+  'i',
+);
+
+/** "Policy 214", "AR 3": the number of one protocol, on a line of its own. */
+export const isCode = (printed: string): boolean => WHOLE_CODE.test(printed);
 export const hasFieldLabel = (printed: string): boolean => FIELD_LABEL.test(printed);
 export const saysContinued = (printed: string): boolean => CONTINUED.test(printed);
 

@@ -23,7 +23,7 @@ export const INNER_HEADING = wholly(`${OPENERS}
   signs?, symptoms?, differentials?, assessment, treatments?, management, interventions?, (?:standing |base hospital |base )?orders?
   dos(?:e|es|age|ing), routes?, onset, duration, administration, principles?, scope, requirements?, exceptions?
   adults?, pediatrics?, peds, bls, als, ils, emr, emt, aemt, paramedics?, basic, advanced, intermediate, life support
-  providers?, all, only, yes, no, drug, table, figure, legend, key, important, english, draft, continued`);
+  providers?, all, only, yes, no, table, figure, legend, key, important, english, draft, continued`);
 
 /** Says what kind of document or chapter this is, and no more. */
 export const KIND_OF_DOCUMENT = wholly(`
@@ -40,7 +40,7 @@ export const ORGANISATION =
   /\b(?:county|agency|department|dept\.|bureau|division of|office of|state of|city of|region(?:al)? \w+ council|public health|health services|emergency medical services|ems (?:authority|system|region|council|division|program)$|fire(?: &| and|-|\/)? ?(?:rescue|district|ems)|ambulance (?:service|district))\b/i;
 
 export const CONTENTS_TITLE =
-  /^(?:.{0,40} )?(?:table of contents?|contents)(?: .{0,30})?$|^(?:(?:.{0,30} )?(?:protocols?|procedures?|polic(?:y|ies)|medications?|drugs?|section|alphabetical|guidelines?) )?index$/i;
+  /^(?:.{0,40} )?table of contents?(?: .{0,30})?$|^(?:(?:section|chapter) )?contents$|^(?:(?:.{0,30} )?(?:protocols?|procedures?|polic(?:y|ies)|medications?|drugs?|section|alphabetical|guidelines?) )?index$/i;
 
 /** Pages about the document itself. */
 export const HOUSEKEEPING_TITLE =
