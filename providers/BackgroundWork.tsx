@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ImportWork } from './ImportWork';
 import { ReaderMount } from './ReaderMount';
 
 /** What carries on whichever screen is showing. */
@@ -7,6 +8,7 @@ export function BackgroundWork(): ReactElement {
   return (
     <>
       <ReaderMount />
+      <ImportWork />
     </>
   );
 }

@@ -7,7 +7,6 @@ export async function saveReadPages(tx: Transaction, protocolId: string, pages: 
     'readPage',
     pages.map(({ pageNumber, source, layout }) => ({ protocolId, pageNumber, source, layout })),
   );
-  await tx.run('UPDATE protocol SET idleResumes = 0 WHERE id = ?', [protocolId]);
 }
 
 export function listReadPages(db: SqlReader, protocolId: string): Promise<ReadPage[]> {

@@ -17,9 +17,9 @@ export async function findProtocolByHash(db: SqlReader, fileHash: string): Promi
   return (await selectProtocols(db, 'WHERE fileHash = ?', [fileHash]))[0] ?? null;
 }
 
-/** The newer edition that is on its way to replace a protocol. */
+/** The newer edition that is on its way to replace a protocol, or that failed to. There is at most one. */
 export async function findPendingEdition(db: SqlReader, id: string): Promise<Protocol | null> {
-  return (await selectProtocols(db, `WHERE replacesId = ? AND status != 'Failed'`, [id]))[0] ?? null;
+  return (await selectProtocols(db, 'WHERE replacesId = ?', [id]))[0] ?? null;
 }
 
 /** Newest first, with the sample last. */
@@ -27,16 +27,12 @@ export function listProtocols(db: SqlReader): Promise<Protocol[]> {
   return selectProtocols(db, 'ORDER BY isSample, createdAt DESC, id DESC');
 }
 
-/** Those that count toward the free limit: not the sample, a failed file or an edition on its way in. */
-export function listSlotHolders(db: SqlReader): Promise<Protocol[]> {
-  return selectProtocols(db, `WHERE NOT isSample AND status != 'Failed' AND replacesId IS NULL`);
-}
-
 /** Imports that stopped without the user asking: the app was closed, or the connection went. */
 export function listUnfinishedImports(db: SqlReader): Promise<Protocol[]> {
   return selectProtocols(
     db,
-    `WHERE status = 'Processing' OR (status = 'Ready' AND (importPending OR replacesId IS NOT NULL)) ORDER BY id`,
+    `WHERE status = 'Processing' OR (status = 'Ready' AND replacesId IS NOT NULL)
+       OR id IN (SELECT protocolId FROM edition WHERE NOT changesWritten) ORDER BY id`,
   );
 }
 
@@ -63,8 +59,8 @@ export async function setPageCount(tx: Transaction, id: string, pageCount: numbe
   await tx.run('UPDATE protocol SET pageCount = ? WHERE id = ?', [pageCount, id]);
 }
 
-export async function setImportPending(tx: Transaction, id: string, pending: boolean): Promise<void> {
-  await tx.run('UPDATE protocol SET importPending = ? WHERE id = ?', [pending, id]);
+export async function setFileUri(tx: Transaction, id: string, fileUri: string): Promise<void> {
+  await tx.run('UPDATE protocol SET fileUri = ? WHERE id = ?', [fileUri, id]);
 }
 
 /** Counts one more resumed import, and gives how many in a row have saved no page. */
@@ -74,6 +70,10 @@ export async function countIdleResume(tx: Transaction, id: string): Promise<numb
     [id],
   );
   return row?.idleResumes ?? 0;
+}
+
+export async function forgetIdleResumes(tx: Transaction, id: string): Promise<void> {
+  await tx.run('UPDATE protocol SET idleResumes = 0 WHERE id = ?', [id]);
 }
 
 export async function renameProtocol(

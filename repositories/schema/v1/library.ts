@@ -13,8 +13,6 @@ CREATE TABLE protocol (
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,
   namedByUser INTEGER NOT NULL DEFAULT 0,
-  -- Until the import has written its share of questions. It outlasts Ready.
-  importPending INTEGER NOT NULL DEFAULT 0,
   -- Starts of the app that resumed reading and saved no page.
   idleResumes INTEGER NOT NULL DEFAULT 0
 );
@@ -30,8 +28,8 @@ CREATE TABLE pageText (
   id TEXT PRIMARY KEY,
   protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
   pageNumber INTEGER NOT NULL,
-  text TEXT NOT NULL,
   source TEXT NOT NULL CHECK (source IN ('Embedded', 'OCR')),
+  text TEXT NOT NULL,
   UNIQUE (protocolId, pageNumber)
 );
 CREATE TABLE section (
@@ -69,7 +67,9 @@ CREATE TABLE edition (
   protocolId TEXT PRIMARY KEY REFERENCES protocol ON DELETE CASCADE,
   previousId TEXT NOT NULL,
   keptQuestions INTEGER NOT NULL,
-  retiredQuestions INTEGER NOT NULL
+  retiredQuestions INTEGER NOT NULL,
+  -- Questions on what changed have been written.
+  changesWritten INTEGER NOT NULL DEFAULT 0
 );
 CREATE TABLE editionChange (
   protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
