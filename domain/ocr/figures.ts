@@ -21,9 +21,9 @@ const gist = (words: SeenWord[]): string =>
     .join(' ')
     .toLowerCase();
 
-/** Its figures with their decimal points, signs and the letters after them, whatever the spacing. */
+/** Its digits, decimal points and signs, each with the two letters that begin its unit, whatever the spacing. */
 const figuresIn = (text: string): string =>
-  (text.match(/[<>≤≥]|\.?\d+(?: ?[a-z]{1,3})?/g) ?? []).join('|').replace(/ /g, '');
+  (text.match(/[<>=≤≥]|\.?\d+(?: ?[a-z]{1,2})?/g) ?? []).join('|').replace(/ /g, '');
 
 /** Reads the word again with its neighbours, at another size and apart from the rest of its line. */
 function readsTheSame(picture: Picture, line: SeenLine, words: SeenWord[], readPrint: ReadPrint): boolean {

@@ -1,6 +1,6 @@
-import { heightOf, widthOf, type Rect } from '@/domain/layout/rect';
-import { cropped, WHITE, type Picture } from './picture';
-import type { ReadPrint, SeenLine } from './recognition';
+import { areaOf, heightOf, widthOf, type Rect } from '@/domain/layout/rect';
+import { cropped, turned, WHITE, type Picture } from './picture';
+import type { ReadPrint, SeenLine, SeenWord } from './recognition';
 
 const INK = 128;
 // In points.
@@ -70,25 +70,51 @@ function shifted<T extends Rect>(rect: T, by: Rect): T {
   };
 }
 
+export interface MissedPrint {
+  lines: SeenLine[];
+  /** Labels that run up or down the page, which may say whom a table is for. */
+  sideways: SeenWord[];
+}
+
+function readSideways(part: Picture, patch: Rect, readPrint: ReadPrint): SeenWord | undefined {
+  return ([1, 3] as const)
+    .map((turn) => readPrint(turned(part, turn), 'line').flatMap((line) => line.words))
+    .filter((words) => words.some((word) => /[A-Za-z]{3}/.test(word.text)))
+    .map((words) => ({
+      ...patch,
+      text: words.map((word) => word.text).join(' '),
+      confidence: Math.min(...words.map((word) => word.confidence)),
+    }))
+    .sort((a, b) => b.confidence - a.confidence)
+    .find((label) => label.confidence >= SURE);
+}
+
 /** Tesseract's page analysis passes over lone words and figures, as in table cells. This reads what it left. */
-export function readMissedPrint(picture: Picture, found: SeenLine[], readPrint: ReadPrint): SeenLine[] {
+export function readMissedPrint(picture: Picture, found: SeenLine[], readPrint: ReadPrint): MissedPrint {
   const { scale } = picture;
   const rest = withoutWords(picture, found);
   const margin = Math.round(MARGIN * scale);
-  return inkPatches(rest)
-    .filter((patch) => heightOf(patch) > LOWEST * scale && heightOf(patch) <= HIGHEST * scale)
-    .sort((a, b) => widthOf(b) - widthOf(a))
-    .slice(0, MAX_PATCHES)
-    .flatMap(({ left, top, right, bottom }) => {
-      const area = { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
-      return readPrint(cropped(rest, area), 'block')
-        .filter((line) =>
-          line.words.some((word) => word.confidence >= SURE && /[A-Za-z]{2}|\d/.test(word.text)),
-        )
-        .map((line) => ({
-          ...shifted(line, area),
-          baseline: line.baseline + area.top,
-          words: line.words.map((word) => shifted(word, area)),
-        }));
-    });
+  const isPrintSized = (side: number): boolean => side > LOWEST * scale && side <= HIGHEST * scale;
+  const isUpright = (patch: Rect): boolean =>
+    isPrintSized(widthOf(patch)) && heightOf(patch) > 1.5 * widthOf(patch);
+  const patches = inkPatches(rest)
+    .filter((patch) => isPrintSized(heightOf(patch)) || isUpright(patch))
+    .sort((a, b) => areaOf(b) - areaOf(a))
+    .slice(0, MAX_PATCHES);
+
+  const missed: MissedPrint = { lines: [], sideways: [] };
+  for (const patch of patches) {
+    const { left, top, right, bottom } = patch;
+    const area = { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+    const part = cropped(rest, area);
+    const label = isUpright(patch) ? readSideways(part, patch, readPrint) : undefined;
+    if (label) missed.sideways.push(label);
+    if (label || !isPrintSized(heightOf(patch))) continue;
+    for (const line of readPrint(part, 'block')) {
+      if (!line.words.some((word) => word.confidence >= SURE && /[A-Za-z]{2}|\d/.test(word.text))) continue;
+      const words = line.words.map((word) => shifted(word, area));
+      missed.lines.push({ ...shifted(line, area), baseline: line.baseline + area.top, words });
+    }
+  }
+  return missed;
 }

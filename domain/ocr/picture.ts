@@ -14,37 +14,19 @@ export type Turn = RawPage['turn'];
 
 export const WHITE = 255;
 
-/** The grey below which this share of the area's pixels lie, from a sample. */
-export function greyAtShare(picture: Picture, share: number, area: Rect = wholeOf(picture)): number {
-  const step = Math.max(
-    1,
-    Math.floor(Math.sqrt(((area.right - area.left) * (area.bottom - area.top)) / 5e4)),
+/** The grey of the paper, which is most of a page. */
+function paperGrey({ pixels }: Picture): number {
+  const step = 101;
+  const sample = Uint8Array.from(
+    { length: Math.ceil(pixels.length / step) },
+    (_, index) => pixels[index * step]!,
   );
-  const counts = new Uint32Array(256);
-  let total = 0;
-  for (let y = area.top; y < area.bottom; y += step) {
-    for (let x = area.left; x < area.right; x += step) {
-      counts[picture.pixels[y * picture.width + x]!]! += 1;
-      total += 1;
-    }
-  }
-  let seen = 0;
-  return Math.max(
-    0,
-    counts.findIndex((count) => (seen += count) >= total * share),
-  );
+  return sample.sort()[Math.floor(sample.length * 0.8)] ?? WHITE;
 }
-
-export const wholeOf = ({ width, height }: Picture): Rect => ({
-  left: 0,
-  top: 0,
-  right: width,
-  bottom: height,
-});
 
 /** Turns grey or yellowed paper white, so that one threshold tells ink from paper on every scan. */
 export function whitenPaper(picture: Picture): void {
-  const paper = greyAtShare(picture, 0.8);
+  const paper = paperGrey(picture);
   if (paper === WHITE || paper < 140) return;
   const whitened = Uint8Array.from({ length: 256 }, (_, grey) => Math.min(WHITE, (grey * WHITE) / paper));
   const { pixels } = picture;

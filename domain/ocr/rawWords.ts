@@ -1,7 +1,7 @@
 import type { RawWord } from '@/domain/layout/rawPage';
-import { boundsOf, heightOf, rounded, tenths, type Rect } from '@/domain/layout/rect';
+import { boundsOf, heightOf, rounded, tenths, widthOf, type Rect } from '@/domain/layout/rect';
 import type { Picture } from './picture';
-import type { SeenLine } from './recognition';
+import type { SeenLine, SeenWord } from './recognition';
 import { bulletFor, optionBox } from './signs';
 import { boldAmong, sizeOfLine, steadySizes, strokeWidth } from './typeface';
 
@@ -83,4 +83,18 @@ export function toRawWords(picture: Picture, lines: SeenLine[]): RawWord[] {
       };
     });
   });
+}
+
+export function toSidewaysWord(label: SeenWord, scale: number): RawWord {
+  const box = inPoints(label, scale);
+  const { text } = label;
+  return {
+    ...box,
+    text,
+    baseline: box.bottom,
+    size: tenths(widthOf(box)),
+    bold: false,
+    sideways: true,
+    doubtful: /\d/.test(text),
+  };
 }

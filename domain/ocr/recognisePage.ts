@@ -3,13 +3,15 @@ import { settleFigures } from './figures';
 import { readMissedPrint } from './missedPrint';
 import { busiestArea, findSlope, looksSideways } from './orientation';
 import { cropped, levelled, turned, whitenPaper, type Picture, type Turn } from './picture';
-import { inPoints, isNoise, splitAtGaps, toRawWords, withMarker } from './rawWords';
+import { inPoints, isNoise, splitAtGaps, toRawWords, toSidewaysWord, withMarker } from './rawWords';
 import type { ReadPrint, Recognition, SeenLine } from './recognition';
 import { liftRuledLines } from './ruledLines';
 
 /** Across a page, a smaller slope moves a line by less than a point. */
 const LEVEL_ENOUGH = 0.0012;
 const READS_WELL = 0.5;
+/** In points. A taller, narrow line is print that runs up or down the page. */
+const TALLEST_LONE_LETTER = 20;
 const TURNS: Turn[] = [0, 1, 2, 3];
 
 interface Reading {
@@ -63,13 +65,19 @@ export function recognisePage(page: Picture, readPrint: ReadPrint): Recognition 
   whitenPaper(page);
   const { turn, picture, rules, lines } = readUpright(page, readPrint);
   const { scale } = picture;
-  const level = lines.filter((line) => heightOf(line) < Math.max(widthOf(line), 30 * scale));
-  const printed = [...level, ...readMissedPrint(picture, lines, readPrint)]
-    .flatMap(splitAtGaps)
-    .map((line) => withMarker(picture, line))
-    .filter((line) => !isNoise(line));
+  const legible = (seen: SeenLine[]): SeenLine[] =>
+    seen
+      .filter((line) => heightOf(line) < Math.max(widthOf(line), TALLEST_LONE_LETTER * scale))
+      .flatMap(splitAtGaps)
+      .map((line) => withMarker(picture, line))
+      .filter((line) => !isNoise(line));
+  const found = legible(lines);
+  const missed = readMissedPrint(picture, found, readPrint);
   return {
-    words: toRawWords(picture, settleFigures(picture, printed, readPrint)),
+    words: [
+      ...toRawWords(picture, settleFigures(picture, [...found, ...legible(missed.lines)], readPrint)),
+      ...missed.sideways.map((label) => toSidewaysWord(label, scale)),
+    ],
     rules: rules.map((rule) => inPoints(rule, scale)),
     width: picture.width / scale,
     height: picture.height / scale,

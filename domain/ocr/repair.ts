@@ -24,12 +24,16 @@ const MENDS: Mend[] = [
     (match, before, rest) => (/^ ?\//.test(rest) ? `${before}IO${rest}` : match),
   ],
   [/\bIV[lI1|]{1,2}[O0]\b/g, () => 'IV/IO'],
-  [/(^|\s)[1l]0( (?:access|needle|insertion|site|placement)\b)/gi, (_, before, rest) => `${before}IO${rest}`],
+  [
+    /(^|\s)[1l]0( (?:access|needle|line|route|device|infusion|insertion|site|placement)\b)/gi,
+    (_, before, rest) => `${before}IO${rest}`,
+  ],
+  [/(\/ ?)(?:1I0|I0O|1O|I0)(?= ?\/|$|[\s.,;)])/g, (_, slash) => `${slash}IO`],
   // Units: "10 m1", "5 rng", "6 I/min".
   [/(\d ?|\/)m[1I|](?=$|[\s.,;:)/])/g, (_, before) => `${before}ml`],
   [/(\d ?)(?:rng|mq)\b/g, (_, before) => `${before}mg`],
   [/(\d )[1I|](\/min)/g, (_, before, rest) => `${before}l${rest}`],
-  [/\b([Ss][Pp]|Sa|E[Tt]C|etC|PaC?|Fi|C)[0O]2\b/g, (_, start) => `${start}O2`],
+  [/\b([Ss][Pp]|Sa|E[Tt]C|etC|PaC?|Fi|C)[0O]{1,2}2\b/g, (_, start) => `${start}O2`],
   // Figures: "l mL", "1 mg/ImL", "O.5 mg", "1OO mg".
   [
     new RegExp(String.raw`(^|[\s(/<>≤≥–-])([\dlI|!Oo]+(?:[.,][\dlI|!Oo]+)?)(?= ?(?:${UNITS})\b)`, 'g'),
@@ -63,6 +67,7 @@ const UNIT = new RegExp(String.raw`^\(?(?:${UNITS})\b`, 'i');
 
 /** Whether a misreading of this word would change a dose, a limit or an interval. */
 export function isFigureOrUnit(word: string, before = ''): boolean {
+  if (/(?:Sp|SP|Sa|C|Fi)O2/.test(word) && !/\d/.test(word.replace(/O2/g, ''))) return false;
   return /[\d<>≤≥]/.test(word) || (/\d$/.test(before) && (UNIT.test(word) || /^\S{1,3}(?:\/|$)/.test(word)));
 }
 
@@ -70,6 +75,9 @@ export function isFigureOrUnit(word: string, before = ''): boolean {
 export function isMalformed(word: string, after = ''): boolean {
   const beforeUnit = UNIT.test(after);
   if (beforeUnit && /^\(?(?:0\d|\d+,\d{1,2}$|\d*[SBZOoIl|]\d*$|\d+[.:;]$)/.test(word)) return word !== 'IO';
+  if (/^\(?[SBOl]\d+ ?m|\d(?:meg|mog)\b/.test(word)) return true;
   if (/\d$/.test(word) && /^(?:meg|mog|ug|pg|yg|ng|ma|mo|rnL|mi)(?:$|[/.,)])/.test(after)) return true;
+  // A lone "2" before a figure is how Tesseract reads a ≥ that has run together.
+  if (word === '2' && /^\d/.test(after)) return true;
   return /\d[.,]?[OolI|]\d|\d\.[OolI|]|\d\.\.\d|[$£€§¥]\d|\d[?]/.test(word);
 }
