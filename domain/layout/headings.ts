@@ -1,0 +1,71 @@
+import { firstBlockOf, isBlock, type Block, type Part } from './blocks';
+import { isNumbering } from './markers';
+import { hasDose, isCapitals, isConditional, kindOfHead, namesAudience, needsOrder } from './wording';
+import { isConnector, startsMidSentence } from './wrapping';
+
+const LONGEST_HEADING = 90;
+/** A bold paragraph can head a list, as "Chest pain with a systolic pressure above …" does. */
+const LONGEST_LIST_HEADING = 220;
+const INSTRUCTION =
+  /^(do not|don't|never|always|give|administer|consider|contact|call|refer|see|repeat|may|go to|ensure)\b/i;
+
+/** Whether a block is set as a heading over what follows it. */
+export function isHeading(block: Block, next: Part | undefined, bodySize: number): boolean {
+  const { text, marker } = block;
+  if (text.length > LONGEST_LIST_HEADING || !/[A-Za-z]{2}/.test(text) || isConnector(text)) return false;
+  if ((marker && !isNumbering(marker)) || (hasDose(text) && !isConditional(text)) || startsMidSentence(text))
+    return false;
+  const isLarge = block.size > bodySize * 1.15;
+  const isSetOff = block.bold || block.underlined || isLarge;
+  if (!isSetOff && (marker || text.length > 60)) return false;
+  const kind = kindOfHead(text);
+  const isBare = !/:\s*\S/.test(text) && !/\.$/.test(text);
+  if (
+    !marker &&
+    isBare &&
+    (kind === 'level' ||
+      kind === 'topic' ||
+      (kind === 'population' && (isSetOff || /^\S+( \S+)?$/.test(text))))
+  ) {
+    return !!isSetOff || !!next;
+  }
+  if (!next) return isLarge;
+
+  const below = firstBlockOf(next);
+  const headsList =
+    isBlock(next) && (below.indent > block.indent + 3 || (!!below.marker && !marker)) && !below.centred;
+  if (!isSetOff)
+    return (
+      isCapitals(text) &&
+      isBare &&
+      !/\d/.test(text) &&
+      !isCapitals(below.text) &&
+      (headsList || text.endsWith(':'))
+    );
+  if (INSTRUCTION.test(text) && !(needsOrder(text) && (headsList || text.endsWith(':')))) return false;
+  if (/[.!]$/.test(text) && !isLarge && text.length > 25) return false;
+  if (headsList) return true;
+  if (marker || text.length > LONGEST_HEADING) return isLarge;
+  return (
+    isLarge ||
+    !!block.underlined ||
+    !below.bold ||
+    !isBlock(next) ||
+    text.endsWith(':') ||
+    (isCapitals(text) && !isCapitals(below.text)) ||
+    namesAudience(kind)
+  );
+}
+
+/** Heavier headings hold lighter ones. Size counts for most. */
+export function weightOf(block: Block, banded: boolean, scanned: boolean): number {
+  const size = scanned ? Math.round(block.size / 4) * 4 : Math.round(block.size);
+  const endsInColon = block.text.endsWith(':') || /^\w+:/.test(block.text);
+  return (
+    size +
+    (banded ? 4 : 0) +
+    (block.bold ? 0.4 : 0) +
+    (isCapitals(block.text) && !endsInColon ? 0.2 : 0) +
+    (block.centred ? 0.1 : 0)
+  );
+}

@@ -1,0 +1,54 @@
+import { PAGE_LEVELS, type PageLevel } from '@/domain/protocol/level';
+
+/** Longer names first, so that "EMT-Paramedic" is not read as an EMT. */
+const NAMES: [PageLevel, string][] = [
+  ['Paramedic', 'EMT[- ]?P(?:aramedic)?|Paramedic'],
+  ['AEMT', 'A-?EMT|Advanced EMT|EMT[- ]?(?:I|II|A|Intermediate|Advanced)'],
+  ['EMT', 'EMT(?:[- ]?B(?:asic)?)?|Emergency Medical Technician'],
+  ['ALS', 'ALS|Advanced Life Support'],
+  ['BLS', 'BLS|Basic Life Support'],
+  [
+    'First aid',
+    '(?:Public Safety )?First[- ]Aid|EMR|MFR|(?:Medical )?First Responder|Emergency Medical Responder',
+  ],
+];
+const NAME = new RegExp(`\\b(?:${NAMES.map(([, names]) => `(${names})`).join('|')})(?:['’]?s)?\\b`, 'gi');
+const HINT = /EMT|medic\b|medics|[AB]LS|life support|first.(aid|resp)|EMR|MFR|emergency medical (tech|resp)/i;
+/** What a label may say besides the level. Anything else makes it a sentence or a topic. */
+const LABEL_WORDS =
+  /\b(and|or|only|all|for|by|to|the|of|above|higher|level|levels|providers?|personnel|care|field|treatments?|procedures?|protocols?|standing|orders?|interventions?|skills?|scope|practice|local|optional|expanded|cont|continued|start|stop|here|prior|before|after|base|hospital|contact|physician|medications?|management|actions?|guidelines?|adults?|pediatrics?|dose|dosing|specialist|therapy|assessment|considerations?)\b/gi;
+const LONGEST_LABEL = 80;
+
+function levelsIn(text: string): PageLevel[] {
+  return [...text.matchAll(NAME)].map((found) => NAMES[found.slice(1).findIndex(Boolean)]![0]);
+}
+
+const narrowest = (levels: PageLevel[]): PageLevel | null =>
+  PAGE_LEVELS.find((level) => levels.includes(level)) ?? null;
+
+/** The level that a heading grants its content to. Of several, the one with the least training. */
+export function levelOfLabel(text: string): PageLevel | null {
+  if (text.length > LONGEST_LABEL || !HINT.test(text)) return null;
+  if (/[a-z]{3}|\d/i.test(text.replace(NAME, ' ').replace(LABEL_WORDS, ' '))) return null;
+  const only = /([\w'’-]+(?: EMT)?) only\b/i.exec(text)?.[1];
+  const [alone] = only && !/\/|\b(and|or)\b|&/i.test(text) ? levelsIn(only) : [];
+  return alone ?? narrowest(levelsIn(text));
+}
+
+/** The level that a sentence keeps to itself: "ALS: …", "… (Paramedic only)", "Paramedics may …". */
+export function levelOfSentence(text: string): PageLevel | null {
+  if (!HINT.test(text)) return null;
+  const label =
+    /^([^:–]{3,50})(?::| [–-] )/.exec(text) ??
+    /^(.{3,40}?) (?:may|can)\b(?! ?not)/.exec(text) ??
+    /[([]([^()[\]]{3,40})[)\]]\W*$/.exec(text);
+  const level = label ? levelOfLabel(label[1]!) : null;
+  // "(ALS)" at the end may only be spelling out an abbreviation.
+  if (level && label!.index > 0 && /life support|technician|responder/i.test(text)) return null;
+  return level ?? levelOfLabel(/\b[\w-]+ only\b/i.exec(text)?.[0] ?? '');
+}
+
+/** A level's name, or its letter on a badge. */
+export const isLevelBadge = (text: string): boolean =>
+  /^([ABEIPMR]|MR|MC|CC)$/.test(text) ||
+  (text.length <= 18 && HINT.test(text) && !/[a-z]{2}/i.test(text.replace(NAME, '')));

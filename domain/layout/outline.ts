@@ -1,0 +1,226 @@
+import type { Block } from './blocks';
+import { comesNext, placesOf, sameSeries, type Place } from './markers';
+import type { Scope } from './scope';
+import { isConditional, kindOfHead, namesAudience, type HeadKind } from './wording';
+
+/** A heading, a list item or a lead-in line that later blocks may stand under. */
+interface Entry {
+  block: Block;
+  /** For what stands under it. */
+  scope: Scope;
+  /** Null unless it is a heading. */
+  weight: number | null;
+  kind: HeadKind;
+  places: Place[];
+  /** How what stood directly under it was set. */
+  held: 'nothing' | 'indented' | 'flush';
+}
+
+/** Indents closer than this are the same, in ems. */
+const SAME_INDENT = 0.45;
+const LEAD_LABEL = /^[^:]{2,40}:/;
+
+const shift = (entry: Entry, block: Block): number => (block.indent - entry.block.indent) / block.size;
+const kindOfLabel = (text: string): HeadKind => kindOfHead(LEAD_LABEL.exec(text)?.[0] ?? text);
+
+/** The headings and list items that are open at one point in a run of text, outermost first. */
+export class Outline {
+  private entries: Entry[] = [];
+  private previous: Block | undefined;
+
+  constructor(public base: Scope) {}
+
+  get scope(): Scope {
+    return this.top?.scope ?? this.base;
+  }
+
+  /** For a word such as "OR", which stands between two things and ends neither. */
+  get scopeBetween(): Scope {
+    return this.top?.weight === null
+      ? (this.entries[this.entries.length - 2]?.scope ?? this.base)
+      : this.scope;
+  }
+
+  get isEmpty(): boolean {
+    return this.entries.length === 0;
+  }
+
+  /** Whether this names a population or a level, after the content of a heading of its own sort. */
+  isUnderPeerOf(block: Block): boolean {
+    const kind = kindOfHead(block.text);
+    return (
+      namesAudience(kind) &&
+      this.entries.some(
+        (entry) =>
+          entry.weight !== null &&
+          entry.held !== 'nothing' &&
+          (entry.kind === kind || entry.kind === 'topic'),
+      )
+    );
+  }
+
+  private get top(): Entry | undefined {
+    return this.entries[this.entries.length - 1];
+  }
+
+  private closeWhile(ends: (entry: Entry) => boolean): void {
+    while (this.top && ends(this.top)) this.entries.pop();
+  }
+
+  private closeFromLast(matches: (entry: Entry) => boolean): boolean {
+    for (let at = this.entries.length - 1; at >= 0; at--) {
+      if (!matches(this.entries[at]!)) continue;
+      this.entries.length = at;
+      return true;
+    }
+    return false;
+  }
+
+  /** Numbering is surer than indentation, which is often ragged. */
+  private closeEarlierItem(block: Block): boolean {
+    if (!block.marker) return false;
+    const places = placesOf(block.marker);
+    if (this.closeFromLast((entry) => comesNext(entry.places, places) && Math.abs(shift(entry, block)) < 3))
+      return true;
+    const leadsIn = (entry: Entry): boolean =>
+      places[0]?.count === 0 &&
+      entry.block.text.endsWith(':') &&
+      entry.held !== 'indented' &&
+      !block.text.endsWith(':') &&
+      !isConditional(block.text) &&
+      !namesAudience(kindOfLabel(block.text));
+    const lastHeading = this.entries.reduce(
+      (last, entry, at) => (entry.weight !== null && !entry.block.marker ? at : last),
+      -1,
+    );
+    for (let at = this.entries.length - 1; at > lastHeading; at--) {
+      const entry = this.entries[at]!;
+      if (!sameSeries(entry.places, places) || Math.abs(shift(entry, block)) > SAME_INDENT) continue;
+      // A bullet that ends in a colon may have its list at its own indent.
+      const before = this.entries[at - 1];
+      const lead =
+        before && sameSeries(before.places, places) && Math.abs(shift(before, block)) <= SAME_INDENT
+          ? at - 1
+          : at;
+      this.entries.length = leadsIn(this.entries[lead]!) ? lead + 1 : lead;
+      return true;
+    }
+    return false;
+  }
+
+  closeForHeading(block: Block, weight: number): void {
+    if (this.closeEarlierItem(block)) return;
+    const kind = kindOfLabel(block.text);
+    if (namesAudience(kind))
+      this.closeFromLast(
+        (entry) => entry.kind === kind && entry.weight !== null && entry.weight < weight + 3,
+      );
+    if (kind === 'topic') {
+      const isPeer = (entry: Entry): boolean =>
+        entry.weight !== null &&
+        entry.kind !== 'other' &&
+        entry.weight < weight + 0.9 &&
+        shift(entry, block) < 1 &&
+        (entry.held !== 'nothing' || entry.kind === 'topic');
+      while (this.closeFromLast(isPeer));
+    }
+    this.closeWhile((entry) => {
+      const deeper = shift(entry, block) > SAME_INDENT && !block.centred && !entry.block.centred;
+      if (entry.weight === null)
+        return !deeper || block.size > entry.block.size * 1.1 || weight > block.size + 2;
+      if (entry.held === 'nothing' && entry.kind !== 'topic' && entry.weight > weight - 1.5) {
+        // "Adult" straight above another heading holds that heading's peers too.
+        if (namesAudience(entry.kind)) entry.weight = Math.max(entry.weight, weight + 0.05);
+        return false;
+      }
+      if (isConditional(entry.block.text) && isConditional(block.text) && !deeper) return true;
+      if (entry.weight > weight)
+        return !entry.block.centred && entry.weight < weight + 0.9 && shift(entry, block) < -1;
+      return entry.weight < weight - 0.9 || !deeper;
+    });
+  }
+
+  closeForText(block: Block): void {
+    if (this.closeEarlierItem(block)) return;
+    const label = LEAD_LABEL.test(block.text) && !block.marker ? kindOfLabel(block.text) : 'other';
+    if (block.boldLead && label !== 'other' && !/^notes?:/i.test(block.text)) {
+      const isPeer = (entry: Entry): boolean =>
+        entry.kind === label && (entry.weight ?? 0) < block.size + 1.5 && shift(entry, block) < 1;
+      this.closeFromLast(isPeer);
+    }
+    const afterBlank = !!this.previous && block.top - this.previous.bottom > block.size * 0.9;
+    this.closeWhile((entry) => !this.holds(entry, block, afterBlank));
+  }
+
+  private holds(entry: Entry, block: Block, afterBlank: boolean): boolean {
+    const over = shift(entry, block);
+    const { text, marker, centred } = entry.block;
+    if (entry.weight !== null) {
+      const isMinor = entry.weight < block.size + 1.5 && !centred;
+      if (!isMinor || entry.held === 'nothing') return true;
+      if (over < -1.2) return false;
+      if (marker) return over > -SAME_INDENT && (over > SAME_INDENT || !afterBlank || !!block.marker);
+      return !!block.marker || over > SAME_INDENT || entry.held === 'flush' || !afterBlank;
+    }
+    if (centred || block.centred) return !!block.marker && !marker;
+    if (over > SAME_INDENT)
+      return (
+        !!marker ||
+        !!block.marker ||
+        text.endsWith(':') ||
+        !!entry.block.bold ||
+        !!entry.block.boldLead ||
+        !text.endsWith('.')
+      );
+    if (over < -SAME_INDENT * 2) return false;
+    if (block.marker) {
+      if (!marker) return entry.held !== 'nothing' || !text.endsWith('.');
+      const places = placesOf(block.marker);
+      return (
+        !sameSeries(entry.places, places) &&
+        over > -SAME_INDENT &&
+        (places.some(({ count }) => count === 1) || (places[0]?.count === 0 && entry.places[0]?.count !== 0))
+      );
+    }
+    if (marker || afterBlank) return false;
+    // "Indication: …" governs the lines under it, and any other lead-in only a plain list.
+    if (/^indications?: \S/i.test(text)) return !block.boldLead && !/^indications?:/i.test(block.text);
+    return (
+      text.endsWith(':') &&
+      entry.held !== 'indented' &&
+      !block.text.endsWith(':') &&
+      !namesAudience(kindOfHead(block.text)) &&
+      !(block.boldLead && LEAD_LABEL.test(block.text))
+    );
+  }
+
+  /** A table stays under the line that brings it in, and under an item that it is indented beneath. */
+  closeForTable(left: number): void {
+    this.closeWhile(
+      (entry) =>
+        entry.weight === null &&
+        !(entry.block === this.previous && entry.block.text.endsWith(':')) &&
+        !(entry.block.marker && left > entry.block.indent + entry.block.size),
+    );
+    for (const entry of this.entries) if (entry.held === 'nothing') entry.held = 'indented';
+    this.previous = undefined;
+  }
+
+  open(block: Block, scope: Scope, weight: number | null): void {
+    const { top } = this;
+    if (top && top.held !== 'flush') {
+      const isFlush = Math.abs(shift(top, block)) <= SAME_INDENT && (!block.marker || !!top.block.marker);
+      top.held = isFlush && weight === null ? 'flush' : 'indented';
+    }
+    const kind = weight !== null || LEAD_LABEL.test(block.text) ? kindOfLabel(block.text) : 'other';
+    this.entries.push({
+      block,
+      scope,
+      weight,
+      kind,
+      places: block.marker ? placesOf(block.marker) : [],
+      held: 'nothing',
+    });
+    this.previous = block;
+  }
+}

@@ -1,0 +1,92 @@
+import type { Population } from '@/domain/protocol/passage';
+
+const CHILD =
+  'p(?:a?ediatrics?|eds?|edi)|child(?:ren)?|infants?|neonat(?:es?|al)|newborns?|newly born|toddlers?';
+const ADULT = 'adults?|geriatrics?';
+const CHILD_WORD = new RegExp(`\\b(${CHILD})\\b`, 'i');
+const ADULT_WORD = new RegExp(`\\b(${ADULT})\\b`, 'i');
+const ANY_HINT =
+  /adult|geriat|ped|child|infant|neonat|newborn|newly|toddler|year|yrs?\b|y\/?o\b|month|days? old/i;
+/** Names a population without being about it: "not to exceed the adult dose", "see Pediatric Seizure". */
+const ASIDE = new RegExp(
+  `\\b(?:exceed\\w*|max(?:imum)?\\.?(?: of| is)?|up to|same as|as (?:for|in|with)|than|half(?: of)?|see|refer to|per)\\s+(?:\\w+\\s+){0,2}?(?:${ADULT}|${CHILD})\\b` +
+    `|\\b(?:child(?:ren)?|adult)(?:['’]s|[- ](?:bearing|birth|protective|abuse|care|day))|\\b(?:non|not (?:for|in))[- ](?:${ADULT}|${CHILD})`,
+  'gi',
+);
+const LEADING = new RegExp(
+  `^\\W*(?:(?:for|in|if|all|an?|the|patient|is)\\s+){0,4}(?:${ADULT}|${CHILD})\\b`,
+  'i',
+);
+const SUBJECT = new RegExp(
+  `\\b(?:(?:for|in)\\s+(?:an?\\s+|the\\s+|all\\s+)?(?:${ADULT}|${CHILD})|(?:${ADULT}|${CHILD})\\s*(?:patients?|pts?|dos(?:e|es|ing|age)|only|:))|\\((?:${ADULT}|${CHILD})\\)`,
+  'i',
+);
+
+const AGE =
+  /(<|≤|>|≥|under|less than|younger than|up to|over|older than|greater than)?\s*(\d+)(?:\s*(?:-|–|to)\s*(\d+))?\s*(years?|yrs?|y\/?o|months?|days? old)\b(?:\s*(?:of age|old))?(?:\s*(?:and|or)\s+(under|younger|less|older|over|above|greater))?/gi;
+/** Agencies draw the line between 12 and 18, so only ages clear of any line say whose rule it is. */
+const OLDEST_CHILD = 15;
+const YOUNGEST_ADULT = 18;
+
+function populationByAge(text: string): Population {
+  if (!/\bage|\bold|young|y\/?o\b|^\W*(patients?\s*)?([<>≤≥]|\d+\s*[-–])/i.test(text)) return 'any';
+  let [youngest, oldest] = [0, Infinity];
+  for (const [, sign = '', from, to, unit, after = ''] of text.matchAll(AGE)) {
+    const years = (figure: string): number =>
+      Number(figure) / (/^y/i.test(unit!) ? 1 : /^m/i.test(unit!) ? 12 : 365);
+    const relation = `${sign} ${after}`;
+    if (to) [youngest, oldest] = [years(from!), years(to)];
+    else if (/<|≤|under|less|younger|up to/i.test(relation)) oldest = years(from!);
+    else if (/>|≥|over|older|greater|above/i.test(relation)) youngest = years(from!);
+  }
+  if (youngest > oldest) return 'any';
+  if (oldest <= OLDEST_CHILD) return 'pediatric';
+  return youngest >= YOUNGEST_ADULT ? 'adult' : 'any';
+}
+
+export type Named = Population | 'both';
+
+function namedIn(text: string): Named {
+  const [child, adult] = [CHILD_WORD.test(text), ADULT_WORD.test(text)];
+  if (child) return adult ? 'both' : 'pediatric';
+  return adult ? 'adult' : 'any';
+}
+
+/** Whom a heading, a column head or a lead-in is about. */
+export function populationOfHeading(text: string): Named {
+  if (!ANY_HINT.test(text)) return 'any';
+  const named = namedIn(text.replace(ASIDE, ' '));
+  return named === 'any' ? populationByAge(text) : named;
+}
+
+export function populationOfTitle(text: string): Population {
+  const named = populationOfHeading(text);
+  return named === 'both' ? 'any' : named;
+}
+
+/** Little more than the name of a population: "Adults", "Pediatrics (13 years and under)", "Adult Dose". */
+export function isPopulationLabel(text: string): boolean {
+  const bare = text.replace(/\(.*?\)/g, '');
+  return bare.length <= 40 && LEADING.test(bare) && !/\d\s*(mg|mcg|g|ml|j)\b/i.test(bare);
+}
+
+export interface Stated {
+  population: Named;
+  /** It opens the sentence as a label, and so outweighs any heading. */
+  leads: boolean;
+}
+
+/** Whom a sentence says it is about. A passing mention says nothing. */
+export function populationOfSentence(text: string): Stated {
+  if (!ANY_HINT.test(text)) return { population: 'any', leads: false };
+  const own = text.replace(ASIDE, ' ');
+  const leads = LEADING.test(own);
+  if (leads || SUBJECT.test(own)) return { population: namedIn(own), leads };
+  const opening = /^[^:,.]{0,60}(?=[:,]|$)/.exec(own)?.[0] ?? '';
+  return {
+    population: /^\W*(for|if|in|age|patients?|pts?|\d|[<>≤≥])|^[<>≤≥]/i.test(opening)
+      ? populationByAge(opening)
+      : 'any',
+    leads: false,
+  };
+}

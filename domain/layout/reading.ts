@@ -1,0 +1,136 @@
+import type { Doubt, PageBox, Passage, Population } from '@/domain/protocol/passage';
+import type { Block } from './blocks';
+import type { PageLayout } from './pageLayout';
+import type { Rect } from './rect';
+import type { Scope } from './scope';
+
+/** Where scope starts afresh: a section, or matter such as a cover that belongs to none. */
+export interface SectionStart {
+  page: number;
+  /** In the page's lines. */
+  line: number;
+  title: string;
+  /** Holds for passages that the page gives no population. */
+  population: Population;
+}
+
+export interface PlacedPassage extends Passage {
+  /** Its first line, in its page's lines. */
+  line: number;
+}
+
+const COLOUR_KEY =
+  /\b(red|blue|green|pink|purple|orange|yellow|colou?r(ed)?)\b.{0,20}\b(text|font|type|print|letter\w*|indicat\w+|denot\w+)\b|\b(shown|printed|written|appear|are|listed|highlighted) in (red|blue|green|pink|purple|orange|yellow)\b/i;
+
+const letters = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
+const share = (value: number): number => Math.round(Math.min(1, Math.max(0, value)) * 10_000) / 10_000;
+
+function displayedBox(rect: Rect, { width, height, turn }: PageLayout): PageBox {
+  let [left, top, right, bottom] = [
+    rect.left / width,
+    rect.top / height,
+    rect.right / width,
+    rect.bottom / height,
+  ];
+  for (let turned = 0; turned < turn; turned++)
+    [left, top, right, bottom] = [1 - bottom, left, 1 - top, right];
+  return {
+    x: share(left),
+    y: share(top),
+    width: share(share(right) - share(left)),
+    height: share(share(bottom) - share(top)),
+  };
+}
+
+/** One pass through a document: the passages so far, and the page and section that it has reached. */
+export class Reading {
+  readonly passages: PlacedPassage[] = [];
+  page!: PageLayout;
+  /** The size of most of the page's text. */
+  bodySize = 11;
+  /** Whom the page's running header says it is for. */
+  pagePopulation: Population = 'any';
+  /** Counts sections, so that open scopes can tell that theirs has ended. */
+  section = 0;
+
+  private nextStart = 0;
+  private start: SectionStart | undefined;
+  private firstOrdinal = 0;
+  private hasLevelKey = false;
+  private colourMeans = new Set<Doubt>();
+  private coloured: PlacedPassage[] = [];
+
+  constructor(private readonly starts: SectionStart[]) {}
+
+  /** Moves on to the section that a block belongs to. */
+  reach({ index }: Block): void {
+    const { pageNumber } = this.page;
+    for (
+      let next = this.starts[this.nextStart];
+      next && (next.page < pageNumber || (next.page === pageNumber && next.line <= index));
+      next = this.starts[++this.nextStart]
+    ) {
+      this.endSection();
+      this.start = next;
+      this.section++;
+    }
+  }
+
+  /** The section's own title governs all of it, and is not repeated among the headings. */
+  isTitle(text: string): boolean {
+    if (!this.start || text.length > this.start.title.length * 2 + 12) return false;
+    const [printed, title] = [letters(text), letters(this.start.title)];
+    const [shorter, longer] = printed.length < title.length ? [printed, title] : [title, printed];
+    return shorter.length > longer.length * 0.75 && longer.includes(shorter);
+  }
+
+  noteLevelKey(): void {
+    this.hasLevelKey = true;
+  }
+
+  add(block: Block, scope: Scope, isHeading: boolean): number {
+    const ordinal = this.passages.length;
+    const fallback =
+      this.start && this.start.population !== 'any' ? this.start.population : this.pagePopulation;
+    const stated = scope.population === 'any' ? fallback : scope.population;
+    const passage: PlacedPassage = {
+      ordinal,
+      page: this.page.pageNumber,
+      line: block.index,
+      text: block.text,
+      box: displayedBox(block, this.page),
+      isHeading,
+      parent: scope.parent,
+      headings: scope.headings,
+      population: stated === 'both' ? 'any' : stated,
+      level: scope.level,
+      conditions: scope.conditions,
+      doubts: [...scope.doubts],
+    };
+    if (block.doubtful) doubt(passage, 'number');
+    if (block.garbled) doubt(passage, 'garbled');
+    if (block.coloured && scope.population === 'any') this.coloured.push(passage);
+    if (COLOUR_KEY.test(block.text)) {
+      if (/adult|p(a?ediatric|eds)|child/i.test(block.text)) this.colourMeans.add('population');
+      if (/EMT|paramedic|[AB]LS|base|medical control/i.test(block.text)) this.colourMeans.add('level');
+    }
+    this.passages.push(passage);
+    return ordinal;
+  }
+
+  /** A key casts its doubt over the whole section, wherever in it the key is printed. */
+  endSection(): void {
+    if (this.hasLevelKey)
+      for (const passage of this.passages.slice(this.firstOrdinal))
+        if (!passage.level) doubt(passage, 'level');
+    for (const meaning of this.colourMeans) for (const passage of this.coloured) doubt(passage, meaning);
+    this.firstOrdinal = this.passages.length;
+    this.hasLevelKey = false;
+    this.colourMeans.clear();
+    this.coloured = [];
+  }
+}
+
+function doubt(passage: Passage, cause: Doubt): void {
+  if (!passage.doubts.includes(cause)) passage.doubts.push(cause);
+}

@@ -1,0 +1,73 @@
+import { plainTextOf, type BlockCell, type BlockTable } from './blocks';
+import { isVivid, looksSame } from './colour';
+import { isLevelBadge } from './levels';
+import { widthOf } from './rect';
+import { isBoldCell, type Head } from './tableHeads';
+import { REACH } from './walls';
+import { hasDose, kindOfHead, namesAudience } from './wording';
+
+const LONGEST_ROW_HEAD = 110;
+/** Columns that say which case the rest of the row is about. */
+const QUALIFIES =
+  /\b(indications?|conditions?|ages?|weights?|patients?|population|routes?|levels?|providers?|drugs?|medications?|situation|rhythm)\b/i;
+
+export const isBadgeLetter = (cell: BlockCell): boolean =>
+  /^[A-Z]{1,2}$/.test(plainTextOf(cell) ?? '') && isLevelBadge(plainTextOf(cell)!) && widthOf(cell) < 45;
+
+export const cellsLeftOf = (cell: BlockCell, { cells }: BlockTable): BlockCell[] =>
+  cells
+    .filter(
+      (other) =>
+        other.right <= cell.left + REACH &&
+        other.top <= cell.top + REACH &&
+        other.bottom >= cell.bottom - REACH,
+    )
+    .sort((a, b) => a.left - b.left);
+
+/** The text of a cell, where it names what the cells to its right are about. */
+export function rowHeadText(cell: BlockCell, table: BlockTable, columnHeads: Head[]): string | null {
+  const text = table.kind === 'columns' ? null : plainTextOf(cell);
+  if (!text || text.length > LONGEST_ROW_HEAD || isBadgeLetter(cell) || /^\W*\d{0,2}\W*$/.test(text))
+    return null;
+  if (cell.right > table.right - REACH || columnHeads.some((head) => namesAudience(head.kind))) return null;
+  const column = columnHeads[columnHeads.length - 1];
+  if (column?.row.length === 2 && column.row.every((head) => /indication/i.test(head.text))) return null;
+  if (column && QUALIFIES.test(column.text)) return text;
+  if (hasDose(text)) return null;
+  if (cell.left > table.left + REACH)
+    return namesAudience(kindOfHead(text)) && text.length < 25 ? text : null;
+  if (column) return column.kind === 'topic' ? null : text;
+  const isNarrow = widthOf(cell) < widthOf(table) * 0.36;
+  return table.kind === 'rows' ||
+    isNarrow ||
+    (cell.parts.length === 1 && (isBoldCell(cell) || text.endsWith(':')))
+    ? text
+    : null;
+}
+
+/** Doses in one column on different strong colours, which is how some tables tell a child's from an adult's. */
+export function colourCodedCells(body: BlockCell[], table: BlockTable): Set<BlockCell> {
+  const vivid = body.filter(
+    (cell) => cell.fill !== undefined && isVivid(cell.fill) && cell.left > table.left + REACH,
+  );
+  return new Set(
+    vivid.filter((cell) => {
+      const column = vivid.filter((other) => Math.abs(other.left - cell.left) <= REACH);
+      return (
+        column.some((other) => !looksSame(other.fill!, cell.fill!)) &&
+        column.some((other) => hasDose(plainTextOf(other) ?? ''))
+      );
+    }),
+  );
+}
+
+/** A strip or a stack of level names, where a colour or a tick says which of them apply. */
+export function isLevelKey({ cells, kind }: BlockTable): boolean {
+  const texts = cells.map(plainTextOf);
+  return (
+    kind === 'ruled' &&
+    cells.length > 1 &&
+    texts.every((text) => !!text && isLevelBadge(text)) &&
+    texts.some((text) => text!.length > 2)
+  );
+}

@@ -1,0 +1,90 @@
+import type { PageLevel } from '@/domain/protocol/level';
+import type { Doubt } from '@/domain/protocol/passage';
+import type { Block } from './blocks';
+import { levelOfLabel, levelOfSentence } from './levels';
+import { isEmptyBox } from './markers';
+import { isPopulationLabel, populationOfHeading, populationOfSentence, type Named } from './population';
+import { conditionIn } from './wording';
+
+/** All that governs one place on a page. */
+export interface Scope {
+  headings: string[];
+  parent: number | null;
+  /** As the page states it. A section's title is consulted only where this is `any`. */
+  population: Named;
+  level: PageLevel | null;
+  conditions: string[];
+  doubts: Doubt[];
+}
+
+export const OPEN_SCOPE: Scope = {
+  headings: [],
+  parent: null,
+  population: 'any',
+  level: null,
+  conditions: [],
+  doubts: [],
+};
+
+export const withDoubt = (scope: Scope, doubt: Doubt): Scope =>
+  scope.doubts.includes(doubt) ? scope : { ...scope, doubts: [...scope.doubts, doubt] };
+
+/** Stops scope at a box whose place in the text says nothing of what it belongs to. */
+export const audienceOnly = ({ population, level, doubts }: Scope): Scope => ({
+  ...OPEN_SCOPE,
+  population,
+  level,
+  doubts,
+});
+
+function withPopulation(scope: Scope, population: Named, outweighs: boolean): Scope {
+  if (population === 'any' || population === scope.population) return scope;
+  const isStated = scope.population === 'adult' || scope.population === 'pediatric';
+  return isStated && !outweighs ? withDoubt(scope, 'population') : { ...scope, population };
+}
+
+function withCondition(scope: Scope, condition: string | null): Scope {
+  return condition && !scope.conditions.includes(condition)
+    ? { ...scope, conditions: [...scope.conditions, condition] }
+    : scope;
+}
+
+/** The audience that a heading names holds for the heading itself. */
+export function atHeading(outer: Scope, text: string): Scope {
+  const scope = withPopulation(outer, populationOfHeading(text), isPopulationLabel(text));
+  const level = levelOfLabel(text) ?? levelOfSentence(text);
+  return level ? { ...scope, level } : scope;
+}
+
+export function underHeading(outer: Scope, text: string): Scope {
+  const scope = withCondition(atHeading(outer, text), conditionIn(text, true));
+  const heading = text.replace(/\s*:$/, '');
+  return scope.headings.includes(heading) ? scope : { ...scope, headings: [...scope.headings, heading] };
+}
+
+/** What a mark beside a block leaves in doubt, for it and for all that is nested under it. */
+export function atMarks(outer: Scope, block: Block): Scope {
+  let scope = outer;
+  if (isEmptyBox(block.marker)) scope = withDoubt(scope, 'unadopted');
+  if (block.icon) scope = withDoubt(scope, 'level');
+  return scope;
+}
+
+export function atSentence(outer: Scope, text: string): Scope {
+  const { population, leads } = populationOfSentence(text);
+  const level = levelOfSentence(text);
+  const scope = withPopulation(level ? { ...outer, level } : outer, population, leads);
+  // One sentence with a figure for each cannot be filed under either.
+  return population === 'both' &&
+    !/\b(adults?|p\w+|child\w*) ?(and|or|&|\/) ?(adults?|p\w+|child\w*)\b/i.test(text)
+    ? withDoubt(scope, 'population')
+    : scope;
+}
+
+export function underSentence(own: Scope, text: string, ordinal: number): Scope {
+  const isLabel = text.length <= 60 && text.endsWith(':');
+  return withCondition(
+    { ...(isLabel ? atHeading(own, text) : own), parent: ordinal },
+    conditionIn(text, false),
+  );
+}

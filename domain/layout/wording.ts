@@ -1,0 +1,45 @@
+import { levelOfLabel } from './levels';
+import { isPopulationLabel } from './population';
+
+const DOSE = /\d\s*(mg|mcg|µg|gm?|grams?|ml|cc|meq|j|joules|lpm|units?)\b(?!\s*\/\s*dl)/i;
+/** Headings that every monograph has. They stand beside each other, and never under a population or a condition of equal weight. */
+const TOPIC =
+  /^\W*((special|key|clinical|additional|general|other|absolute|relative|adverse|side|expected|important) )*(notes?|pearls?|considerations?|points|(contra-?)?indications?|precautions?|cautions?|warnings?|effects?|reactions?|references?|documentation|definitions?|purpose|policy|procedure|equipment|complications?|classification|mechanism of action|actions?|routes?|dos(e|es|age|ing)|directions?|comments?|information)\s*(:|$)/i;
+const CONDITIONAL =
+  /^\W*(if|when|unless|only|after|once|for (?!example)|in (patients?|cases?|the (event|presence|absence))|patients? (with|who|on|[<>≤≥]))\b|^\W*patients? ?[<>≤≥]/i;
+const ORDER =
+  /\b(base|medical (control|direction|command)|physician|on-?line|OLMC)\b.{0,30}\b(orders?|required|approval|only|consult\w*|contact)\b|\b(contact|consult|call|with|per)\b.{0,12}\b(base|medical (control|direction|command))\b|\bBHP?O\b|\bpost[- ]?(radio|medical control)/i;
+const NO_ORDER = /\b(prior to|before|without|not required|pre-)/i;
+const OPTIONAL =
+  /\b(optional|local|expanded) scope\b|\bif (locally )?(approved|authori[sz]ed|adopted)\b|\bMCA (selection|option)/i;
+
+export type HeadKind = 'population' | 'level' | 'topic' | 'other';
+
+export const hasDose = (text: string): boolean => DOSE.test(text);
+export const isConditional = (text: string): boolean => CONDITIONAL.test(text);
+export const needsOrder = (text: string): boolean => ORDER.test(text) && !NO_ORDER.test(text);
+export const isCapitals = (text: string): boolean => /[A-Z]{4}/.test(text) && !/[a-z]{2}/.test(text);
+
+export function kindOfHead(text: string): HeadKind {
+  if (isPopulationLabel(text)) return 'population';
+  if (levelOfLabel(text)) return 'level';
+  return TOPIC.test(text) ? 'topic' : 'other';
+}
+
+export const namesAudience = (kind: HeadKind): boolean => kind === 'population' || kind === 'level';
+
+/** The limit that a heading or a lead-in sets on what stands under it, in its own words. */
+export function conditionIn(text: string, isHeading: boolean): string | null {
+  const whole = text.replace(/[\s:,]+$/, '');
+  if (isConditional(text)) {
+    // "If the pulse is weak, give …:" sets only its first clause.
+    return (
+      /^(.{8,}?)(?:[,:;]| -| –)?\s+(?:then\s+)?(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may)\b/i.exec(
+        whole,
+      )?.[1] ?? whole
+    );
+  }
+  if (!isHeading && !text.endsWith(':')) return null;
+  if (needsOrder(text) || OPTIONAL.test(text)) return whole;
+  return /\b(if|unless|only)\b/i.test(text) && !levelOfLabel(text) ? whole : null;
+}

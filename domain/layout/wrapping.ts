@@ -1,0 +1,131 @@
+import type { SetLine } from './lines';
+import { isNumbering } from './markers';
+import { printedText } from './pageLayout';
+import { middleX, widthOf, type Rect } from './rect';
+
+/** The room that a run of lines was set in. */
+export interface Measure extends Pick<Rect, 'left' | 'right'> {
+  /** Its sides are drawn, so its width is known. */
+  bordered: boolean;
+  /** On this page a tag covers a whole paragraph, as Word's do. */
+  tagsHoldParagraphs: boolean;
+  /** OCR only estimates sizes and weights. */
+  scanned: boolean;
+}
+
+const LEFT_OPEN =
+  /([,/(&+=<>≤≥×–-]|\b(a|an|the|of|to|in|on|at|by|for|from|with|without|and|or|than|per|via|if|is|are|be|as|not|every|over|may|should|shall|that))$/;
+const CONNECTOR = /^\W*(or|and|and\/or|then|plus)\W*$/i;
+const LABELLED = /^[A-Z][\w /&()-]{1,32}:(\s|$)/;
+
+export const isConnector = (text: string): boolean => text.length < 12 && CONNECTOR.test(text);
+export const isLeftOpen = (text: string): boolean => LEFT_OPEN.test(text.slice(-12));
+export const startsMidSentence = (text: string): boolean =>
+  /^\(?[a-zµ]/.test(text) && !/^[a-z][A-Z]{1,2}\b(?<!m[Ll])/.test(text);
+
+/** Where lines break: at the longest ones if several end together, or else at the margin. */
+function breakingEdge(lines: SetLine[], measure: Measure): number {
+  const longest = lines.reduce((right, { line }) => Math.max(right, line.right), 0);
+  const together = lines.filter(
+    ({ line }) => line.right > longest - line.size * 2 && widthOf(line) > line.size * 14,
+  ).length;
+  if (together >= 3) return longest;
+  return Math.max(longest, measure.right - (measure.bordered ? 6 : 0));
+}
+
+function wraps(
+  opening: SetLine,
+  before: SetLine,
+  next: SetLine,
+  room: { edge: number; leading: number },
+  measure: Measure,
+): boolean {
+  const [start, above, line] = [opening.line, before.line, next.line];
+  const { size } = line;
+  const gap = next.first.baseline - before.last.baseline - size;
+  if (line.sideways || above.sideways) return !!line.sideways && !!above.sideways;
+  if (gap < -size / 2 || gap > size * 1.3 || isConnector(above.text)) return false;
+  if (Math.abs(above.size - size) > size * (measure.scanned ? 0.3 : 0.13)) return false;
+
+  const hangs = start.textLeft !== undefined && Math.abs(line.left - start.textLeft) < size * 0.4;
+  const centred =
+    Math.abs(middleX(above) - middleX(line)) < size * 0.4 && Math.abs(above.left - line.left) > 1;
+  const indent = line.left - (above.textLeft ?? above.left);
+  const underLabel = indent > 0 && above === start && LABELLED.test(above.text) && line.left < above.right;
+  if (
+    !centred &&
+    !underLabel &&
+    (indent > size * 4 || line.left < start.left - size * (start.marker ? 0.5 : 4))
+  )
+    return false;
+
+  const needed = next.firstWordWidth + size * 0.3;
+  const full =
+    centred || above.centred
+      ? widthOf(above) + needed > room.edge - measure.left - 6
+      : above.right + needed > room.edge - 1;
+  const spaced = gap > room.leading + size * 0.22;
+  const ended = /[.:;!?]["”)]?$/.test(above.text);
+  if (isConnector(line.text) && !(full && startsMidSentence(line.text))) return false;
+  if (startsMidSentence(line.text)) return ended ? full && !spaced : full || !spaced;
+  if (spaced) return false;
+  const sameTag = measure.tagsHoldParagraphs && before.last.tag === next.first.tag;
+  if (isLeftOpen(above.text) && (full || sameTag || !/\b(or|and)$|,$/.test(above.text)))
+    return !LABELLED.test(line.text) || full;
+  if (sameTag && full) return true;
+  if (hangs) return full || (!ended && /^(\(|(IV|IO|IM|IN|PO|SL)\b)/.test(line.text));
+  if (!full) return !ended && line.text.startsWith('(') && !!above.bold === !!line.bold;
+  if (above.text.endsWith(':') || (LABELLED.test(line.text) && !(line.bold && above.bold && !ended)))
+    return false;
+  if (before.last.bold !== next.first.bold && (above.bold || line.bold || ended)) return false;
+  if (!!above.underlined !== !!line.underlined && above === start) return false;
+  return (
+    !measure.tagsHoldParagraphs ||
+    (!ended && (widthOf(above) > size * 20 || !!start.marker || !/\d/.test(line.text)))
+  );
+}
+
+/** Marks which of a run of lines are centred, and which are the wrapped rest of the line above. */
+export function markWrapping(lines: SetLine[], measure: Measure): void {
+  const middle = (measure.left + measure.right) / 2;
+  let leading = Infinity;
+  lines.forEach(({ line, first }, at) => {
+    const sharesLeft = [lines[at - 1], lines[at + 1]].some(
+      (other) =>
+        other && Math.abs(other.line.left - line.left) < 0.5 && Math.abs(other.line.right - line.right) > 2,
+    );
+    if (
+      !line.marker &&
+      !sharesLeft &&
+      Math.abs(middleX(line) - middle) < line.size * 0.8 &&
+      line.left > measure.left + line.size * 1.5
+    )
+      line.centred = true;
+    const gap = at > 0 ? first.baseline - lines[at - 1]!.last.baseline - line.size : Infinity;
+    if (gap > 0) leading = Math.min(leading, gap);
+  });
+  const edge = breakingEdge(lines, measure);
+  let opening = lines[0]!;
+  for (let at = 1; at < lines.length; at++) {
+    const [before, next] = [lines[at - 1]!, lines[at]!];
+    const { line } = next;
+    const room = {
+      edge,
+      leading: Math.min(Math.max(leading, line.size * (measure.scanned ? 0.4 : 0.2)), line.size * 0.7),
+    };
+    // "… up to a total of / 3. Reassess" only looks like a numbered step.
+    const isFigure =
+      !!line.marker &&
+      isNumbering(line.marker) &&
+      !/^\(?[1aAiI]\W/.test(line.marker) &&
+      Math.abs(line.left - (opening.line.textLeft ?? opening.line.left)) < 1 &&
+      /([<>≤≥=]|\b(of|to|than|x|by|at))$/.test(before.line.text);
+    if (isFigure) {
+      line.text = printedText(line);
+      delete line.marker;
+      delete line.textLeft;
+    }
+    if (isFigure || (!line.marker && wraps(opening, before, next, room, measure))) line.wraps = true;
+    else opening = next;
+  }
+}
