@@ -11,7 +11,12 @@ import { findDoubts, findTextlessPages } from './findings';
 export function assembleProtocol(unordered: PageLayout[]): AssembledProtocol {
   const layouts = [...unordered].sort((a, b) => a.pageNumber - b.pageNumber);
   const stretches = findSections(layouts);
-  const starts = stretches.map(({ section, ...start }) => ({ ...start, title: section?.title ?? '' }));
+  const starts = stretches.map(({ page, line, population, section }) => ({
+    page,
+    line,
+    population,
+    title: section?.title ?? '',
+  }));
 
   const texts = layouts.map((): string[] => []);
   const held = stretches.map((): Omit<SectionedPassage, 'sectionIndex'>[] => []);

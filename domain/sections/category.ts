@@ -52,7 +52,7 @@ const IN_TITLES: Vocabulary = {
 };
 
 const DRUG_LIST =
-  /\b(?:formulary|(?:drug|medication|dos(?:e|age|ing))s? (?:list|table|chart|reference|guide|card))/i;
+  /\b(?:formulary|(?:drug|medication|dos(?:e|age|ing))s? (?:list|table|chart|reference|guide|card|standard))/i;
 
 /** Tested against each line. */
 const IN_TEXT: Vocabulary = {
@@ -91,6 +91,7 @@ function scoreSection(
   );
   if (isDrugName(title) || DRUG_LIST.test(title)) scores.Medication += 4;
   else if (findKnownDrugs(title).length) scores.Medication += 1;
+  if (/glossary|abbreviation|definitions/i.test(title)) scores.Policy += 4;
   return scores;
 }
 

@@ -4,6 +4,7 @@ import type { Population } from '@/domain/protocol/passage';
 
 import { findChapters } from './chapters';
 import { findHeadings, type Heading } from './headings';
+import { addListedTitles } from './listedTitles';
 import { findListings } from './listings';
 import { findPageCounter, LONGEST_PROTOCOL, type PageCounter } from './pageCounter';
 import { findPageRoles, type PageRole } from './pageRoles';
@@ -50,11 +51,16 @@ export function gatherEvidence(layouts: PageLayout[]): PageEvidence[] {
   const headings = findHeadings(layouts);
   const roles = findPageRoles(layouts, headings);
   const listings = findListings(layouts, roles, headings.byPage);
-  const scored = scoreHeadings(
-    layouts,
-    headings,
+  const scored = addListedTitles(
     listings,
-    roles.map((role) => role === 'study'),
+    layouts,
+    roles,
+    scoreHeadings(
+      layouts,
+      headings,
+      listings,
+      roles.map((role) => role === 'study'),
+    ),
   );
   const chapters = findChapters(layouts, roles);
   const codes = headings.byPage.map(codeOn);

@@ -4,6 +4,7 @@ import type { Category, FoundSection } from '@/domain/protocol/model';
 import type { Population } from '@/domain/protocol/passage';
 
 import { categorise } from './category';
+import { openCountedChapters } from './countedChapters';
 import { gatherEvidence, solePopulation, type PageEvidence } from './evidence';
 import { findStarts, type Start } from './starts';
 import { readableCase } from './titleText';
@@ -15,6 +16,8 @@ export interface Stretch {
   line: number;
   population: Population;
   section: FoundSection | null;
+  /** False where the section is named after its pages. */
+  isTitled: boolean;
 }
 
 const LINES_TO_CATEGORISE = 120;
@@ -41,6 +44,8 @@ function firstLines(start: Start, next: Start | undefined, pages: PageEvidence[]
 function populationOf(title: string, category: Category, page: PageEvidence): Population {
   // A policy on child abuse or a lost child is not a rule for treating children.
   if (category === 'Policy' && !/adult|pediatric/i.test(title.split(' ')[0]!)) return 'any';
+  // A delivery has two patients.
+  if (/obstetric|pregnan|childbirth|deliver|maternal|labor\b/i.test(title)) return 'any';
   const sources = [[title], page.labels, category === 'Treatment' ? page.chapters : []];
   return solePopulation(
     sources.find((texts) => texts.some((text) => populationOfHeading(text) !== 'any')) ?? [],
@@ -70,7 +75,7 @@ function tellApart(stretches: Stretch[]): void {
 
 /** Divides the whole document, in order. `layouts` holds every page, in order. */
 export function findSections(layouts: PageLayout[]): Stretch[] {
-  const pages = gatherEvidence(layouts);
+  const pages = openCountedChapters(gatherEvidence(layouts));
   const starts = findStarts(pages);
   const described = starts.map((start, index) => {
     const endPage = lastPageOf(start, starts[index + 1], pages);
@@ -92,6 +97,7 @@ export function findSections(layouts: PageLayout[]): Stretch[] {
     return {
       page: start.page,
       line: start.line,
+      isTitled: !!start.heading,
       population: category ? populationOf(title, category, pages[start.page - 1]!) : 'any',
       section: category ? { title, category, startPage: start.page, endPage } : null,
     };

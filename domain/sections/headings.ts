@@ -16,7 +16,6 @@ export interface Heading extends Rect {
   size: number;
   bold: boolean;
   centred: boolean;
-  underlined: boolean;
   sideways: boolean;
   /** `head` is above the page's running text, and `foot` in its bottom margin. */
   zone: 'head' | 'body' | 'foot';
@@ -158,7 +157,6 @@ export function findHeadings(layouts: PageLayout[]): Headings {
           size: line.size,
           bold: !!line.bold,
           centred: !!line.centred,
-          underlined: !!line.underlined,
           sideways: !!line.sideways,
           zone,
           underText: text.some((other) => other.index < group[0]!.index && other.line.bottom <= line.top + 1),

@@ -2,7 +2,7 @@ import type { PageEvidence } from './evidence';
 import type { PageCounter } from './pageCounter';
 import { findRunOnTitles } from './runOnTitles';
 import { bestOf, samePlace, TITLE_SCORE, type ScoredHeading } from './titleScore';
-import { likeness, saysContinued } from './titleText';
+import { figuresIn, likeness, saysContinued } from './titleText';
 
 /** Where a section begins, or a stretch that is left out. */
 export interface Start {
@@ -18,13 +18,17 @@ const UNTITLED_PAGES = 4;
 const LONGEST_WITHOUT_ITS_TITLE = 20;
 const SAME_TITLE = 0.85;
 
+const differInFigures = (a: string, b: string): boolean =>
+  !!figuresIn(a) && !!figuresIn(b) && figuresIn(a) !== figuresIn(b);
+
 const repeats = (heading: ScoredHeading, title: ScoredHeading): boolean =>
-  heading.key === title.key || likeness(heading.words, title.words) >= SAME_TITLE;
+  (heading.key === title.key || likeness(heading.words, title.words) >= SAME_TITLE) &&
+  !differInFigures(heading.title, title.title);
 
 /** Above zero where the page count says that a protocol begins here, and below where one goes on. */
 function counterSays({ counter }: PageEvidence, before: PageCounter | null): number {
   if (counter?.page === 1) return before?.page === 1 && before.of === counter.of && counter.of > 1 ? 0 : 3;
-  if (counter) return before?.page === counter.page - 1 ? -4 : -2;
+  if (counter) return before?.page === counter.page - 1 ? -6 : -2;
   return before && before.page === before.of ? 1 : 0;
 }
 
@@ -38,7 +42,11 @@ function beginsSection(
   const carried = bestOf(
     page.headings.filter((heading) => heading.zone !== 'body' && repeats(heading, title)),
   );
-  const isRetitled = !!page.code && page.code === before.code && likeness(best.words, title.words) >= 0.6;
+  const isRetitled =
+    !!page.code &&
+    page.code === before.code &&
+    likeness(best.words, title.words) >= 0.6 &&
+    !differInFigures(best.title, title.title);
   if (saysContinued(best.printed) || isRetitled) return false;
   if (carried && carried.score > best.score - 1.5) {
     const otherAge =

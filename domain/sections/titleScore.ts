@@ -1,10 +1,19 @@
 import { findKnownDrugs } from '@/domain/facts/drugs';
 import type { PageLayout } from '@/domain/layout/pageLayout';
 
+import { overlapY } from '@/domain/layout/rect';
+
 import type { Listing } from './contents';
 import type { Heading, Headings } from './headings';
-import { hasFieldLabel, likeness } from './titleText';
-import { INNER_HEADING, KIND_OF_DOCUMENT, OPENING_HEADING, ORGANISATION, PAPERWORK } from './vocabulary';
+import { hasFieldLabel, isCode, likeness } from './titleText';
+import {
+  INNER_HEADING,
+  KIND_OF_DOCUMENT,
+  OPENING_HEADING,
+  ORGANISATION,
+  PAPERWORK,
+  STATE,
+} from './vocabulary';
 
 export interface ScoredHeading extends Heading {
   /** How much it looks like the title of a section. */
@@ -29,6 +38,8 @@ export interface Listings {
 /** The score from which a heading is taken for a title. */
 export const TITLE_SCORE = 3.5;
 const ALIKE = 0.65;
+/** More on one page are its paragraphs or cells. */
+const MOST_SOUND_POINTERS = 4;
 
 const ORDER =
   /^(?:if|when|do not|give|administer|consider|contact|refer|see|ensure|monitor|apply|obtain|perform|use|follow|note|all|the|this|a|any)\b/i;
@@ -44,7 +55,8 @@ export function scoreWording({ title, printed, key, zone, runs }: Heading): numb
   }
   const lowerCaseWords = words.filter((word) => /^[a-z]{4}/.test(word)).length;
   let score = hasFieldLabel(printed) ? 3 : 0;
-  if (ORGANISATION.test(title)) score -= words.length > 8 || /emergency department/i.test(title) ? 0.5 : 3;
+  if (ORGANISATION.test(title) || STATE.test(title))
+    score -= words.length > 8 || /emergency department/i.test(title) ? 0.5 : 3;
   if (/^[a-z]{2}/.test(title)) score -= 3;
   if (/[a-z]{2}[.;,?!]$/.test(printed)) score -= 3;
   if (printed.endsWith(':') || OPENING_HEADING.test(printed)) score -= 2.5;
@@ -98,6 +110,10 @@ function scoreAlone(
   const largest = Math.max(...plausible.map(({ heading }) => heading.size));
   const pointers = listings.byPage.get(layout.pageNumber) ?? [];
 
+  const cells = worded.flatMap(({ heading, wording }) =>
+    wording > -9 && !isCode(heading.printed) && !ORGANISATION.test(heading.title) ? heading : [],
+  );
+
   return worded.map(({ heading, wording }) => {
     let score = wording + scoreLook(heading, layout, bodySize, largest) + scoreRepetition(heading);
     if (score < -2)
@@ -105,14 +121,22 @@ function scoreAlone(
     const matches = (entry: Listing): boolean =>
       entry.key === heading.key || likeness(entry.words, heading.words) >= ALIKE;
     const pointedAt = pointers.some(matches);
+    // Column heads stand side by side.
+    score -= Math.min(
+      3,
+      cells.filter((other) => other !== heading && sameStyle(other, heading) && overlapY(other, heading) > 0)
+        .length * 1.2,
+    );
+    const pointing = pointers.length > MOST_SOUND_POINTERS ? 1 : 2.5;
     const listed = [...heading.words].slice(0, 2).some((word) => listings.byWord.get(word)?.some(matches));
     const echoed = plausible.some(({ heading: other }) => other !== heading && other.key === heading.key);
     const next = heading.lines.at(-1)! + 1;
     const opens = layout.lines.slice(next, next + 2).some((line) => OPENING_HEADING.test(line.text));
     score +=
-      (pointedAt ? 2.5 : listed ? 1.5 : 0) +
+      (pointedAt ? pointing : listed ? 1.5 : 0) +
       (echoed ? 1 : 0) +
-      (opens ? (isDrugName(heading.title) ? 2 : 0.7) : 0);
+      (opens ? 0.7 : 0) +
+      (isDrugName(heading.title) ? (opens ? 1.3 : 0.5) : 0);
     return { ...heading, score, pointedAt, listed, opens, inTitleStyle: false };
   });
 }

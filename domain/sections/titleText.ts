@@ -14,13 +14,18 @@ const TRAILING_CODE = new RegExp(
 const NOT_A_CODE = /^(?:1[25]\W+lead|911\b|CO2|ETCO2|SPO2|D\d\dW?\b|COVID|TYPE \d)/i;
 const FIELD_LABEL =
   /^(?:subject|title|re|topic|(?:policy|protocol|procedure|drug|medication|generic) (?:title|name)) ?: ?/i;
+const KIND_LABEL = /^(?:treatment )?(?:protocol|policy|procedure|guideline) ?(?::|[–—-] ) ?/i;
 const CONTINUED = /[\s,–—-]*[([]?\b(?:continued|cont['’]?d|con['’]t|cont(?=[.)]|$))\.?[)\]]?[\s.…]*$/i;
 const PAGE_NOTE = /[\s,–—-]*\(?\b(?:(?:page|pg\.?|part) ?\d+(?: ?(?:of|\/) ?\d+)?|\d+ of \d+)\)?$/i;
 
 /** A title without what is printed around it: its code, a field label, "continued", a page count. */
 export function bareTitle(printed: string): string {
   let title = squeezed(printed).replace(FIELD_LABEL, '').replace(PAGE_NOTE, '').replace(CONTINUED, '');
-  title = title.replace(LABELLED_CODE, '').replace(TRAILING_CODE, '');
+  title = title
+    .replace(LABELLED_CODE, '')
+    .replace(KIND_LABEL, '')
+    .replace(/[†‡*]/g, '')
+    .replace(TRAILING_CODE, '');
   if (!NOT_A_CODE.test(title)) title = title.replace(LEADING_CODE, '');
   return title.replace(/^[^\p{L}\d("“]+|[\s:*–—,.-]+$/gu, '');
 }
@@ -42,6 +47,9 @@ export const titleKey = (title: string): string =>
     .replace(/&/g, 'and')
     .replace(/[^a-zà-ÿ]/g, '');
 
+/** Two strengths of one drug differ only in these. */
+export const figuresIn = (title: string): string => title.replace(/\D/g, '');
+
 const SMALL_WORDS = new Set('a an and as at by for from in of on or the to vs with without'.split(' '));
 
 export function titleWords(title: string): Set<string> {
@@ -60,9 +68,9 @@ export function likeness(a: Set<string>, b: Set<string>): number {
 
 /** Those with no vowel need no listing. */
 const ABBREVIATIONS = new Set(
-  `ACLS ACS AED AEMT ALOC ALS ALTE AMA AMS BIAD BIPAP BRUE CE CISM CO COPD CPAP CVA CVAD DAI DOA ECG ECMO ED EKG
-   EMD EMR EMS EMSA EMT EMTS ET ETI ETT EZ GI ICD ICS IFT II III IM IO IV LEMSA LMA LVAD MCA MCI MDI MI MICN MOLST
-   NIPPV OB OD OG PALS PEA PICC POLST PPE ROSC RSI SGA SIDS STEMI TBI TIA TOR TXA VAD`.split(/\s+/),
+  `ACLS ACS AED AEMT ALOC ALS ALTE AMA AMS BIAD BIPAP BRUE CE CISM CO COPD COWS CPAP CVA CVAD DAI DOA ECG ECMO ECPR ED EKG
+   EMD EMR EMS EMSA EMT EMTS ET ETI ETT EZ GI GU ICD ICS IFT II III IM IO IV LEMSA LMA LVAD MCA MCI MDI MI MICN MOLST
+   NIPPV NSAID OB OD OG PALS PEA PICC POLST PPE ROSC RSI SGA SIDS STEMI TBI TIA TOR TXA VAD`.split(/\s+/),
 );
 
 /** A title in capitals is set in title case. Any other keeps the case it was printed in. */

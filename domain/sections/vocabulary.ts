@@ -48,3 +48,13 @@ export const HOUSEKEEPING_TITLE =
 
 export const LEFT_BLANK =
   /\b(?:intentionally|purposely) (?:left )?blank|\bleft blank\b|^(?:blank(?: page)?|reserved(?: for future use)?)$/i;
+
+/** Statewide protocols are often headed by the state's name alone. */
+export const STATE = new RegExp(
+  `^${anyOf(`Alabama, Alaska, Arizona, Arkansas, California, Colorado, Connecticut, Delaware, Florida, Georgia, Hawaii
+  Idaho, Illinois, Indiana, Iowa, Kansas, Kentucky, Louisiana, Maine, Maryland, Massachusetts, Michigan, Minnesota
+  Mississippi, Missouri, Montana, Nebraska, Nevada, New Hampshire, New Jersey, New Mexico, New York, North Carolina
+  North Dakota, Ohio, Oklahoma, Oregon, Pennsylvania, Rhode Island, South Carolina, South Dakota, Tennessee, Texas
+  Utah, Vermont, Virginia, Washington, West Virginia, Wisconsin, Wyoming`)}$`,
+  'i',
+);
