@@ -44,6 +44,8 @@ export async function getTodayOverview(
 }
 
 export interface ProgressOverview {
+  /** Those that progress can be shown for. */
+  protocols: { id: string; name: string }[];
   hasAnswers: boolean;
   status: DayStatus;
   totals: Totals;
@@ -59,6 +61,7 @@ export async function getProgressOverview(
   today: LocalDate,
 ): Promise<ProgressOverview> {
   return {
+    protocols: await db.all('SELECT id, name FROM protocol WHERE replacesId IS NULL ORDER BY isSample, name'),
     hasAnswers: await hasAnswers(db, scope.protocolId),
     status: await getDayStatus(db, today),
     totals: await getCoverage(db, scope),

@@ -51,6 +51,19 @@ export async function getCoverage(db: SqlReader, scope: StudyScope): Promise<Tot
   return (await db.first<Totals>(sql, keyOf(scope)))!;
 }
 
+/** By protocol id, in one read. A protocol with no section in study is absent. */
+export async function getCoverageByProtocol(
+  db: SqlReader,
+  level: StudyLevel,
+): Promise<Map<string, Coverage>> {
+  const rows = await db.all<Coverage & { scope: string }>(
+    `SELECT scope, sum(unseen) AS unseen, sum(learning) AS learning, sum(known) AS known
+     FROM categoryTotal WHERE scope <> '' AND tier = ? GROUP BY scope`,
+    [tierOfLearner(level)],
+  );
+  return new Map(rows.map(({ scope, ...coverage }) => [scope, coverage]));
+}
+
 export async function listCategoryTotals(
   db: SqlReader,
   scope: StudyScope,

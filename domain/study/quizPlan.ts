@@ -23,21 +23,19 @@ export function dailyQuizLength(answeredToday: number, dailyGoal: number): numbe
   return left <= 0 ? QUIZ_LENGTH.usual : Math.min(LONGEST_DAILY_QUIZ, Math.max(QUIZ_LENGTH.min, left));
 }
 
-/** Adds candidates in their order until there are `count`, passing over any that would spoil another. */
+/** Adds candidates in their order until there are `count`, passing over any that clashes with one already in. */
 export function addCandidates<Asked extends Placed>(
   chosen: Candidate<Asked>[],
   candidates: Candidate<Asked>[],
   count: number,
-  givesAway: (a: Asked, b: Asked) => boolean,
+  clash: (a: Asked, b: Asked) => boolean,
 ): Candidate<Asked>[] {
   const plan = [...chosen];
   for (const candidate of candidates) {
     if (plan.length >= count) break;
     const next = candidate.question;
-    const clashes = plan.some(
-      ({ question }) => question.id === next.id || givesAway(question, next) || givesAway(next, question),
-    );
-    if (!clashes) plan.push(candidate);
+    const spoilt = plan.some(({ question }) => question.id === next.id || clash(question, next));
+    if (!spoilt) plan.push(candidate);
   }
   return plan;
 }

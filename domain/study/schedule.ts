@@ -17,8 +17,8 @@ export interface Schedule {
 const KNOWN_STABILITY_DAYS = 7;
 
 const algorithm = new FSRSAlgorithm({
-  // At FSRS's usual 0.9, reviews alone fill ten answers a day, and most of a protocol is never reached.
-  request_retention: 0.85,
+  // Any higher, and reviews take so many of ten answers a day that much of a protocol is never reached.
+  request_retention: 0.8,
   maximum_interval: 180,
   enable_short_term: false,
   enable_fuzz: false,

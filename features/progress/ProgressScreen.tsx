@@ -20,7 +20,6 @@ import { counted } from '@/domain/plural';
 import { percentOf } from '@/domain/study/weakness';
 import { goHome } from '@/hooks/goBack';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useProtocols } from '@/hooks/useProtocols';
 import { useStartQuiz } from '@/hooks/useStartQuiz';
 import { useToday } from '@/hooks/useToday';
 import { getProgressOverview } from '@/repositories/overviews';
@@ -48,11 +47,10 @@ export function ProgressScreen({ firstProtocolId }: { firstProtocolId: string | 
       keepPrevious: true,
     },
   );
-  const protocols = (useProtocols().data ?? []).filter(({ replacesId }) => !replacesId);
   const start = useStartQuiz();
   if (!query.data) return <PendingScreen title="Progress" query={query} />;
 
-  const { hasAnswers, status, totals, categories, weakest, days, dueThisWeek } = query.data;
+  const { protocols, hasAnswers, status, totals, categories, weakest, days, dueThisWeek } = query.data;
   const several = protocols.length > 1;
   const named = several ? protocols.find(({ id }) => id === protocolId) : protocols[0];
   const namesProtocols = several && !protocolId;

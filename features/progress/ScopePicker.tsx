@@ -11,7 +11,7 @@ import type { Protocol } from '@/domain/protocol/model';
 import { usePalette } from '@/theme';
 
 interface ScopePickerProps {
-  protocols: Protocol[];
+  protocols: Pick<Protocol, 'id' | 'name'>[];
   protocolId: string | null;
   onChange: (protocolId: string | null) => void;
 }
