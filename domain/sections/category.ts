@@ -1,7 +1,8 @@
 import { findKnownDrugs } from '@/domain/facts/drugs';
 import { CATEGORIES, type Category } from '@/domain/protocol/model';
 
-import { isDrugName } from './titleScore';
+import { anyOf, CLINICAL_TOPIC } from './vocabulary';
+import { isDrugName } from './wording';
 
 export interface CategoryEvidence {
   title: string;
@@ -14,14 +15,7 @@ export interface CategoryEvidence {
 type Scores = Record<Category, number>;
 type Vocabulary = Record<Category, RegExp>;
 
-const words = (list: string): RegExp =>
-  new RegExp(
-    `\\b(?:${list
-      .trim()
-      .split(/\s*[,\n]\s*/)
-      .join('|')})`,
-    'gi',
-  );
+const words = (list: string): RegExp => new RegExp(`\\b${anyOf(list)}`, 'gi');
 
 const IN_LABELS: Vocabulary = {
   Treatment: words(
@@ -33,12 +27,7 @@ const IN_LABELS: Vocabulary = {
 };
 
 const IN_TITLES: Vocabulary = {
-  Treatment:
-    words(`pain\\b, arrest, \\w*cardia\\b, asystole, pea\\b, v-?fib, fibrillation, dysrhythm, arrhythm, coronary, ischemi, shock, sepsis
-    stroke, seizure, syncope, altered, diabet, \\w+glycemi, \\w+thermi, \\w+kalemi, \\w+tension, allerg, anaphyla, asthma, copd, distress, edema, dyspnea
-    respiratory, croup, overdose, poison, ingestion, toxic, exposure, burns?\\b, trauma, injur, hemorrhag, bleed, epistaxis, bites?\\b, stings?\\b
-    envenom, drown, submersion, heat\\b, nausea, vomit, fever, childbirth, obstetric, pregnan, labor\\b, \\w*eclampsia, newborn, neonat, resuscitation
-    behavior, psychiatric, agitat, delirium, emergenc(?:y$|ies), obstruction, syndrome, failure, illness, unexplained, (?:routine|universal|general) \\w* ?care, rosc\\b, inhalation`),
+  Treatment: new RegExp(CLINICAL_TOPIC, 'gi'),
   Medication: words('medications?\\b, drugs?\\b, formulary, dos(?:e|es|age|ing)\\b, drips?\\b'),
   Procedure:
     words(`procedure, skill, intubat, \\w+otomy, \\w+ostomy, \\w+scopy, \\w+graphy, oximetry, decompression, cpap, bipap, positive (?:airway )?pressure

@@ -4,6 +4,7 @@ import type { Population } from '@/domain/protocol/passage';
 
 import { findChapters } from './chapters';
 import { findHeadings, type Heading } from './headings';
+import { favourHouseStyle } from './houseStyle';
 import { addListedTitles } from './listedTitles';
 import { findListings } from './listings';
 import { findPageCounter, LONGEST_PROTOCOL, type PageCounter } from './pageCounter';
@@ -51,17 +52,12 @@ export function gatherEvidence(layouts: PageLayout[]): PageEvidence[] {
   const headings = findHeadings(layouts);
   const roles = findPageRoles(layouts, headings);
   const listings = findListings(layouts, roles, headings.byPage);
-  const scored = addListedTitles(
-    listings,
-    layouts,
-    roles,
-    scoreHeadings(
-      layouts,
-      headings,
-      listings,
-      roles.map((role) => role === 'study'),
-    ),
+  const alone = layouts.map((layout, index) =>
+    roles[index] === 'study'
+      ? scoreHeadings(headings.byPage[index]!, layout, headings.bodySize, listings)
+      : [],
   );
+  const scored = addListedTitles(listings, layouts, roles, favourHouseStyle(alone));
   const chapters = findChapters(layouts, roles);
   const codes = headings.byPage.map(codeOn);
   const uses = new Map<string | null, number>();

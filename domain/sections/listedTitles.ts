@@ -2,8 +2,9 @@ import type { PageLayout } from '@/domain/layout/pageLayout';
 
 import type { Listing } from './contents';
 import type { PageRole } from './pageRoles';
-import { bestOf, scoreWording, TITLE_SCORE, type Listings, type ScoredHeading } from './titleScore';
+import { bestOf, TITLE_SCORE, type Listings, type ScoredHeading } from './titleScore';
 import { likeness } from './titleText';
+import { scoreWording } from './wording';
 
 /** Contents go stale by a page or two. */
 const DRIFT = 3;

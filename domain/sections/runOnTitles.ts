@@ -1,6 +1,7 @@
 import type { PageEvidence } from './evidence';
-import { bestOf, isDrugName, sameStyle, scoreWording, type ScoredHeading } from './titleScore';
+import { bestOf, sameStyle, TITLE_SCORE, type ScoredHeading } from './titleScore';
 import { saysContinued } from './titleText';
+import { isDrugName, scoreWording } from './wording';
 
 const SHORT_DOCUMENT = 6;
 
@@ -10,6 +11,13 @@ const readsAsTitle = (heading: ScoredHeading): boolean =>
   !heading.sideways &&
   scoreWording(heading) >= -1 &&
   !saysContinued(heading.printed);
+
+const isRunningProtocolTitle = ({ zone, pages, runs, score, title }: ScoredHeading): boolean =>
+  zone === 'head' &&
+  pages > runs &&
+  score >= TITLE_SCORE &&
+  !isDrugName(title) &&
+  !/medic|drug|formul|pharm/i.test(title);
 
 /** The style that most often wins its page, and the larger of two that tie. */
 function commonestTitleStyle(pages: ScoredHeading[][]): ScoredHeading | undefined {
@@ -34,9 +42,11 @@ export function findRunOnTitles(pages: PageEvidence[]): Set<ScoredHeading> {
     .map((page) => page.headings.filter((heading) => heading.zone !== 'foot'));
   const all = free.flat();
 
-  const monographs = all.filter(
-    (heading) => heading.opens && readsAsTitle(heading) && isDrugName(heading.title),
-  );
+  // Inside a protocol that heads each of its pages, a drug is only a part of it.
+  const monographs = free
+    .filter((headings) => !headings.some(isRunningProtocolTitle))
+    .flat()
+    .filter((heading) => heading.opens && readsAsTitle(heading) && isDrugName(heading.title));
   const titles = new Set(monographs.length >= 3 ? monographs : []);
 
   const style = commonestTitleStyle(free);

@@ -1,7 +1,8 @@
 import type { PageEvidence } from './evidence';
+import { samePlace } from './houseStyle';
 import type { PageCounter } from './pageCounter';
 import { findRunOnTitles } from './runOnTitles';
-import { bestOf, samePlace, TITLE_SCORE, type ScoredHeading } from './titleScore';
+import { bestOf, TITLE_SCORE, type ScoredHeading } from './titleScore';
 import { figuresIn, likeness, saysContinued } from './titleText';
 
 /** Where a section begins, or a stretch that is left out. */

@@ -24,7 +24,7 @@ export function bareTitle(printed: string): string {
   title = title
     .replace(LABELLED_CODE, '')
     .replace(KIND_LABEL, '')
-    .replace(/[†‡*]/g, '')
+    .replace(/[†‡*]|[¹²³⁴-⁹]+$/g, '')
     .replace(TRAILING_CODE, '');
   if (!NOT_A_CODE.test(title)) title = title.replace(LEADING_CODE, '');
   return title.replace(/^[^\p{L}\d("“]+|[\s:*–—,.-]+$/gu, '');

@@ -1,12 +1,12 @@
 /** The words of EMS documents in general. Nothing here names an agency or one of its titles. */
 
-const anyOf = (phrases: string): string =>
+export const anyOf = (phrases: string): string =>
   `(?:${phrases
     .trim()
     .split(/\s*[,\n]\s*/)
     .join('|')})`;
 const wholly = (phrases: string): RegExp =>
-  new RegExp(`^${anyOf(phrases)}(?:(?: ?[/&,-] ?| and | or | )${anyOf(phrases)})*$`, 'i');
+  new RegExp(`^${anyOf(phrases)}(?:(?: ?[/&,–—-] ?| and | or | )${anyOf(phrases)})*$`, 'i');
 
 const OPENERS = `purpose, authority, (?:clinical )?indications?, class, classification, actions?, history, background
   pharmacologic(?:al)?(?: category| effects?)?, pharmacology, mechanism of action, description, overview, aliases
@@ -31,13 +31,24 @@ export const KIND_OF_DOCUMENT = wholly(`
   patient care, pre-?hospital(?: care)?, field, clinical, adult, pediatric, general, medical, ems, als, bls, skills?
   operations?, operational, administrative, state(?:wide)?, regional, appendix, program, reference`);
 
-/** Dates, numbers, signatures and addresses around the edge of a page. */
-export const PAPERWORK =
-  /^(?:effective|revis(?:ed|ion)|rev\b|review(?:ed)?\b|approv(?:ed|al)(?: by\b| date|:|$)|initial date|issued?\b|dated?\b|last |next review|original date|updated?\b|supersedes|implement(?:ed|ation date)|version|page\b|number\b|signature|signed|adopted|copyright)|\b(?:M\.D\.|, MD\b|, DO\b|medical director$|signature on file|www\.|https?:)|@|©|\d{1,2}\/\d{1,2}\/\d{2}|\b(?:january|february|march|april|may|june|july|august|september|october|november|december),? (?:\d{1,2},? )?\d{4}/i;
+const STAMP =
+  anyOf(`effective, revis(?:ed|ion), rev\\.?, review(?:ed)?, approv(?:ed|al), issued?, dated?, updated?, supersedes
+  implement(?:ed|ation), version, page, number, signature, signed, adopted, copyright`);
+const MONTH = anyOf(
+  'january, february, march, april, may, june, july, august, september, october, november, december',
+);
 
-/** Ends the name of a body that issues protocols. */
+/** Dates, numbers, signatures and addresses around the edge of a page. */
+export const PAPERWORK = new RegExp(
+  anyOf(`^(?:(?:last|next|initial|original) )?${STAMP}(?: (?:date|by|on)\\b| ?[:#\\d]|$)
+    \\bM\\.D\\., \\x2c (?:MD\\b|DO$), medical director$, signature on file, www\\., https?:, @, ©
+    \\d\\/\\d\\d?\\/\\d\\d, \\b${MONTH}\\W+(?:\\d\\d?\\W+)?\\d{4}`),
+  'i',
+);
+
+/** Part of the name of a body that issues protocols. */
 export const ORGANISATION =
-  /\b(?:county|agency|department|dept\.|bureau|division of|office of|state of|city of|region(?:al)? \w+ council|public health|health services|emergency medical services|ems (?:authority|system|region|council|division|program)$|fire(?: &| and|-|\/)? ?(?:rescue|district|ems)|ambulance (?:service|district))\b/i;
+  /\b(?:county|agency(?! [a-z])|(?<!emergency )department|dept\.|bureau|division of|office of|state of|city of|region(?:al)? \w+ council|public health|health services|emergency medical services|ems (?:authority|system|region|council|division|program)$|fire(?: &| and|-|\/)? ?(?:rescue|district|ems)|ambulance (?:service|district))\b/i;
 
 export const CONTENTS_TITLE =
   /^(?:.{0,40} )?table of contents?(?: .{0,30})?$|^(?:(?:section|chapter) )?contents$|^(?:(?:.{0,30} )?(?:protocols?|procedures?|polic(?:y|ies)|medications?|drugs?|section|alphabetical|guidelines?) )?index$/i;
@@ -56,5 +67,15 @@ export const STATE = new RegExp(
   Mississippi, Missouri, Montana, Nebraska, Nevada, New Hampshire, New Jersey, New Mexico, New York, North Carolina
   North Dakota, Ohio, Oklahoma, Oregon, Pennsylvania, Rhode Island, South Carolina, South Dakota, Tennessee, Texas
   Utah, Vermont, Virginia, Washington, West Virginia, Wisconsin, Wyoming`)}$`,
+  'i',
+);
+
+/** What a treatment protocol may be about. */
+export const CLINICAL_TOPIC = new RegExp(
+  `\\b${anyOf(`pain\\b, arrest, \\w*cardia\\b, asystole, pea\\b, v-?fib, fibrillation, dysrhythm, arrhythm, coronary, ischemi, shock, sepsis
+    stroke, seizure, syncope, altered, diabet, \\w+glycemi, \\w+thermi, \\w+kalemi, \\w+tension, allerg, anaphyla, asthma, copd, distress, edema, dyspnea
+    respiratory, croup, overdose, poison, ingestion, toxic, exposure, burns?\\b, trauma, injur, hemorrhag, bleed, epistaxis, bites?\\b, stings?\\b
+    envenom, drown, submersion, heat\\b, nausea, vomit, fever, childbirth, obstetric, pregnan, labor\\b, \\w*eclampsia, newborn, neonat, resuscitation
+    behavior, psychiatric, agitat, delirium, emergenc(?:y$|ies), obstruction, syndrome, failure, illness, unexplained, (?:routine|universal|general) \\w* ?care, rosc\\b, inhalation`)}`,
   'i',
 );
