@@ -119,3 +119,10 @@ export function withoutReadings(raw: string): string {
       ' ',
     );
 }
+
+export function namesMeasure(text: string, measure: Measure): boolean {
+  return (
+    plain(text).search(MEASURES[measure]) >= 0 ||
+    findReadings(text).some((found) => found.measure === measure)
+  );
+}

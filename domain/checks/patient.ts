@@ -1,0 +1,68 @@
+import { levelsMeet, populationsMeet } from '@/domain/facts/audience';
+import { findBounds, isBand, isBound, within, withoutReadings, type Reading } from '@/domain/facts/bounds';
+import { sameDrug } from '@/domain/facts/drugs';
+import type { Fact } from '@/domain/facts/fact';
+import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
+import { isNegated, keywords, plain } from '@/domain/facts/words';
+
+import { foreignWords } from './caseFaults';
+import type { Hearing } from './claim';
+import { breaks, clausesOf } from './meets';
+
+export function contraindicationsTo(fact: Fact, section: SectionFacts): Fact[] {
+  const subject = isAboutOrder(fact) ? fact.subject : section.context.title;
+  return section.facts.filter(
+    (other) =>
+      other.kind === 'contraindication' &&
+      sameDrug(other.subject, subject) &&
+      levelsMeet(other.level, fact.level) &&
+      populationsMeet(other.scope.population, fact.scope.population),
+  );
+}
+
+/** The values at which an order is forbidden. */
+export function forbiddenFor(fact: Fact, section: SectionFacts): Reading[] {
+  return contraindicationsTo(fact, section).flatMap((other) =>
+    findBounds(other.list ? other.passage.text : other.answer),
+  );
+}
+
+/** What an order asks of the patient outside its conditions: "as long as …", "must be …", a column's age limit. */
+export function requiredFor(fact: Fact, section: SectionFacts): Reading[] {
+  const { passage } = fact.order ?? fact;
+  const nested = section.context.passages.filter(({ parent }) => parent === passage.ordinal);
+  const provisos = [passage, ...nested].flatMap(
+    ({ text }) =>
+      plain(text).match(
+        /\b(?:as long as|must be|must have|provided)\b.*?(?:\. |$)|\bB\/?P must\b.*?(?:\. |$)/gi,
+      ) ?? [],
+  );
+  const ages = passage.headings.flatMap(findBounds).filter(({ measure }) => measure === 'age');
+  return [...provisos.flatMap(findBounds).filter((bound) => !isBand(bound)), ...ages];
+}
+
+/** Whether the stem's patient may have what the fact orders, by all that the section says. */
+export function patientFault(fact: Fact, { stem, section }: Hearing): string | null {
+  if (fact.list || !isAboutOrder(fact)) return null;
+  if (requiredFor(fact, section).some((bound) => breaks(bound, stem)))
+    return 'The patient is outside the limits of the order';
+  const values = stem.readings.filter((reading) => !isBound(reading));
+  if (forbiddenFor(fact, section).some((bound) => values.some((value) => within(value, bound))))
+    return "The patient's figures are a contraindication";
+
+  const affirmed = clausesOf(stem.story).filter((clause) => !isNegated(clause));
+  const isAllergic = affirmed.some(
+    (clause) =>
+      /allerg/i.test(clause) &&
+      section.findDrugs(clause).some(({ name }) => name === fact.subject) &&
+      !/\b(?:what|which|how|dose)\b/i.test(clause),
+  );
+  const expected = [section.context.title, fact.subject, ...fact.scope.conditions].join(' ');
+  const history = foreignWords(withoutReadings(affirmed.join('. ')), expected);
+  const barred = contraindicationsTo(fact, section).flatMap((other) =>
+    keywords(other.list ? other.passage.text : other.answer),
+  );
+  return isAllergic || history.some((word) => barred.includes(word))
+    ? 'The patient has a contraindication'
+    : null;
+}

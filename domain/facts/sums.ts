@@ -1,0 +1,68 @@
+import { levelsMeet, populationsMeet } from './audience';
+import { sameDrug } from './drugs';
+import type { Fact } from './fact';
+import { dimensionOf, inBaseUnits, rounded, single, type Amount } from './quantity';
+import type { SectionFacts } from './readSection';
+import { routesMeet } from './routes';
+import { coverage } from './words';
+
+export function isPerKilogram({ amount, kind }: Fact): boolean {
+  return kind === 'dose' && amount?.per === '/kg' && amount.low === amount.high;
+}
+
+/** An amount's upper end, in another amount's unit. */
+export function inUnitOf(amount: Amount, other: Amount): number {
+  return rounded(inBaseUnits(amount)[1] / inBaseUnits(single(1, other.unit))[1]);
+}
+
+function fixedAmounts(dose: Fact, section: SectionFacts): Fact[] {
+  return section.facts.filter(
+    ({ amount, subject, routes }) =>
+      amount?.per === '' &&
+      dose.amount &&
+      dimensionOf(amount) === dimensionOf(dose.amount) &&
+      sameDrug(subject, dose.subject) &&
+      routesMeet(routes, dose.routes),
+  );
+}
+
+/** The maximum printed with a dose, in its passage or under it. */
+export function ownCap(dose: Fact, section: SectionFacts): Fact | undefined {
+  const isOwn = ({ kind, order }: Fact): boolean =>
+    kind === 'max' && order?.passage === dose.passage && order.span.start === dose.span.start;
+  const size = ({ amount }: Fact): number => (amount ? inBaseUnits(amount)[1] : Infinity);
+  return fixedAmounts(dose, section)
+    .filter(isOwn)
+    .sort((a, b) => size(a) - size(b))[0];
+}
+
+/** The most that a weight-based dose may come to, in its own unit, by everything in the section. */
+export function ceilingOf(dose: Fact, section: SectionFacts): number {
+  const own = ownCap(dose, section);
+  const sameCase = (other: Fact): boolean =>
+    coverage(other.scope.conditions.join(' '), dose.scope.conditions.join(' ')) === 1;
+  const limits = fixedAmounts(dose, section).filter((other) => {
+    // A dose with its own maximum is not bound by one set for another case.
+    if (own && !sameCase(other) && other !== own) return false;
+    const isAdults = dose.scope.population === 'pediatric' && other.scope.population !== 'pediatric';
+    if (other.kind === 'dose') return isAdults && other.turn !== 'repeat' && !other.aside;
+    const isMine =
+      populationsMeet(other.scope.population, dose.scope.population) && levelsMeet(other.level, dose.level);
+    return other.kind === 'max' && (isAdults || isMine);
+  });
+  return Math.min(
+    ...limits.map(({ amount }) => (amount && dose.amount ? inUnitOf(amount, dose.amount) : Infinity)),
+  );
+}
+
+/** The least that it may come to: "minimum dose 0.1 mg". */
+export function hasFloor(dose: Fact, section: SectionFacts): boolean {
+  const near = section.context.passages.filter(
+    (p) => p === dose.passage || p.parent === dose.passage.ordinal,
+  );
+  return near.some(({ text }) => /\bminimum\b|\bmin\.? (?:single )?dose|\(min\b|\bround/i.test(text));
+}
+
+export function sumOf({ perKg, weightKg, max }: { perKg: number; weightKg: number; max?: number }): number {
+  return Math.min(rounded(perKg * weightKg), max ?? Infinity);
+}

@@ -1,0 +1,207 @@
+import { findBounds, isBand } from '@/domain/facts/bounds';
+import { FLUIDS, SHOCKS } from '@/domain/facts/drugNames';
+import { sameDrug } from '@/domain/facts/drugs';
+import type { Fact } from '@/domain/facts/fact';
+import { formatAmount, single } from '@/domain/facts/quantity';
+import type { SectionFacts } from '@/domain/facts/readSection';
+import { REPEAT_COUNTS } from '@/domain/facts/roles';
+import { findRoutes, ROUTE_NAMES, type Route } from '@/domain/facts/routes';
+import { isPerKilogram } from '@/domain/facts/sums';
+import { shuffled, type Random } from '@/domain/random';
+
+import type { Ask, Draft } from './draft';
+import { bandsOf, described, patientsFor } from './patients';
+import { capitalised } from './prose';
+import { isOnlyFigures, settingOf, staged, subjectName } from './setting';
+import { workSum } from './sum';
+import { statedAmounts, wrongAmounts } from './wrongFigures';
+import { wrongWords } from './wrongWords';
+
+const TRUE_FALSE_SHARE = 0.2;
+const SUM_SHARE = 0.55;
+
+export function routeWords({ routes }: Fact): string {
+  const names = routes.map((route) => ({ PO: 'oral', SL: 'sublingual' })[route as string] ?? route);
+  return names.join('/').replace(/^IN$/, 'intranasal');
+}
+
+/** "the initial IV/IO dose of adenosine" */
+export function nameOfAmount(fact: Fact, section: SectionFacts): string {
+  const subject = fact.subject ?? '';
+  const hasRepeatDose = section.facts.some(
+    (other) => other.turn === 'repeat' && sameDrug(other.subject, subject),
+  );
+  const turn =
+    fact.turn === 'repeat' ? 'repeat' : (fact.turn || hasRepeatDose) && fact.kind === 'dose' ? 'initial' : '';
+  const size = fact.kind === 'max' ? `maximum ${fact.extent ?? ''} ${turn}` : turn;
+  const isRate = /min|hr/.test(fact.amount?.per ?? '');
+  let thing = `${routeWords(fact)} ${isRate ? 'infusion rate' : 'dose'} of ${subjectName(fact, section)}`;
+  if (SHOCKS.includes(subject)) thing = `energy for ${subject}`;
+  if (FLUIDS.includes(subject) && !isRate)
+    thing = subject === 'fluid bolus' ? 'fluid bolus volume' : `volume of ${subject}`;
+  return `the ${size} ${thing}`.replace(/ +/g, ' ');
+}
+
+const given = (fact: Fact, section: SectionFacts): string =>
+  fact.subject === 'fluid bolus'
+    ? 'the fluid bolus'
+    : `${routeWords(fact)} ${subjectName(fact, section)}`.trim();
+
+/** The question, and the statement that a figure completes. */
+export function wordingOf(
+  fact: Fact,
+  section: SectionFacts,
+): [question: string, statement: (figure: string) => string] {
+  const drug = given(fact, section);
+  if (fact.kind === 'interval')
+    return [
+      `what is the repeat interval for ${drug}?`,
+      (time) => `the repeat interval for ${drug} is ${time}.`,
+    ];
+  if (fact.kind === 'duration')
+    return [`over what time is ${drug} given?`, (time) => `${drug} is given over ${time}.`];
+  const name = nameOfAmount(fact, section);
+  return [`what is ${name}?`, (amount) => `${name} is ${amount}.`];
+}
+
+/** One patient inside the bands, in place of the bands themselves. Sums are worked for such a patient. */
+function vignettes(fact: Fact, section: SectionFacts, random: Random, wantsSum: boolean): Draft[] {
+  const isMet = (condition: string): boolean =>
+    isOnlyFigures(condition) && findBounds(condition).every(isBand);
+  const setting = settingOf(fact, section, isMet);
+  if (fact.scope.population === 'any' && !bandsOf(fact).length) return [];
+  const [question, statement] = wordingOf(fact, section);
+  const stated = statedAmounts(fact, section);
+  return patientsFor(fact, setting.patient, section, random).flatMap((patient): Draft[] => {
+    const stem = staged(
+      setting,
+      question,
+      described(
+        patient,
+        bandsOf(fact).some(({ measure }) => measure === 'age'),
+      ),
+    );
+    const sum = wantsSum ? workSum(fact, patient.kg, section) : null;
+    const right = sum?.dose ?? fact.amount;
+    if (!right) return [];
+    const sums = stated
+      .filter(({ per }) => per === '/kg')
+      .map(({ low, unit }) => single(low * patient.kg, unit));
+    const wrong = wrongAmounts(right, [...stated, ...sums], random).map(formatAmount);
+    const explanation = `For this patient, ${statement(fact.answer)}`;
+    return [{ stem, answer: formatAmount(right), wrong, explanation, ...sum }];
+  });
+}
+
+/** "q5 min" is read more surely as a whole statement than as a figure picked out of it. */
+const isShorthand = ({ passage, span }: Fact): boolean => /[a-z]/i.test(passage.text[span.start - 1] ?? '');
+
+export const askAmount: Ask = (fact, section, random) => {
+  if (!fact.amount) return [];
+  const [question, statement] = wordingOf(fact, section);
+  const setting = settingOf(fact, section);
+  const [form, truth] = [random(), random() < 0.5];
+  const wrong = wrongAmounts(fact.amount, statedAmounts(fact, section), random).map(formatAmount);
+  const explanation = capitalised(statement(fact.answer));
+  const choice = { stem: staged(setting, question), answer: fact.answer, wrong, explanation };
+  const said = truth ? fact.answer : shuffled(wrong, random)[0];
+  const trueFalse = said ? [{ stem: staged(setting, statement(said)), truth, explanation }] : [];
+  if (isShorthand(fact)) return trueFalse;
+  const wantsSum = isPerKilogram(fact) && (form > 1 - SUM_SHARE || bandsOf(fact).length > 0);
+  const forOnePatient =
+    wantsSum || (fact.kind === 'dose' && bandsOf(fact).length)
+      ? vignettes(fact, section, random, wantsSum)
+      : [];
+  return [...forOnePatient, ...(form < TRUE_FALSE_SHARE ? trueFalse : []), choice];
+};
+
+export const askRepeats: Ask = (fact, section) => {
+  const drug = given(fact, section);
+  const explanation =
+    fact.answer === REPEAT_COUNTS[0]
+      ? `The protocol allows no repeat of ${drug}.`
+      : `The protocol allows ${drug} to be repeated ${fact.answer.toLowerCase()}.`;
+  const wrong = REPEAT_COUNTS.filter((count) => count !== fact.answer);
+  return [
+    {
+      stem: staged(settingOf(fact, section), `how many times may ${drug} be repeated?`),
+      answer: fact.answer,
+      wrong,
+      explanation,
+    },
+  ];
+};
+
+const EVERYDAY_ROUTES: Route[] = ['IV', 'IM', 'IN', 'PO', 'SL', 'nebulized', 'subcutaneous'];
+
+export const askRoute: Ask = (fact, section, random) => {
+  const mentions = section.placed.filter(
+    ({ text, drugAbove }) =>
+      drugAbove === fact.subject || section.findDrugs(text).some(({ name }) => name === fact.subject),
+  );
+  const inOrders = section.facts
+    .filter((other) => other.subject === fact.subject)
+    .flatMap(({ routes }) => routes);
+  const stated = [...inOrders, ...mentions.flatMap(({ text }) => findRoutes(text))];
+  const unused = EVERYDAY_ROUTES.filter(
+    (route) => !stated.includes(route) && (route !== 'IV' || !stated.includes('IO')),
+  );
+  // Most drugs go by vein, so asking about those would teach little.
+  const [route] = shuffled(
+    fact.routes.filter((one) => one !== 'IO' && (one !== 'IV' || fact.routes.includes('IM'))),
+    random,
+  );
+  if (!route || fact.forms.includes('auto-injector')) return [];
+  const drug = subjectName(fact, section);
+  const question =
+    fact.routes.length > 1
+      ? `which of these routes is approved for ${drug}?`
+      : `by which route is ${drug} given?`;
+  return [
+    {
+      stem: staged(settingOf(fact, section), question),
+      answer: ROUTE_NAMES[route],
+      wrong: shuffled(unused, random)
+        .slice(0, 3)
+        .map((one) => ROUTE_NAMES[one]),
+      explanation: `The protocol gives ${drug} by the ${routeWords(fact)} route.`,
+    },
+  ];
+};
+
+export const askDrug: Ask = (fact, section, random) => {
+  const setting = settingOf(fact, section);
+  if (section.context.category !== 'Treatment' || section.findDrugs(fact.scope.conditions.join('. ')).length)
+    return [];
+  return [
+    {
+      stem: staged(setting, 'which of these drugs does the protocol call for?'),
+      answer: capitalised(fact.answer),
+      wrong: wrongWords('drug', fact, section, random).map(capitalised),
+      explanation: `The protocol calls for ${fact.answer} here.`,
+    },
+  ];
+};
+
+export const askAuthority: Ask = (fact, section, random) => {
+  // "Further doses need a base order" would make either statement arguable.
+  if (
+    /additional|further|repeat/i.test(fact.passage.text) &&
+    fact.answer === 'base' &&
+    /\bBHP?O\b|order/i.test(fact.passage.text)
+  )
+    return [];
+  const drug = given(fact, section);
+  const saying = (authority: string): string =>
+    authority === 'base'
+      ? `${drug} requires a base or medical control order.`
+      : `${drug} may be given on standing order.`;
+  const said = random() < 0.5 ? 'base' : 'standing';
+  return [
+    {
+      stem: staged(settingOf(fact, section), saying(said)),
+      truth: said === fact.answer,
+      explanation: capitalised(saying(fact.answer)),
+    },
+  ];
+};

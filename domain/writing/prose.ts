@@ -1,0 +1,79 @@
+import { withSafeDoses } from '@/domain/facts/quantity';
+import { squeezed } from '@/domain/facts/words';
+
+const ACRONYM =
+  /^(?:[IVX]+|I[VOM]|[SD]?BP|HR|RR|CPR|CPAP|AED|E[CK]G|STEMI|ROSC|SVT|PEA|V[FT]|CHF|COPD|ACS|GCS|[AB]LS|A?EMT|A?LOC|AMS|T?BSA|OD|GI|CVA|TIA|AICD|VAD|BVM|ETT?|NG|OG|CO|MCI|TCP|QRS|WPW|BIAD|RSI|EMS|TXA|MI|AV|OB|DNR|POLST|MEDIC|ICP|SOB|BG|BS|MAP|CNS|NS|PO|SL)$/;
+const SMALL = /^(?:a|an|and|the|of|or|for|in|to|with|on)$/i;
+
+const isShouted = (text: string): boolean =>
+  (text.match(/\b[A-Z]{5,}\b/g) ?? []).some((word) => !ACRONYM.test(word));
+
+/** As it would stand inside a sentence. Acronyms keep their capitals. */
+export function inSentence(text: string): string {
+  const shouted = isShouted(text);
+  return text.replace(/[A-Za-z][A-Za-z0-9']*/g, (word, at: number) => {
+    const keeps =
+      ACRONYM.test(word) ||
+      (word.length === 1 && (at > 0 || word !== 'A')) ||
+      /^[AV]-$/.test(text.slice(at - 2, at));
+    const isPlainWord =
+      /^[A-Z][a-z']+$|^A$/.test(word) ||
+      ((shouted || /^(?:OR|AND|IF|NO|NOT|FOR)$/.test(word)) && /^[A-Z']+$/.test(word));
+    return isPlainWord && !keeps ? word.toLowerCase() : word;
+  });
+}
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function asTitle(text: string): string {
+  if (!isShouted(text) && /[a-z]/.test(text)) return text;
+  return text.replace(/[A-Za-z][A-Za-z']*/g, (word, at: number) => {
+    if (ACRONYM.test(word) || /[a-z]/.test(word)) return word;
+    return at > 0 && SMALL.test(word) ? word.toLowerCase() : capitalised(word.toLowerCase());
+  });
+}
+
+export function withArticle(noun: string): string {
+  return `${/^(?:[aeiou]|8|1[18]\b)/i.test(noun) ? 'an' : 'a'} ${noun}`;
+}
+
+const FULLER: [RegExp, string][] = [
+  [/[Ⓐ-ⓩ\uE000-\uF8FF]|\s*\((?:see|refer)[^()]*\)?/gi, ''],
+  [/\s*([<>≤≥])\s*/g, ' $1 '],
+  [/\( /g, '('],
+  [/\bpt\.?(?= )/gi, 'patient'],
+  [
+    /\b(if|when|unless|and|or|once|after|while) (patient|mother|infant|baby|child|rhythm|seizure)\b(?! [a-z]+s (?:is|are))/gi,
+    '$1 the $2',
+  ],
+  [
+    /\b(the patient) (on|in|unconscious|unresponsive|conscious|actively|hypotensive|still|not|unable|symptomatic|pregnant)\b(?! (?:has|is))/gi,
+    '$1 is $2',
+  ],
+  [/\b(the patient) (?=[<>≤≥]|over \d|under \d)/gi, '$1 is '],
+  [
+    /^if (?=(?:un)?(?:conscious|responsive|stable)\b(?:$| and| or| with)|hypo(?:tensive|glycemic)|symptomatic$|febrile$|wheezing$|pregnant|apneic|pulseless$|actively)/i,
+    'if the patient is ',
+  ],
+  [/^if no (signs|rales|pulses)\b(?!.*\b(?:is|are)\b)/i, 'if there are no $1'],
+  [/^if no (?!.*\b(?:is|are|can|has|available|present|noted|occurs)\b(?<!patient is))/i, 'if there is no '],
+  [/^if (?=unable)/i, 'if you are '],
+  [
+    /\b(SBP|B\/?P|HR|RR|SpO2|EtCO2|GCS|B[GS]|rate|pulse|pressure|glucose|temperature|age) (?=[<>≤≥]|(?:less|greater) than)/gi,
+    '$1 is ',
+  ],
+  [/\b(rales|pulses|symptoms) (?=not present|present|unresolved|absent)/i, '$1 are '],
+  [
+    /\b(access|pain|bleeding|IV|distress) (?=not (?:present|available)|unavailable|present$|available$|unresolved)/,
+    '$1 is ',
+  ],
+];
+
+/** A protocol's clipped condition, with its small words put back. */
+export function spelledOut(condition: string): string {
+  return squeezed(
+    FULLER.reduce((text, [from, to]) => text.replace(from, to), withSafeDoses(inSentence(condition))),
+  );
+}

@@ -1,0 +1,138 @@
+import { protocolName } from '@/domain/checks/stem';
+import { findBounds, isBand, withoutReadings } from '@/domain/facts/bounds';
+import { isClause } from '@/domain/facts/conditions';
+import { FLUIDS } from '@/domain/facts/drugNames';
+import type { Fact } from '@/domain/facts/fact';
+import type { SectionFacts } from '@/domain/facts/readSection';
+import { keywords } from '@/domain/facts/words';
+import type { PageLevel } from '@/domain/protocol/level';
+
+import { asTitle, capitalised, inSentence, spelledOut, withArticle } from './prose';
+
+const PROVIDERS: Record<PageLevel, string> = {
+  'First aid': 'a first aid provider',
+  BLS: 'a BLS provider',
+  EMT: 'an EMT',
+  AEMT: 'an AEMT',
+  ALS: 'an ALS provider',
+  Paramedic: 'a paramedic',
+};
+
+/** Something that a patient can be treated for. */
+const AILMENT =
+  /pain|fever|nausea|vomit|seizure|epilep|shock|arrest|burn|injur|trauma|bleed|hemorrhag|reaction|anaphyla|overdose|\bOD\b|poison|ingest|exposure|distress|wheez|spasm|asthma|COPD|croup|stridor|edema|failure|cardia\b|emia\b|tension|thermia|stroke|sepsis|fracture|bite|sting|wound|agitat|delirium|eclampsia|asystole|PEA|SVT|fib|tach|torsade|syndrome|amputat|obstruct|pneumo|altered|dehydrat|exhaustion|envenom|toxicity|symptoms|withdrawal|rhythm|hives|inhalation|evisceration|prolapse/i;
+const HAS_VERB = /\b(?:is|are|has|have|remains|persists|cannot|becomes)\b/i;
+
+/** The case that a stem must name, in pieces that read well. */
+export interface Setting {
+  /** "an ALS provider" */
+  provider: string | null;
+  /** "adult", "child", "newborn", "infant" or "patient". */
+  patient: string;
+  /** "for anaphylaxis", "with a crush injury" */
+  presentation: string;
+  /** "the Burns protocol (tar burns)". Null for a drug's own page with nothing to add. */
+  protocol: string | null;
+  /** "if there is no IV access" */
+  provisos: string[];
+}
+
+function patientNoun({ scope, passage }: Fact, title: string): string {
+  if (scope.population !== 'pediatric') return scope.population === 'adult' ? 'adult' : 'patient';
+  const around = [title, ...passage.headings, ...scope.conditions, passage.text].join(' ');
+  if (/neonat|newborn|newly born/i.test(around)) return 'newborn';
+  return /\binfants?\b/i.test(around) && !/child/i.test(around) ? 'infant' : 'child';
+}
+
+export function isOnlyFigures(condition: string): boolean {
+  return (
+    findBounds(condition).length > 0 &&
+    !keywords(withoutReadings(condition).replace(/pediatrics?|adults?|child\w*/gi, '')).length
+  );
+}
+
+/** `known` leaves out conditions that a patient's own figures already meet. */
+export function settingOf(
+  fact: Fact,
+  { context }: SectionFacts,
+  known: (condition: string) => boolean = () => false,
+): Setting {
+  const [ailments, labels, provisos, described]: [string[], string[], string[], string[]] = [[], [], [], []];
+  for (const condition of fact.scope.conditions.filter((text) => !known(text))) {
+    const text = spelledOut(condition)
+      .replace(/^(?:only )?(?:for|in) /, '')
+      .replace(/ (?:treatment|management)$/, '');
+    const person =
+      /^(?:an? |the |all )?(?:adult |pediatric )?(?:patients?|adults?|pediatrics|children) (?:is (?=[<>≤≥]))?(.*)/.exec(
+        text,
+      )?.[1];
+    if (condition === 'optional scope') labels.push(condition);
+    else if (isClause(text)) provisos.push(text.replace(/^only /, ''));
+    else if (person && /^(?:with|who|on|in|taking|experiencing)\b/.test(person)) described.push(person);
+    else if (isOnlyFigures(text) && findBounds(text).every(isBand))
+      provisos.push(`if the patient is ${(person ?? text).replace(/^(?:age is|weight|age) /, '')}`);
+    else if (
+      isOnlyFigures(text) ||
+      HAS_VERB.test(text.replace(/\b(?:that|who|which)\b.*|\(.*/, '')) ||
+      /^(?:no|unable)\b/.test(text)
+    )
+      provisos.push(spelledOut(`if ${text}`));
+    else if (/^with(?:out)? /.test(text)) described.push(text);
+    else (AILMENT.test(text) && ailments.length < 2 ? ailments : labels).push(text);
+  }
+  const [ailment, ...more] = ailments;
+  const name = asTitle(protocolName(context.title));
+  const kind = { Treatment: ' protocol', Procedure: ' procedure', Policy: ' policy', Medication: '' }[
+    context.category
+  ];
+  const notes = [...more, ...labels].join('; ').replace(/ \(([^()]*)\)/g, ', $1');
+  const source = kind ? `the ${name}${kind}` : null;
+  const presentation = [...described, ailment && `for ${ailment}`, !source && notes && `(${notes})`]
+    .filter(Boolean)
+    .join(' ');
+  return {
+    provider: fact.level && !fact.passage.doubts.includes('level') ? PROVIDERS[fact.level] : null,
+    patient: patientNoun(fact, context.title),
+    presentation,
+    protocol: source && (notes ? `${source} (${notes})` : source),
+    provisos,
+  };
+}
+
+export function provisosOf({ provisos }: Setting): string {
+  return provisos
+    .map((text, index) =>
+      index && provisos[index - 1]?.startsWith('if ')
+        ? text.replace(/^if /, 'and ')
+        : index
+          ? `and ${text}`
+          : text,
+    )
+    .join(' ');
+}
+
+/** Sets the scene, then asks. `question` starts in lower case. */
+export function staged(setting: Setting, question: string, patient = withArticle(setting.patient)): string {
+  const { provider, presentation, protocol } = setting;
+  const asked = [provisosOf(setting), question].filter(Boolean).join(', ');
+  if (!provider && !presentation && patient === 'a patient')
+    return capitalised(protocol ? `under ${protocol}, ${asked}` : asked);
+  if (!provider && !presentation && !protocol) return `For ${patient}, ${asked}`;
+  const scene = [
+    provider ? `As ${provider}, you are treating` : 'You are treating',
+    patient,
+    presentation,
+    protocol && `under ${protocol}`,
+  ];
+  return `${scene.filter(Boolean).join(' ')}. ${capitalised(asked)}`;
+}
+
+/** "push-dose epinephrine (1:100,000)", or a procedure's name. */
+export function subjectName({ subject, forms, list }: Fact, { findDrugs }: SectionFacts): string {
+  if (!subject) return '';
+  if (list) return findDrugs(subject)[0]?.name ?? inSentence(protocolName(subject).replace(/^[\w ]+: /, ''));
+  const strength = forms.find((form) => /^\d/.test(form));
+  const name = FLUIDS[1] === subject ? 'IV fluid' : subject;
+  const device = ['auto-injector', 'paste'].find((form) => forms.includes(form));
+  return [forms.includes('push-dose') && 'push-dose', name, device, strength].filter(Boolean).join(' ');
+}

@@ -1,0 +1,31 @@
+import type { Fact } from '@/domain/facts/fact';
+import { formatAmount, single, type Amount } from '@/domain/facts/quantity';
+import type { SectionFacts } from '@/domain/facts/readSection';
+import { isPerKilogram, ownCap, sumOf } from '@/domain/facts/sums';
+import type { QuestionItem } from '@/domain/generation/contract';
+
+import { quoteFor } from './quoteFor';
+
+export interface Sum {
+  dose: Amount;
+  computed: NonNullable<QuestionItem['computed']>;
+  /** Takes in the maximum. */
+  quote: string;
+  explanation: string;
+}
+
+/** A weight-based dose worked out for one patient, under the maximum printed with it. */
+export function workSum(fact: Fact, weightKg: number, section: SectionFacts): Sum | null {
+  const { amount } = fact;
+  if (!amount || !isPerKilogram(fact)) return null;
+  const cap = ownCap(fact, section);
+  const max = cap?.amount?.unit === amount.unit ? cap.amount.high : undefined;
+  const computed = { perKg: amount.low, weightKg, ...(max !== undefined && { max }) };
+  const [product, dose] = [single(amount.low * weightKg, amount.unit), single(sumOf(computed), amount.unit)];
+  const working = `${fact.answer} × ${weightKg} kg = ${formatAmount(product)}`;
+  const explanation =
+    dose.low < product.low
+      ? `${working}, which is above the maximum, so the dose is ${formatAmount(dose)}.`
+      : `${working}.`;
+  return { dose, computed, quote: quoteFor(fact, section, cap), explanation };
+}
