@@ -15,6 +15,7 @@ export interface Box extends Rect {
 const WALLS_TRIED = 4;
 /** Double borders and spaced cells leave this much between neighbours. */
 const CELL_SPACING = 4.5;
+const TALLEST_EMPTY_ROW = 60;
 
 function enclosure(span: Span, { level, upright }: Walls): Omit<Box, 'spans' | 'boxes'> | null {
   const x = middleX(span);
@@ -83,7 +84,7 @@ function adjoin(a: Box, b: Box): boolean {
   const down = overlapY(a, b);
   if (Math.min(across, down) > -CELL_SPACING && Math.max(across, down) > CELL_SPACING) return true;
   // Empty cells may lie between them.
-  return a.sides.some((side) => b.sides.includes(side));
+  return down > -TALLEST_EMPTY_ROW && a.sides.some((side) => b.sides.includes(side));
 }
 
 /** Boxes that share borders, each group in reading order. */

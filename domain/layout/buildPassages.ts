@@ -1,6 +1,8 @@
+import type { PageLevel } from '@/domain/protocol/level';
 import type { Population } from '@/domain/protocol/passage';
 import { partsOf } from './blocks';
-import type { Line, PageLayout } from './pageLayout';
+import { levelOfLabel } from './levels';
+import type { Item, Line, PageLayout } from './pageLayout';
 import { populationOfTitle } from './population';
 import { newFlow, readFlow } from './readFlow';
 import { Reading, type PlacedPassage, type SectionStart } from './reading';
@@ -9,10 +11,26 @@ import { OPEN_SCOPE } from './scope';
 
 export type { PlacedPassage, SectionStart };
 
+const FEWEST_CHART_BOXES = 3;
+
 function commonestSize(lines: Line[]): number {
   const letters = new Map<number, number>();
   for (const { size, text } of lines) letters.set(size, (letters.get(size) ?? 0) + text.length);
   return [...letters].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 0;
+}
+
+function countLinked(items: Item[]): number {
+  const tables = items.filter((item) => typeof item !== 'number');
+  return tables.reduce(
+    (count, { linked, cells }) => count + (linked ? 1 : 0) + countLinked(cells.flatMap((cell) => cell.items)),
+    0,
+  );
+}
+
+function chartOn({ body, lines }: PageLayout): Reading['chart'] {
+  const linked = countLinked(body);
+  if (linked > 0 && lines.filter((line) => /^(yes|no)$/i.test(line.text)).length >= 2) return 'decisions';
+  return linked >= FEWEST_CHART_BOXES ? 'steps' : null;
 }
 
 /** "Adult Treatment Protocols" at the foot of each page. */
@@ -22,6 +40,14 @@ function populationOfMargins(lines: Line[]): Population {
     .filter((line) => line.length <= 60)
     .join(' | ');
   return /adult|p(a?ediatric|eds)/i.test(text) ? populationOfTitle(text) : 'any';
+}
+
+/** "ALS Standing Orders" at the head of each page, where it names one level alone. */
+function levelOfMargins(lines: Line[]): PageLevel | null {
+  const levels = new Set(
+    lines.flatMap(({ text }) => (/\/|&|\band\b/.test(text) ? [] : (levelOfLabel(text) ?? []))),
+  );
+  return levels.size === 1 ? [...levels][0]! : null;
 }
 
 /**
@@ -38,7 +64,10 @@ export function buildPassages(
   for (const page of pages) {
     reading.page = page;
     reading.bodySize = commonestSize(page.lines.filter((line) => !running.has(line)));
-    reading.pagePopulation = populationOfMargins(page.lines.filter((line) => running.has(line)));
+    const margins = page.lines.filter((line) => running.has(line));
+    reading.pagePopulation = populationOfMargins(margins);
+    reading.pageLevel = levelOfMargins(margins);
+    reading.chart = chartOn(page);
     readFlow(reading, flow, partsOf(page, running), true);
   }
   reading.endSection();

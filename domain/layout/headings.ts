@@ -25,11 +25,11 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
     isBare &&
     (kind === 'level' ||
       kind === 'topic' ||
-      (kind === 'population' && (isSetOff || /^\S+( \S+)?$/.test(text))))
+      (kind === 'population' && (isSetOff || /^\S+( (dos\w+|patients?))?$/i.test(text))))
   ) {
     return !!isSetOff || !!next;
   }
-  if (!next) return isLarge;
+  if (!next) return isLarge || (!!block.bold && text.endsWith(':'));
 
   const below = firstBlockOf(next);
   const headsList =
@@ -43,12 +43,14 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
       (headsList || text.endsWith(':'))
     );
   if (INSTRUCTION.test(text) && !(needsOrder(text) && (headsList || text.endsWith(':')))) return false;
-  if (/[.!]$/.test(text) && !isLarge && text.length > 25) return false;
+  if (/[.!]$/.test(text) && !isLarge && text.length > 25 && !(block.bold && block.underlined)) return false;
   if (headsList) return true;
+  if (marker && text.length < 50 && (text.endsWith(':') || (block.bold && block.underlined))) return true;
   if (marker || text.length > LONGEST_HEADING) return isLarge;
   return (
     isLarge ||
     !!block.underlined ||
+    !!block.centred ||
     !below.bold ||
     !isBlock(next) ||
     text.endsWith(':') ||

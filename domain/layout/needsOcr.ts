@@ -1,15 +1,14 @@
 import type { RawPage, RawWord } from './rawPage';
-import { areaOf, holdsMiddleOf, type Rect } from './rect';
+import { areaOf, heightOf, holdsMiddleOf, type Rect } from './rect';
 import { UNREADABLE } from './symbols';
 
 export type OcrReason = 'no-text' | 'gibberish' | 'picture';
 
 const FEWEST_CHARACTERS = 20;
 /** Shares of the page, and of a picture. */
-const LARGE_PICTURE = 0.25;
+const LARGE_PICTURE = 0.2;
 const SPARSE_TEXT = 0.036;
-/** Letters drawn as outlines come to many small figures. */
-const MANY_FIGURES = 400;
+const FEWEST_DRAWN_LETTERS = 60;
 
 const characterCount = (words: RawWord[]): number => words.reduce((sum, word) => sum + word.text.length, 0);
 
@@ -50,6 +49,28 @@ function unreadPictures({ pictures, words, width, height }: RawPage): Rect[] {
   });
 }
 
+/** Text turned into outlines shows as small filled figures, set close along a line. Logos in the margins do not count. */
+function hasDrawnLetters({ shapes, height }: RawPage): boolean {
+  const figures = shapes.filter(
+    (shape) =>
+      shape.kind === 'figure' &&
+      !shape.outlined &&
+      heightOf(shape) < 16 &&
+      shape.top > height * 0.14 &&
+      shape.bottom < height * 0.88,
+  );
+  const inLine = figures.filter((figure, at) => {
+    const before = figures[at - 1];
+    return (
+      !!before &&
+      Math.abs(figure.bottom - before.bottom) < 3 &&
+      figure.left > before.left + 1 &&
+      figure.left - before.right < 6
+    );
+  });
+  return inLine.length >= FEWEST_DRAWN_LETTERS;
+}
+
 export function needsOcr(page: RawPage): OcrReason | false {
   const characters = characterCount(page.words);
   if (characters < FEWEST_CHARACTERS) return 'no-text';
@@ -59,6 +80,5 @@ export function needsOcr(page: RawPage): OcrReason | false {
   if (unreadable >= FEWEST_CHARACTERS || isScrambled(page.words)) return 'gibberish';
   const pictured = unreadPictures(page).reduce((sum, picture) => sum + areaOf(picture), 0);
   if (pictured > page.width * page.height * LARGE_PICTURE) return 'picture';
-  const figures = page.shapes.filter((shape) => shape.kind === 'figure' && areaOf(shape) < 200).length;
-  return figures > MANY_FIGURES && figures > characters ? 'picture' : false;
+  return hasDrawnLetters(page) ? 'picture' : false;
 }

@@ -12,6 +12,10 @@ const LONGEST_LABEL = 45;
 
 const isBold = (span: Span): boolean => span.words.every((word) => word.bold);
 
+const isLabel = (span: Span): boolean => spanText(span).endsWith(':');
+const share = (spans: Span[], test: (span: Span) => boolean): number =>
+  spans.filter(test).length / spans.length;
+
 /** Short labels on the left with their values beside them, as against columns that are each read to the end. */
 function readsAcross<T extends Rect>({ strips, gutters }: Run<T>): boolean {
   const edge = gutters[0]!.to;
@@ -22,19 +26,22 @@ function readsAcross<T extends Rect>({ strips, gutters }: Run<T>): boolean {
   const heads = strips[0]!.pieces.filter(isSpan);
   if (heads.length > 1 && heads.every((head) => namesAudience(kindOfHead(spanText(head))))) return false;
   if (labels.filter(hasMarker).length > labels.length / 3) return false;
-  const share = (spans: Span[], test: (span: Span) => boolean): number =>
-    spans.filter(test).length / spans.length;
   if (share(labels, (span) => spanText(span).length <= LONGEST_LABEL) < 0.9) return false;
-  if (share(labels, (span) => spanText(span).endsWith(':')) > 0.5)
-    return share(values, (span) => spanText(span).endsWith(':')) < 0.5;
+  const last = values.filter((span) => span.left >= gutters[gutters.length - 1]!.to - 1);
+  if (share(labels, isLabel) > 0.5) return share(last, isLabel) < 0.5;
   if (strips.length < 2) return false;
-  if (share(labels, isBold) > 0.6 && share(values, isBold) < 0.5) return true;
-  const aligned = share(labels, (label) => values.some((value) => Math.abs(value.bottom - label.bottom) < 2));
-  const wrapped = share(labels, (span) => /^[a-z]/.test(spanText(span)));
+  const aligned = share(labels, (label) =>
+    values.some((value) => Math.abs(value.bottom - label.bottom) < 2.5),
+  );
+  if (aligned > 0.6 && share(labels, isBold) > 0.6 && share(values, isBold) < 0.5) return true;
+  if (aligned < 0.8 || share(labels, (span) => /^[a-z]/.test(spanText(span))) >= 0.25) return false;
+  const letters = (spans: Span[]): number => spans.reduce((sum, span) => sum + spanText(span).length, 0);
   const figures = strips.filter((strip) =>
     strip.pieces.some((piece) => piece.left >= edge - 1 && /\d/.test(spanText(piece as Span))),
   );
-  return aligned > 0.8 && wrapped < 0.25 && figures.length >= labels.length * 0.6;
+  return (
+    figures.length >= labels.length * 0.6 || (gutters.length === 1 && letters(values) > letters(labels) * 2.5)
+  );
 }
 
 /** A row starts at its label, or at the widest gap above it when the label is set low in its row. */
@@ -63,9 +70,15 @@ function splitIntoRows<T extends Rect>({ strips, gutters }: Run<T>): Strip<T>[][
 }
 
 export function cutAtGutters<T extends Rect>(run: Run<T>): { across: boolean; cells: OpenCell<T>[] } {
-  const { strips, gutters } = run;
+  const { strips } = run;
   const bounds = boundsOf(strips);
   const across = readsAcross(run);
+  // Labels in the second column start a table of their own.
+  const second = strips
+    .flatMap((strip) => strip.pieces)
+    .filter(isSpan)
+    .filter((span) => span.left > run.gutters[0]!.from && span.right < (run.gutters[1]?.to ?? 0));
+  const gutters = across && share(second, isLabel) > 0.5 ? run.gutters.slice(0, 1) : run.gutters;
   const cells = (across ? splitIntoRows(run) : [strips]).flatMap((row) => {
     const { top, bottom } = boundsOf(row);
     const pieces = row.flatMap((strip) => strip.pieces);

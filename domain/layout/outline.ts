@@ -1,7 +1,7 @@
 import type { Block } from './blocks';
 import { comesNext, placesOf, sameSeries, type Place } from './markers';
 import type { Scope } from './scope';
-import { isConditional, kindOfHead, namesAudience, type HeadKind } from './wording';
+import { isConditional, isFallback, kindOfHead, namesAudience, type HeadKind } from './wording';
 
 /** A heading, a list item or a lead-in line that later blocks may stand under. */
 interface Entry {
@@ -18,6 +18,8 @@ interface Entry {
 
 /** Indents closer than this are the same, in ems. */
 const SAME_INDENT = 0.45;
+/** Governs the lines under it, though it is set like them. */
+const INDICATION = /^indications?: \S/i;
 const LEAD_LABEL = /^[^:]{2,40}:/;
 
 const shift = (entry: Entry, block: Block): number => (block.indent - entry.block.indent) / block.size;
@@ -61,6 +63,10 @@ export class Outline {
 
   private get top(): Entry | undefined {
     return this.entries[this.entries.length - 1];
+  }
+
+  private isAfterBlank(block: Block): boolean {
+    return !!this.previous && block.top - this.previous.bottom > block.size * 0.9;
   }
 
   private closeWhile(ends: (entry: Entry) => boolean): void {
@@ -115,6 +121,14 @@ export class Outline {
       this.closeFromLast(
         (entry) => entry.kind === kind && entry.weight !== null && entry.weight < weight + 3,
       );
+    if (isConditional(block.text) && !isFallback(block.text)) {
+      const isPeer = (entry: Entry): boolean =>
+        entry.weight !== null &&
+        entry.held !== 'nothing' &&
+        isConditional(entry.block.text) &&
+        (shift(entry, block) <= SAME_INDENT || (!!block.centred && !!entry.block.centred));
+      while (this.closeFromLast(isPeer));
+    }
     if (kind === 'topic') {
       const isPeer = (entry: Entry): boolean =>
         entry.weight !== null &&
@@ -127,13 +141,18 @@ export class Outline {
     this.closeWhile((entry) => {
       const deeper = shift(entry, block) > SAME_INDENT && !block.centred && !entry.block.centred;
       if (entry.weight === null)
-        return !deeper || block.size > entry.block.size * 1.1 || weight > block.size + 2;
+        return (
+          !deeper ||
+          (this.isAfterBlank(block) && entry.places[0]?.count === 0 && !entry.block.text.endsWith(':')) ||
+          block.size > entry.block.size * 1.1 ||
+          weight > block.size + 2
+        );
       if (entry.held === 'nothing' && entry.kind !== 'topic' && entry.weight > weight - 1.5) {
         // "Adult" straight above another heading holds that heading's peers too.
         if (namesAudience(entry.kind)) entry.weight = Math.max(entry.weight, weight + 0.05);
         return false;
       }
-      if (isConditional(entry.block.text) && isConditional(block.text) && !deeper) return true;
+      if (isConditional(entry.block.text) && isFallback(block.text)) return false;
       if (entry.weight > weight)
         return !entry.block.centred && entry.weight < weight + 0.9 && shift(entry, block) < -1;
       return entry.weight < weight - 0.9 || !deeper;
@@ -143,12 +162,18 @@ export class Outline {
   closeForText(block: Block): void {
     if (this.closeEarlierItem(block)) return;
     const label = LEAD_LABEL.test(block.text) && !block.marker ? kindOfLabel(block.text) : 'other';
-    if (block.boldLead && label !== 'other' && !/^notes?:/i.test(block.text)) {
+    if (INDICATION.test(block.text))
+      this.closeFromLast((entry) => INDICATION.test(entry.block.text) && entry.weight === null);
+    if (
+      namesAudience(label)
+        ? block.boldLead || block.text.endsWith(':')
+        : block.boldLead && label === 'topic' && !/^notes?:/i.test(block.text)
+    ) {
       const isPeer = (entry: Entry): boolean =>
         entry.kind === label && (entry.weight ?? 0) < block.size + 1.5 && shift(entry, block) < 1;
       this.closeFromLast(isPeer);
     }
-    const afterBlank = !!this.previous && block.top - this.previous.bottom > block.size * 0.9;
+    const afterBlank = this.isAfterBlank(block);
     this.closeWhile((entry) => !this.holds(entry, block, afterBlank));
   }
 
@@ -162,6 +187,16 @@ export class Outline {
       if (marker) return over > -SAME_INDENT && (over > SAME_INDENT || !afterBlank || !!block.marker);
       return !!block.marker || over > SAME_INDENT || entry.held === 'flush' || !afterBlank;
     }
+    if (INDICATION.test(text) && !marker && !entry.block.boldLead)
+      return over > -SAME_INDENT * 2 && !block.boldLead;
+    // Step 3 does not start a list under the line before it.
+    if (
+      !marker &&
+      entry.held === 'nothing' &&
+      block.marker &&
+      placesOf(block.marker).every(({ count }) => count > 1)
+    )
+      return false;
     if (centred || block.centred) return !!block.marker && !marker;
     if (over > SAME_INDENT)
       return (
@@ -183,8 +218,7 @@ export class Outline {
       );
     }
     if (marker || afterBlank) return false;
-    // "Indication: …" governs the lines under it, and any other lead-in only a plain list.
-    if (/^indications?: \S/i.test(text)) return !block.boldLead && !/^indications?:/i.test(block.text);
+
     return (
       text.endsWith(':') &&
       entry.held !== 'indented' &&

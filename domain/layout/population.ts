@@ -17,6 +17,8 @@ const LEADING = new RegExp(
   `^\\W*(?:(?:for|in|if|all|an?|the|patient|is)\\s+){0,4}(?:${ADULT}|${CHILD})\\b`,
   'i',
 );
+/** "Asthma or pediatric wheezing" is not for children alone. */
+const ONE_OF_SEVERAL = new RegExp(`(?:\\b(?:or|and|including)|[&/])\\s*(?:${ADULT}|${CHILD})\\b`, 'i');
 const SUBJECT = new RegExp(
   `\\b(?:(?:for|in)\\s+(?:an?\\s+|the\\s+|all\\s+)?(?:${ADULT}|${CHILD})|(?:${ADULT}|${CHILD})\\s*(?:patients?|pts?|dos(?:e|es|ing|age)|only|:))|\\((?:${ADULT}|${CHILD})\\)`,
   'i',
@@ -56,6 +58,7 @@ function namedIn(text: string): Named {
 export function populationOfHeading(text: string): Named {
   if (!ANY_HINT.test(text)) return 'any';
   const named = namedIn(text.replace(ASIDE, ' '));
+  if (named !== 'both' && ONE_OF_SEVERAL.test(text) && !LEADING.test(text)) return 'any';
   return named === 'any' ? populationByAge(text) : named;
 }
 
@@ -71,7 +74,8 @@ export function isPopulationLabel(text: string): boolean {
 }
 
 export interface Stated {
-  population: Named;
+  /** `mixed` when only a part of it is about a population. */
+  population: Named | 'mixed';
   /** It opens the sentence as a label, and so outweighs any heading. */
   leads: boolean;
 }
@@ -81,7 +85,10 @@ export function populationOfSentence(text: string): Stated {
   if (!ANY_HINT.test(text)) return { population: 'any', leads: false };
   const own = text.replace(ASIDE, ' ');
   const leads = LEADING.test(own);
-  if (leads || SUBJECT.test(own)) return { population: namedIn(own), leads };
+  if (leads || SUBJECT.test(own.split(/(?<=[a-z)\d]{2})\. (?=[A-Z])/)[0]!))
+    return { population: namedIn(own), leads };
+  // "Give 1 mg. For children, give half."
+  if (SUBJECT.test(own) && /\d/.test(own)) return { population: 'mixed', leads };
   const opening = /^[^:,.]{0,60}(?=[:,]|$)/.exec(own)?.[0] ?? '';
   return {
     population: /^\W*(for|if|in|age|patients?|pts?|\d|[<>≤≥])|^[<>≤≥]/i.test(opening)

@@ -11,7 +11,7 @@ import { isHeading, weightOf } from './headings';
 import { Outline } from './outline';
 import type { Reading } from './reading';
 import { goesOnFrom, readTable, type TableEnd } from './readTable';
-import { boundsOf } from './rect';
+import { boundsOf, widthOf } from './rect';
 import { isLevelKey } from './rowHeads';
 import {
   atHeading,
@@ -20,12 +20,11 @@ import {
   audienceOnly,
   OPEN_SCOPE,
   underHeading,
-  underSentence,
   withDoubt,
   type Scope,
 } from './scope';
 import { fitted, type Head } from './tableHeads';
-import { kindOfHead } from './wording';
+import { isConditional, kindOfHead } from './wording';
 import { isConnector, startsMidSentence } from './wrapping';
 
 /** A run of text, in a cell or down the pages of a section, and all that is open at its end. */
@@ -42,8 +41,6 @@ export const newFlow = (reading: Reading, scope: Scope): Flow => ({
   table: null,
 });
 
-const FEWEST_CHART_BOXES = 3;
-
 const weigh = (reading: Reading, block: Block, banded: boolean): number =>
   weightOf(block, banded, reading.page.source === 'OCR');
 
@@ -55,7 +52,10 @@ function readBlock(
   resumes: boolean,
 ): void {
   const { text } = block;
-  if (!block.marker && reading.isTitle(text) && (outline.isEmpty || block.bold)) {
+  if (
+    reading.opensSection(block) ||
+    (!block.marker && reading.isTitle(text) && (outline.isEmpty || block.bold))
+  ) {
     reading.add(block, outline.base, true);
   } else if (isConnector(text) || block.sideways) {
     if (block.sideways && kindOfHead(text) === 'level') reading.noteLevelKey();
@@ -71,9 +71,9 @@ function readBlock(
     outline.open(block, underHeading(outer, text), weight);
   } else {
     outline.closeForText(block);
-    const own = atSentence(atMarks(outline.scope, block), text);
-    const ordinal = reading.add(block, own, false);
-    outline.open(block, underSentence(block.doubtful ? withDoubt(own, 'number') : own, text, ordinal), null);
+    const { own, inner } = atSentence(atMarks(outline.scope, block), block, reading.passages.length);
+    reading.add(block, own, false);
+    outline.open(block, inner, null);
   }
 }
 
@@ -107,26 +107,21 @@ function openBands(reading: Reading, { outline }: Flow, table: BlockTable, heads
   }
 }
 
-function countLinked(parts: Part[]): number {
-  return parts.reduce(
-    (count, part) =>
-      isBlock(part)
-        ? count
-        : count + (part.linked ? 1 : 0) + part.cells.reduce((sum, cell) => sum + countLinked(cell.parts), 0),
-    0,
-  );
+/** An arrow says when a box applies, unless the box's own heading does. */
+function scopeInChart(reading: Reading, outer: Scope, box: BlockTable): Scope {
+  const scope = audienceOnly(outer);
+  if (!box.linked) return scope;
+  const first = firstBlockOf(box);
+  const isHeaded = isHeading(first, box.cells[0]!.parts[1] ?? box.cells[1]?.parts[0], reading.bodySize);
+  const standsAlone =
+    reading.chart === 'steps' || isConditional(first.text) || kindOfHead(first.text) === 'topic';
+  return isHeaded && standsAlone ? scope : withDoubt(scope, 'flow');
 }
 
 /** Reads parts in order. `resumes` says that they are the first on a page and the flow began on an earlier one. */
-export function readFlow(
-  reading: Reading,
-  flow: Flow,
-  parts: Part[],
-  resumes: boolean,
-  isChart = countLinked(parts) >= FEWEST_CHART_BOXES,
-): Flow {
+export function readFlow(reading: Reading, flow: Flow, parts: Part[], resumes: boolean): Flow {
   const readCell = (cell: BlockCell, scope: Scope, earlier: Flow | null): Flow =>
-    readFlow(reading, earlier ?? newFlow(reading, scope), cell.parts, !!earlier, isChart);
+    readFlow(reading, earlier ?? newFlow(reading, scope), cell.parts, !!earlier);
   let waiting: { heads: Head[]; table: BlockTable } | null = null;
   let atTop = resumes;
 
@@ -146,11 +141,8 @@ export function readFlow(
 
     const carried = atTop && flow.table && goesOnFrom(flow.table, part) ? flow.table : null;
     let scope = carried ? flow.outline.scope : scopeForTable(reading, flow, part);
-    if (isChart && part.linked) {
-      const first = firstBlockOf(part);
-      const isHeaded = isHeading(first, part.cells[0]!.parts[1] ?? part.cells[1]?.parts[0], reading.bodySize);
-      scope = isHeaded ? audienceOnly(scope) : withDoubt(audienceOnly(scope), 'flow');
-    }
+    const isChartBox = !!reading.chart && part.kind === 'ruled' && widthOf(part) < reading.page.width * 0.75;
+    if (isChartBox) scope = scopeInChart(reading, scope, part);
     const lent = above
       ? fitted(
           above.heads,
@@ -178,7 +170,7 @@ export function readFlow(
           (next as BlockTable).cells.filter((cell) => cell.top === (next as BlockTable).top).length)
     )
       reading.noteLevelKey();
-    else if (!(isChart && part.linked)) openBands(reading, flow, part, end.heads);
+    else if (!isChartBox) openBands(reading, flow, part, end.heads);
     // A row of heads or a banner at the top of a page does not end the table that is about to go on.
     if (
       end.columns.length === 0 &&

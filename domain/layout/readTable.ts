@@ -102,7 +102,8 @@ export function readTable<Flow>(
       );
       const isKeyed = !scope.level && new Set(levels.map((head) => head.fill)).size > 1;
       if (isKeyed || left.some(isBadgeLetter)) scope = withDoubt(scope, 'level');
-      if (colourCoded.has(cell) && scope.population === 'any') scope = withDoubt(scope, 'population');
+      if (colourCoded.has(cell) && !['adult', 'pediatric'].includes(scope.population))
+        scope = withDoubt(scope, 'population');
 
       const rowHead = rowHeadText(
         cell,

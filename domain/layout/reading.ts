@@ -1,3 +1,4 @@
+import type { PageLevel } from '@/domain/protocol/level';
 import type { Doubt, PageBox, Passage, Population } from '@/domain/protocol/passage';
 import type { Block } from './blocks';
 import type { PageLayout } from './pageLayout';
@@ -50,6 +51,9 @@ export class Reading {
   bodySize = 11;
   /** Whom the page's running header says it is for. */
   pagePopulation: Population = 'any';
+  pageLevel: PageLevel | null = null;
+  /** Whether the page is a flowchart, and whether it branches on questions. */
+  chart: 'steps' | 'decisions' | null = null;
   /** Counts sections, so that open scopes can tell that theirs has ended. */
   section = 0;
 
@@ -84,6 +88,17 @@ export class Reading {
     return shorter.length > longer.length * 0.75 && longer.includes(shorter);
   }
 
+  /** The line that the section was found by, where it is a part of the title. */
+  opensSection({ index, text }: Block): boolean {
+    const { start } = this;
+    return (
+      start?.page === this.page.pageNumber &&
+      start.line === index &&
+      letters(text).length > 3 &&
+      letters(start.title).includes(letters(text))
+    );
+  }
+
   noteLevelKey(): void {
     this.hasLevelKey = true;
   }
@@ -103,7 +118,7 @@ export class Reading {
       parent: scope.parent,
       headings: scope.headings,
       population: stated === 'both' ? 'any' : stated,
-      level: scope.level,
+      level: scope.level ?? this.pageLevel,
       conditions: scope.conditions,
       doubts: [...scope.doubts],
     };

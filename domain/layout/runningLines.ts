@@ -1,3 +1,4 @@
+import { isLevelBadge } from './levels';
 import { printedText, type Line, type PageLayout } from './pageLayout';
 import { middleY } from './rect';
 import { hasDose } from './wording';
@@ -14,6 +15,8 @@ const PAGE_NUMBER =
   /^(page\s*)?[-–]?\s*\d{1,3}\s*[-–]?(\s*(of|\/)\s*\d{1,3})?$|\bpage:?\s+\d+(\s+of\s+\d+)?$/i;
 const DATE_STAMP =
   /^(\w+ ){0,2}(effective|revised|revision|reviewed|approved|approval|date|supersedes)\b[^.]{0,24}(:\s*$|\d{2,4}$)/i;
+
+const isStampText = (text: string): boolean => DATE_STAMP.test(text) || PAGE_NUMBER.test(text);
 
 /** Counters differ from page to page; a dose that differs is another line. */
 const patternOf = (line: Line): string =>
@@ -42,7 +45,7 @@ function tableContent({ body, height }: PageLayout): Set<number> {
       for (const cell of item.cells) {
         const isBanner =
           cell.right - cell.left > (item.right - item.left) * 0.9 &&
-          (cell.bottom < height * 0.13 || cell.top > height * 0.9);
+          (cell.bottom < height * 0.15 || cell.top > height * FOOTER_ZONE);
         visit(cell.items, inside || (reachesBody && !isBanner && cell.bottom - cell.top < height * 0.85));
       }
     }
@@ -56,7 +59,7 @@ function candidatesOn(page: PageLayout): Candidate[] {
   return page.lines.flatMap((line, index) => {
     const y = middleY(line);
     const inZone = y < page.height * HEADER_ZONE || y > page.height * FOOTER_ZONE;
-    if (!inZone || content.has(index)) return [];
+    if (!inZone || content.has(index) || isLevelBadge(line.text)) return [];
     return [{ line, pattern: patternOf(line), offset: y < page.height / 2 ? y : y - page.height }];
   });
 }
@@ -83,8 +86,7 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
       }
       return false;
     };
-    const isStamp = ({ line }: Candidate): boolean =>
-      DATE_STAMP.test(line.text) || PAGE_NUMBER.test(line.text);
+    const isStamp = ({ line }: Candidate): boolean => isStampText(line.text);
     const found = candidates[index]!.filter((candidate) => isStamp(candidate) || repeats(candidate));
     const foundLines = new Set(found.map(({ line }) => line));
 
@@ -105,6 +107,10 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
       if (inMargin || (outside && (offset < 0 || isStamp(candidate) || !opensBody(line, page, foundLines))))
         running.add(line);
     }
+    page.lines.forEach((line, at) => {
+      const above = page.lines[at - 1];
+      if (line.wraps && above && !running.has(above) && !isStampText(line.text)) running.delete(line);
+    });
     // What shares the foot of the page with a footer is footer too: a short title, a code.
     const footTop = Math.min(
       ...found.filter(({ line, offset }) => offset < 0 && running.has(line)).map(({ line }) => line.top),
@@ -118,7 +124,7 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
 
 /** A heading that many pages start with has its own text close beneath it. */
 function opensBody(line: Line, page: PageLayout, repeated: Set<Line>): boolean {
-  if (/^(adults?|pediatrics?|[AB]LS)$/i.test(line.text)) return true;
+  if (/^(adults?|pediatrics?)$/i.test(line.text)) return true;
   return page.lines.some(
     (other) =>
       !repeated.has(other) &&

@@ -66,25 +66,39 @@ export function underHeading(outer: Scope, text: string): Scope {
 export function atMarks(outer: Scope, block: Block): Scope {
   let scope = outer;
   if (isEmptyBox(block.marker)) scope = withDoubt(scope, 'unadopted');
+  if (block.doubtful) scope = withDoubt(scope, 'number');
   if (block.icon) scope = withDoubt(scope, 'level');
   return scope;
 }
 
-export function atSentence(outer: Scope, text: string): Scope {
-  const { population, leads } = populationOfSentence(text);
-  const level = levelOfSentence(text);
-  const scope = withPopulation(level ? { ...outer, level } : outer, population, leads);
-  // One sentence with a figure for each cannot be filed under either.
-  return population === 'both' &&
-    !/\b(adults?|p\w+|child\w*) ?(and|or|&|\/) ?(adults?|p\w+|child\w*)\b/i.test(text)
-    ? withDoubt(scope, 'population')
-    : scope;
+export interface SentenceScopes {
+  own: Scope;
+  /** For what is nested under it. */
+  inner: Scope;
 }
 
-export function underSentence(own: Scope, text: string, ordinal: number): Scope {
-  const isLabel = text.length <= 60 && text.endsWith(':');
-  return withCondition(
-    { ...(isLabel ? atHeading(own, text) : own), parent: ordinal },
-    conditionIn(text, false),
-  );
+const FOR_EVERYONE = /\b(adults?|ped\w*|child\w*) ?(and|or|&|\/) ?(adults?|ped\w*|child\w*)\b/i;
+const LONGEST_LEAD_IN = 90;
+
+export function atSentence(
+  outer: Scope,
+  { text, marker, boldLead, bold }: Block,
+  ordinal: number,
+): SentenceScopes {
+  const { population, leads } = populationOfSentence(text);
+  const level = levelOfSentence(text);
+  const levelled = level ? { ...outer, level } : outer;
+  // A passage with a figure for each population cannot be filed under either.
+  const isMixed = population === 'mixed' || (population === 'both' && !FOR_EVERYONE.test(text));
+  const own = isMixed ? levelled : withPopulation(levelled, population, leads);
+  const leadsIn =
+    text.length <= LONGEST_LEAD_IN &&
+    (text.endsWith(':') || (!text.endsWith('.') && (!!bold || (!marker && !!boldLead))));
+  return {
+    own: isMixed ? withDoubt(own, 'population') : own,
+    inner: withCondition(
+      { ...(leadsIn ? atHeading(own, text) : own), parent: ordinal },
+      conditionIn(text, false),
+    ),
+  };
 }

@@ -19,6 +19,7 @@ export interface Head extends Rect {
 }
 
 const LONGEST_HEAD = 90;
+const LONGEST_SHADED_HEAD = 170;
 const COLUMN_NAME =
   /^(drugs?|medications?|dos(e|es|age|ing)|routes?|indications?|age|weight|concentration|volume|notes?|comments?|max\w*|size|rate)\b[^\d]{0,16}$/i;
 
@@ -38,7 +39,7 @@ export const isBoldCell = (cell: BlockCell): boolean =>
 function headText(cell: BlockCell): string | null {
   const text = cell.parts.length <= 3 ? plainTextOf(cell) : null;
   return text &&
-    text.length <= LONGEST_HEAD &&
+    text.length <= (cell.fill !== undefined && isBoldCell(cell) ? LONGEST_SHADED_HEAD : LONGEST_HEAD) &&
     !hasDose(text) &&
     !/[a-z]{3}\.$/.test(text.replace(/cont\.$/i, '')) &&
     !/^[^:]+: .*\d/.test(text)

@@ -17,6 +17,9 @@ export type HeadKind = 'population' | 'level' | 'topic' | 'other';
 
 export const hasDose = (text: string): boolean => DOSE.test(text);
 export const isConditional = (text: string): boolean => CONDITIONAL.test(text);
+/** "If no IV" is about the drug just named, and so keeps that drug's conditions. */
+export const isFallback = (text: string): boolean =>
+  /^if\b.{0,24}\b(no (IV|IO|vascular)|unavailable|not available)/i.test(text);
 export const needsOrder = (text: string): boolean => ORDER.test(text) && !NO_ORDER.test(text);
 export const isCapitals = (text: string): boolean => /[A-Z]{4}/.test(text) && !/[a-z]{2}/.test(text);
 
@@ -30,16 +33,18 @@ export const namesAudience = (kind: HeadKind): boolean => kind === 'population' 
 
 /** The limit that a heading or a lead-in sets on what stands under it, in its own words. */
 export function conditionIn(text: string, isHeading: boolean): string | null {
-  const whole = text.replace(/[\s:,]+$/, '');
+  const whole = text.replace(/[\s:,.]+$/, '');
   if (isConditional(text)) {
     // "If the pulse is weak, give …:" sets only its first clause.
+    const label = /^(.{6,}?)(?:: |\. [A-Z])/.exec(whole)?.[1] ?? whole;
     return (
       /^(.{8,}?)(?:[,:;]| -| –)?\s+(?:then\s+)?(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may)\b/i.exec(
-        whole,
-      )?.[1] ?? whole
+        label,
+      )?.[1] ?? label
     );
   }
   if (!isHeading && !text.endsWith(':')) return null;
-  if (needsOrder(text) || OPTIONAL.test(text)) return whole;
-  return /\b(if|unless|only)\b/i.test(text) && !levelOfLabel(text) ? whole : null;
+  const last = whole.split(/\. (?=[A-Z])/).pop()!;
+  if (needsOrder(last) || OPTIONAL.test(last)) return last;
+  return /\b(if|unless|only)\b/i.test(last) && !levelOfLabel(text) ? last : null;
 }

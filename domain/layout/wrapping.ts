@@ -1,7 +1,8 @@
 import type { SetLine } from './lines';
 import { isNumbering } from './markers';
-import { printedText } from './pageLayout';
+import { printedText, type Line } from './pageLayout';
 import { middleX, widthOf, type Rect } from './rect';
+import { hasDose } from './wording';
 
 /** The room that a run of lines was set in. */
 export interface Measure extends Pick<Rect, 'left' | 'right'> {
@@ -37,7 +38,7 @@ function wraps(
   opening: SetLine,
   before: SetLine,
   next: SetLine,
-  room: { edge: number; leading: number },
+  room: { edge: number; leading: number; lines: number },
   measure: Measure,
 ): boolean {
   const [start, above, line] = [opening.line, before.line, next.line];
@@ -70,10 +71,20 @@ function wraps(
   if (startsMidSentence(line.text)) return ended ? full && !spaced : full || !spaced;
   if (spaced) return false;
   const sameTag = measure.tagsHoldParagraphs && before.last.tag === next.first.tag;
-  if (isLeftOpen(above.text) && (full || sameTag || !/\b(or|and)$|,$/.test(above.text)))
+  if (isLeftOpen(above.text) && (full || sameTag || !/\b(or|and)$/.test(above.text)))
     return !LABELLED.test(line.text) || full;
-  if (sameTag && full) return true;
+  if (sameTag && (full || (hangs && !ended && !hasDose(line.text)))) return true;
   if (hangs) return full || (!ended && /^(\(|(IV|IO|IM|IN|PO|SL)\b)/.test(line.text));
+  const isNarrow = room.edge - measure.left < size * 16;
+  // In a narrow column every line is nearly full. A drawn cell is read as one thing, and a bare column as a list.
+  if (isNarrow && !start.marker && !!above.bold === !!line.bold && !LABELLED.test(line.text)) {
+    if (!measure.bordered) return line.text.startsWith('(');
+    return (
+      !ended &&
+      !(hasDose(above.text) && hasDose(line.text) && !line.text.startsWith('(')) &&
+      (full || room.lines <= 4)
+    );
+  }
   if (!full) return !ended && line.text.startsWith('(') && !!above.bold === !!line.bold;
   if (above.text.endsWith(':') || (LABELLED.test(line.text) && !(line.bold && above.bold && !ended)))
     return false;
@@ -85,22 +96,22 @@ function wraps(
   );
 }
 
+/** An indented line can end up in the middle by chance, but then it shares its indent with others. */
+function isCentred(line: Line, lines: SetLine[], { left, right }: Measure): boolean {
+  if (line.marker || Math.abs(middleX(line) - (left + right) / 2) > line.size * 0.6) return false;
+  if (line.left < left + line.size * 1.2 || (widthOf(line) > (right - left) * 0.8 && !line.bold))
+    return false;
+  return !lines.some(
+    ({ line: other }) =>
+      Math.abs((other.textLeft ?? other.left) - line.left) < 0.6 && Math.abs(other.right - line.right) > 2,
+  );
+}
+
 /** Marks which of a run of lines are centred, and which are the wrapped rest of the line above. */
 export function markWrapping(lines: SetLine[], measure: Measure): void {
-  const middle = (measure.left + measure.right) / 2;
   let leading = Infinity;
   lines.forEach(({ line, first }, at) => {
-    const sharesLeft = [lines[at - 1], lines[at + 1]].some(
-      (other) =>
-        other && Math.abs(other.line.left - line.left) < 0.5 && Math.abs(other.line.right - line.right) > 2,
-    );
-    if (
-      !line.marker &&
-      !sharesLeft &&
-      Math.abs(middleX(line) - middle) < line.size * 0.8 &&
-      line.left > measure.left + line.size * 1.5
-    )
-      line.centred = true;
+    if (isCentred(line, lines, measure)) line.centred = true;
     const gap = at > 0 ? first.baseline - lines[at - 1]!.last.baseline - line.size : Infinity;
     if (gap > 0) leading = Math.min(leading, gap);
   });
@@ -111,6 +122,7 @@ export function markWrapping(lines: SetLine[], measure: Measure): void {
     const { line } = next;
     const room = {
       edge,
+      lines: lines.length,
       leading: Math.min(Math.max(leading, line.size * (measure.scanned ? 0.4 : 0.2)), line.size * 0.7),
     };
     // "… up to a total of / 3. Reassess" only looks like a numbered step.
