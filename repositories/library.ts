@@ -2,7 +2,7 @@ import type { StudyLevel } from '@/domain/protocol/level';
 import type { Protocol } from '@/domain/protocol/model';
 import type { SqlReader } from '@/services/database/database';
 
-import { getCoverage, type Coverage } from './progress';
+import { getCoverageByProtocol, type Coverage } from './progress';
 import { getProtocol, listProtocols } from './protocols';
 import { countQuestions } from './questions';
 
@@ -12,12 +12,11 @@ export interface ListedProtocol extends Protocol {
 }
 
 export async function listLibrary(db: SqlReader, level: StudyLevel): Promise<ListedProtocol[]> {
-  return Promise.all(
-    (await listProtocols(db)).map(async (protocol) => ({
-      ...protocol,
-      coverage: await getCoverage(db, { protocolId: protocol.id, level }),
-    })),
-  );
+  const coverage = await getCoverageByProtocol(db, level);
+  return (await listProtocols(db)).map((protocol) => ({
+    ...protocol,
+    coverage: coverage.get(protocol.id) ?? { unseen: 0, learning: 0, known: 0 },
+  }));
 }
 
 /** How far an import has come, by what is stored. */

@@ -52,7 +52,7 @@ export function RunningView({ id, progress, name, counts = NOTHING_STORED }: Run
       }
     >
       <ImportDial
-        ink="brandText"
+        tone="brand"
         fraction={importFraction(progress, counts.questionCount)}
         headline={HEADLINES[stage]}
         line={scansLeft > 0 ? scanLine : 'This happens only once'}
@@ -91,7 +91,7 @@ export function ImportStagesView({ protocol }: { protocol: ProtocolSummary }): R
         foot={<ActionButton size="foot" label={label} onPress={() => openProtocol(protocol)} />}
       >
         <ImportDial
-          ink="good"
+          tone="good"
           fraction={1}
           headline="Ready to study"
           line={live ? 'More questions are being written in the background' : 'It works offline from now on'}
@@ -112,7 +112,7 @@ export function ImportStagesView({ protocol }: { protocol: ProtocolSummary }): R
       }
     >
       <ImportDial
-        ink="caution"
+        tone="caution"
         fraction={importFraction(progress, protocol.questionCount)}
         headline="Saved as a Draft"
         line={reason}

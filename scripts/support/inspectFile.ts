@@ -74,7 +74,7 @@ async function describeProtocol(db: SqlReader, id: string) {
 /** The app's own import, over a database in memory. Rejects with the app's message for a file it cannot use. */
 export async function inspectFile(picked: PickedFile, options: InspectOptions): Promise<Inspection> {
   const db = await openMigratedDatabase(openNodeDriver());
-  const writer = await writerFromSettings(readSettings(process.env));
+  const writer = writerFromSettings(readSettings(process.env));
   const shared = { db, clock: systemClock, level: () => options.level, unlocked: () => true };
   const generationDeps: GenerationDeps = {
     ...shared,

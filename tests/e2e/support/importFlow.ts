@@ -37,3 +37,15 @@ export async function importSample(page: Page) {
   await page.getByRole('button', { name: /Try the sample protocol/ }).click();
   return finishImport(page);
 }
+
+/** The names of the PDFs in the browser's own storage. */
+export function storedFiles(page: Page) {
+  return page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('protocols', { create: true });
+    const names: string[] = [];
+    for await (const name of (folder as unknown as { keys(): AsyncIterable<string> }).keys())
+      names.push(name);
+    return names;
+  });
+}
