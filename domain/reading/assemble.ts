@@ -42,7 +42,7 @@ export function assembleProtocol(unordered: PageLayout[]): AssembledProtocol {
   };
   stretches.forEach(({ section }, index) => {
     const passages = held[index]!;
-    // A title with nothing under it leaves nothing to study.
+    // Pages that hold only a header and a picture leave nothing to study.
     const sectionIndex = section && passages.length ? assembled.sections.push(section) - 1 : null;
     for (const passage of passages) assembled.passages.push({ ...passage, sectionIndex });
     if (sectionIndex !== null)

@@ -6,8 +6,9 @@ import { isDrugName } from './wording';
 
 export interface CategoryEvidence {
   title: string;
-  /** What is printed around the title: the chapter, "Policy 12". */
+  /** What is printed around the title, such as "Policy 12". */
   labels: string[];
+  chapters: string[];
   /** The section's first lines. */
   lines: string[];
 }
@@ -32,7 +33,7 @@ const IN_TITLES: Vocabulary = {
   Procedure:
     words(`procedure, skill, intubat, \\w+otomy, \\w+ostomy, \\w+scopy, \\w+graphy, oximetry, decompression, cpap, bipap, positive (?:airway )?pressure
     ventilator, suction, supraglottic, airway management, defibrillat, cardioversion, pacing, lead\\b, e[ck]g\\b, access\\b, int(?:ra|er)osseous, intravenous, intranasal
-    catheter, injection, tourniquet, splint, immobiliz, motion restriction, restraint, insertion, placement, application, removal, measurement, monitoring, maneuver, tube\\b`),
+    catheter, injection, tourniquet, splint, immobiliz, motion restriction, restraint, insertion, placement, application, removal, measurement, analysis, cpr\\b, wound care, monitoring, maneuver, tube\\b`),
   Policy:
     words(`polic(?:y|ies), refus, consent, destination, diversion, transfer, transport, triage, determination, death, dnr\\b, do not resuscitate, directive, documentation
     report, records?\\b, certif, accredit, licens, training, education, approval, designation, authoriz, scope of, quality, requirement, standards\\b, provisions, responsibilit, roles?\\b
@@ -65,16 +66,13 @@ function labelCategory(label: string): Category | null {
   return named.length === 1 ? named[0]! : null;
 }
 
-function scoreSection(
-  { title, labels, lines }: CategoryEvidence,
-  weightOf: (label: string) => number,
-): Scores {
+function scoreSection({ title, lines }: CategoryEvidence, fromLabels: Scores): Scores {
   const hits = scoresBy((category) => lines.filter((line) => IN_TEXT[category].test(line)).length);
   hits.Medication *= 3;
   const allHits = CATEGORIES.reduce((sum, category) => sum + hits[category], 3);
   const scores = scoresBy(
     (category) =>
-      Math.max(0, ...labels.filter((label) => labelCategory(label) === category).map(weightOf)) +
+      fromLabels[category] +
       Math.min(3, 2.2 * Math.sqrt(countOf(IN_TITLES[category], title))) +
       (2.5 * hits[category]) / allHits,
   );
@@ -86,12 +84,19 @@ function scoreSection(
 
 /** Manuals keep like with like, so a section that says little of itself follows its neighbours. */
 export function categorise(sections: CategoryEvidence[]): Category[] {
-  const uses = new Map<string, number>();
-  for (const { labels } of sections)
-    for (const label of new Set(labels)) uses.set(label, (uses.get(label) ?? 0) + 1);
-  // A label on every section may be only the name of the manual.
-  const weightOf = (label: string): number => (uses.get(label)! > sections.length * 0.9 ? 2 : 3.5);
-  const scores = sections.map((section) => scoreSection(section, weightOf));
+  const labelled = sections.map(
+    ({ labels, chapters }) => new Set([...labels, ...chapters].map(labelCategory)),
+  );
+  // A word that is printed on every section may be only the name of the manual.
+  const weights = scoresBy((category) =>
+    labelled.filter((named) => named.has(category)).length > sections.length * 0.9 ? 2 : 3.5,
+  );
+  const scores = sections.map((section, index) =>
+    scoreSection(
+      section,
+      scoresBy((category) => (labelled[index]!.has(category) ? weights[category] : 0)),
+    ),
+  );
   const winner = (of: Scores): Category =>
     CATEGORIES.reduce((best, next) => (of[next] > of[best] ? next : best));
   const alone = scores.map(winner);

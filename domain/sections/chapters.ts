@@ -1,34 +1,48 @@
 import type { PageLayout } from '@/domain/layout/pageLayout';
+import { populationOfTitle } from '@/domain/layout/population';
 import type { Bookmark } from '@/domain/layout/rawPage';
 
 import type { PageRole } from './pageRoles';
 
-/** For each page, the bookmarks that its own bookmark, or the last one before it, is filed under. */
+const LONGEST_NAME = 80;
+/** A picture headed "Pediatric Airway" looks like a divider, and must not make all that follows pediatric. */
+const NAMES_A_CHAPTER =
+  /\b(?:section|chapter|protocols|guidelines|orders|treatments?|emergencies|medications|drugs|formulary|procedures|skills|policies|operations)\b|^[^a-z]*(?:adult|pediatric)s?$/i;
+
+/** For each page, the bookmarks that all of its own, or the last one before it, are filed under. */
 function bookmarkedChapters(layouts: PageLayout[]): string[][] {
   let open: Bookmark[] = [];
   return layouts.map(({ bookmarks }) => {
-    let chapters: Bookmark[] | undefined;
-    for (const mark of [...bookmarks].sort((a, b) => a.order - b.order)) {
-      // After a gap in the outline, the missing bookmark may have opened another chapter.
-      const follows = mark.order === (open.at(-1)?.order ?? -1) + 1;
-      open = [...open.filter((other) => follows && other.depth < mark.depth), mark];
-      chapters = open.slice(0, -1).filter((other) => other.depth < 2);
-    }
-    return (chapters ?? open.slice(0, -1)).map((mark) => mark.title);
+    const paths = [...bookmarks]
+      .sort((a, b) => a.order - b.order)
+      .map((mark) => {
+        // After a gap in the outline, the missing bookmark may have opened another chapter.
+        const follows = mark.order === (open.at(-1)?.order ?? -1) + 1;
+        return (open = [...open.filter((other) => follows && other.depth < mark.depth), mark]);
+      });
+    return open
+      .slice(0, Math.min(2, open.length - 1))
+      .filter((mark) => paths.every((path) => path.includes(mark)))
+      .map((mark) => mark.title);
   });
+}
+
+function displayText({ lines }: PageLayout): string {
+  const largest = Math.max(...lines.map((line) => line.size));
+  return lines.flatMap((line) => (line.size > largest * 0.7 ? line.text : [])).join(' ');
 }
 
 /** The names of the chapters that each page lies in, from bookmarks and divider pages. */
 export function findChapters(layouts: PageLayout[], roles: PageRole[]): string[][] {
   // A lone divider says nothing of where its chapter ends.
   const usesDividers = roles.filter((role) => role === 'divider').length > 1;
-  let divider: string[] = [];
+  // A book for adults alone, or for children alone, may say so only on its cover.
+  const cover = roles[0] === 'front' ? displayText(layouts[0]!) : '';
+  let chapter = populationOfTitle(cover) === 'any' ? '' : cover;
   return bookmarkedChapters(layouts).map((bookmarked, index) => {
-    const { lines } = layouts[index]!;
-    if (usesDividers && roles[index] === 'divider') {
-      const largest = Math.max(...lines.map((line) => line.size));
-      divider = [lines.flatMap((line) => (line.size > largest * 0.7 ? line.text : [])).join(' ')];
-    }
-    return [...bookmarked, ...divider].filter((name) => name.length <= 60);
+    if (roles[index] === 'divider') chapter = usesDividers ? displayText(layouts[index]!) : '';
+    return [...bookmarked, chapter].filter(
+      (name) => name.length <= LONGEST_NAME && NAMES_A_CHAPTER.test(name),
+    );
   });
 }

@@ -18,7 +18,8 @@ export function listing(printed: string, page: number | null): Listing {
   return { title, key: titleKey(title), words: titleWords(title), page };
 }
 
-const LEADERS = /(?:[.·…_] ?){4,}/;
+const LEADERS = /(?:[.·…_=—-] ?){4,}/;
+const PAGE_WORD = /\bp(?:age|g?\.) ?(?=\d+$)/i;
 const REFERENCE = /^(?:[A-Z]{1,4}[- ]?)?\d{1,4}(?:[.-][A-Z]?\d{1,3})*[A-Z]?$/;
 
 const onOneRow = (a: Line, b: Line): boolean => overlapY(a, b) > Math.min(heightOf(a), heightOf(b)) / 2;
@@ -26,12 +27,13 @@ const onOneRow = (a: Line, b: Line): boolean => overlapY(a, b) > Math.min(height
 /** The lines of a page read as contents: titles, each with the number that ends its row. */
 export function readEntries({ lines }: PageLayout): Listing[] {
   const references = lines
-    .map((line) => ({ line, text: printedText(line).replace(LEADERS, '').trim() }))
+    .map((line) => ({ line, text: printedText(line).replace(LEADERS, '').replace(PAGE_WORD, '').trim() }))
     .filter(({ text }) => REFERENCE.test(text))
     .sort((a, b) => a.line.left - b.line.left);
   return lines.flatMap((line) => {
-    const [, words = '', own] =
-      /^(.*?)(?:(?:[.·…_ ]{3,}| )(\d{1,3}))?$/.exec(printedText(line).slice(0, 400)) ?? [];
+    const text = printedText(line).replace(PAGE_WORD, '');
+    const own = /[.·…_ -](\d{1,3})$/.exec(text)?.[1];
+    const words = own ? text.slice(0, -own.length) : text;
     const title = words.split(LEADERS)[0]!;
     if (!/\p{L}{3}/u.test(title) || REFERENCE.test(title)) return [];
     const number =
@@ -41,7 +43,10 @@ export function readEntries({ lines }: PageLayout): Listing[] {
 }
 
 export function hasLeaders({ lines }: PageLayout): boolean {
-  return lines.filter((line) => LEADERS.test(line.text) && /[.·…] ?\S{0,6}\d$/.test(line.text)).length >= 6;
+  return (
+    lines.filter((line) => LEADERS.test(line.text) && /[.·…] ?(?:page )?\S{0,6}\d$/i.test(line.text))
+      .length >= 6
+  );
 }
 
 /**

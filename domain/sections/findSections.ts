@@ -41,12 +41,12 @@ function firstLines(start: Start, next: Start | undefined, pages: PageEvidence[]
 }
 
 /** The nearest word wins: the title, then the lines around it, then the chapter. */
-function populationOf(title: string, category: Category, page: PageEvidence): Population {
+function populationOf(title: string, category: Category, labels: string[], chapters: string[]): Population {
   // A policy on child abuse or a lost child is not a rule for treating children.
   if (category === 'Policy' && !/adult|pediatric/i.test(title.split(' ')[0]!)) return 'any';
   // A delivery has two patients.
   if (/obstetric|pregnan|childbirth|deliver|maternal|labor\b/i.test(title)) return 'any';
-  const sources = [[title], page.labels, category === 'Treatment' ? page.chapters : []];
+  const sources = [[title], labels, category === 'Treatment' ? chapters : []];
   return solePopulation(
     sources.find((texts) => texts.some((text) => populationOfHeading(text) !== 'any')) ?? [],
   );
@@ -80,25 +80,30 @@ export function findSections(layouts: PageLayout[]): Stretch[] {
   const described = starts.map((start, index) => {
     const endPage = lastPageOf(start, starts[index + 1], pages);
     const untitled = endPage > start.page ? `Pages ${start.page}–${endPage}` : `Page ${start.page}`;
+    // A page's own labels may be those of a chapter that ends on it.
+    const { labels, chapters } = start.chapter
+      ? { labels: [], chapters: [start.chapter] }
+      : pages[start.page - 1]!;
     return {
       start,
       endPage,
       title: start.heading ? readableCase(start.heading.title) : untitled,
-      labels: [...pages[start.page - 1]!.labels, ...pages[start.page - 1]!.chapters],
+      labels,
+      chapters,
       lines: firstLines(start, starts[index + 1], pages).map((line) => line.text),
     };
   });
   const studied = described.filter(({ start }) => start.isStudy);
   const categories = new Map(categorise(studied).map((category, index) => [studied[index], category]));
   const stretches = described.map((item): Stretch => {
-    const { start, title, endPage } = item;
+    const { start, title, endPage, labels, chapters } = item;
     const category = categories.get(item);
 
     return {
       page: start.page,
       line: start.line,
       isTitled: !!start.heading,
-      population: category ? populationOf(title, category, pages[start.page - 1]!) : 'any',
+      population: category ? populationOf(title, category, labels, chapters) : 'any',
       section: category ? { title, category, startPage: start.page, endPage } : null,
     };
   });

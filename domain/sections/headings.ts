@@ -16,6 +16,7 @@ export interface Heading extends Rect {
   size: number;
   bold: boolean;
   centred: boolean;
+  underlined: boolean;
   sideways: boolean;
   /** `head` is above the page's running text, and `foot` in its bottom margin. */
   zone: 'head' | 'body' | 'foot';
@@ -37,7 +38,7 @@ const HEAD_SHARE = 0.3;
 const FOOT_SHARE = 0.86;
 
 /** The size in which most of the characters are set. */
-function findBodySize(layouts: PageLayout[]): number {
+export function findBodySize(layouts: PageLayout[]): number {
   const characters = new Map<number, number>();
   for (const { lines } of layouts) {
     for (const { size, text } of lines) characters.set(size, (characters.get(size) ?? 0) + text.length);
@@ -134,11 +135,12 @@ export function findHeadings(layouts: PageLayout[]): Headings {
       if (group && joins) group.push(candidate);
       else groups.push([candidate]);
     }
+    const marginal = new Set(candidates.map(({ line }) => line));
     const inHead = new Set(
       candidates.filter(({ zone, key }) => zone === 'head' && pagesWith(key) > 2).map(({ line }) => line),
     );
     const text = layouts[pageIndex]!.lines.map((line, index) => ({ line, index })).filter(
-      ({ line }) => isProse(line, bodySize) && !inHead.has(line),
+      ({ line }) => (isProse(line, bodySize) && !inHead.has(line)) || (!marginal.has(line) && !line.garbled),
     );
     return groups.flatMap((group): Heading[] => {
       const { line, zone } = group[0]!;
@@ -157,9 +159,14 @@ export function findHeadings(layouts: PageLayout[]): Headings {
           size: line.size,
           bold: !!line.bold,
           centred: !!line.centred,
+          underlined: !!line.underlined,
           sideways: !!line.sideways,
           zone,
-          underText: text.some((other) => other.index < group[0]!.index && other.line.bottom <= line.top + 1),
+          underText: text.some(
+            (other) =>
+              other.index < group[0]!.index &&
+              (other.line.bottom <= line.top + 1 || other.line.right < line.left),
+          ),
           pages: 1,
           runs: 1,
         },

@@ -6,7 +6,7 @@ const NEAREST = 12;
 
 /** Long titles are often set a little smaller, or start a line higher. */
 export const samePlace = (a: Heading, b: Heading): boolean =>
-  Math.abs(a.size - b.size) <= Math.max(a.size, b.size) * 0.25 &&
+  Math.abs(a.size - b.size) <= Math.max(a.size, b.size) * 0.3 &&
   a.bold === b.bold &&
   a.top < b.bottom &&
   b.top < a.bottom;

@@ -100,11 +100,9 @@ export function suggestIdentity(layouts: PageLayout[], stretches: Stretch[]): Id
   const [first, second] = stretches;
   if (!first) return { suggestedName: null, suggestedAgency: null };
   const onlyTitle = !second && first.isTitled ? first.section?.title : null;
+  const front = first.section ? [] : pages.slice(0, Math.min(3, (second?.page ?? 4) - 1));
   const name =
-    onlyTitle ??
-    (first.section ? null : coverTitle(pages[0]!)) ??
-    runningTitle(pages) ??
-    propertyTitle(pages[0]!);
+    onlyTitle ?? front.map(coverTitle).find(Boolean) ?? runningTitle(pages) ?? propertyTitle(pages[0]!);
   const tidy = (text: string | null): string | null =>
     (text && readableCase(bareTitle(text)).slice(0, MAX_NAME_LENGTH).trim()) || null;
   return { suggestedName: tidy(name), suggestedAgency: tidy(findAgency(pages)) };

@@ -19,6 +19,7 @@ function asHeading({ title, key, words }: Listing, page: number): ScoredHeading 
       bottom: 0,
       bold: false,
       centred: false,
+      underlined: false,
       sideways: false,
       underText: false,
     },

@@ -78,7 +78,13 @@ export function findPageRoles(layouts: PageLayout[], { byPage, bodySize }: Headi
     else if (titled(HOUSEKEEPING_TITLE)) roles.push('housekeeping');
     else if (mayBeCover && words < MOST_WORDS_ON_COVER && isDisplay && !givesDose(layout))
       roles.push('front');
-    else if (layouts.length > 3 && words <= MOST_WORDS_ON_DIVIDER && isDisplay && !givesDose(layout))
+    else if (
+      layouts.length > 3 &&
+      words <= MOST_WORDS_ON_DIVIDER &&
+      layout.lines.length <= MOST_WORDS_ON_DIVIDER &&
+      isDisplay &&
+      !givesDose(layout)
+    )
       roles.push('divider');
     else roles.push('study');
   });
@@ -88,5 +94,6 @@ export function findPageRoles(layouts: PageLayout[], { byPage, bodySize }: Headi
   if (contents < LAST_PAGE_OF_FRONT && contents < layouts.length / 4) {
     for (let index = 0; index < contents; index += 1) if (!givesDose(layouts[index]!)) roles[index] = 'front';
   }
-  return roles;
+  // Better a cover to study than a file with nothing in it.
+  return roles.includes('study') ? roles : roles.map((role) => (role === 'blank' ? role : 'study'));
 }

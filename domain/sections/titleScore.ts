@@ -3,8 +3,8 @@ import type { PageLayout } from '@/domain/layout/pageLayout';
 import { overlapY } from '@/domain/layout/rect';
 
 import type { Listing } from './contents';
-import type { Heading } from './headings';
-import { isCode, likeness } from './titleText';
+import { findBodySize, type Heading } from './headings';
+import { hasFieldLabel, isCode, likeness } from './titleText';
 import { OPENING_HEADING, ORGANISATION } from './vocabulary';
 import { isDrugName, NEVER_A_TITLE, scoreWording } from './wording';
 
@@ -68,6 +68,8 @@ export function scoreHeadings(
     ({ heading, wording }) => wording > -3 && heading.runs <= 4 && heading.pages < 16,
   );
   const largest = Math.max(...plausible.map(({ heading }) => heading.size));
+  // A long page may be shrunk to fit, title and all.
+  const textSize = layout.lines.length > 30 ? Math.sqrt(bodySize * findBodySize([layout])) : bodySize;
   const pointers = listings.byPage.get(layout.pageNumber) ?? [];
 
   const cells = worded.flatMap(({ heading, wording }) =>
@@ -75,7 +77,7 @@ export function scoreHeadings(
   );
 
   return worded.map(({ heading, wording }) => {
-    let score = wording + scoreLook(heading, layout, bodySize, largest) + scoreRepetition(heading);
+    let score = wording + scoreLook(heading, layout, textSize, largest) + scoreRepetition(heading);
     if (score < -2)
       return { ...heading, score, pointedAt: false, listed: false, opens: false, inTitleStyle: false };
     const matches = (entry: Listing): boolean =>
@@ -90,11 +92,20 @@ export function scoreHeadings(
     const pointing = pointers.length > MOST_SOUND_POINTERS ? 1 : 2.5;
     const listed = [...heading.words].slice(0, 2).some((word) => listings.byWord.get(word)?.some(matches));
     const echoed = plausible.some(({ heading: other }) => other !== heading && other.key === heading.key);
+    const isFieldValue = headings.some(
+      (label) =>
+        !label.key &&
+        hasFieldLabel(label.printed) &&
+        overlapY(label, heading) > 0 &&
+        label.right <= heading.left &&
+        heading.left - label.right < 120,
+    );
     const next = heading.lines.at(-1)! + 1;
     const opens = layout.lines.slice(next, next + 2).some((line) => OPENING_HEADING.test(line.text));
     score +=
       (pointedAt ? pointing : listed ? 1.5 : 0) +
       (echoed ? 1 : 0) +
+      (isFieldValue ? 3 : 0) +
       (opens ? 0.7 : 0) +
       (isDrugName(heading.title) ? (opens ? 1.3 : 0.5) : 0);
     return { ...heading, score, pointedAt, listed, opens, inTitleStyle: false };

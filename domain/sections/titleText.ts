@@ -10,6 +10,10 @@ const LEADING_CODE = new RegExp(String.raw`^(?:${CODE}[.:)]?|[IVX]{1,4}\.)\s[\s�
 const TRAILING_CODE = new RegExp(
   String.raw`\s(?:\(${CODE}\)|[–—-] \d{3,5}|\d{1,2}(?:\.\d{1,4})+|[A-Z]{1,2}-\d{3,4}[A-Z]?)$`,
 );
+const TRAILING_NUMBER = new RegExp(
+  String.raw`[\s,–—-]+(?:(?:protocol|policy|reference|ref\.?) ?(?:no\.?|number|#|:) ?|#)${CODE}$`,
+  'i',
+);
 /** Names that open with a figure. */
 const NOT_A_CODE = /^(?:1[25]\W+lead|911\b|CO2|ETCO2|SPO2|D\d\dW?\b|COVID|TYPE \d)/i;
 const FIELD_LABEL =
@@ -25,7 +29,8 @@ export function bareTitle(printed: string): string {
     .replace(LABELLED_CODE, '')
     .replace(KIND_LABEL, '')
     .replace(/[†‡*]|[¹²³⁴-⁹]+$/g, '')
-    .replace(TRAILING_CODE, '');
+    .replace(TRAILING_CODE, '')
+    .replace(TRAILING_NUMBER, '');
   if (!NOT_A_CODE.test(title)) title = title.replace(LEADING_CODE, '');
   return title.replace(/^[^\p{L}\d("“]+|[\s:*–—,.-]+$/gu, '');
 }
