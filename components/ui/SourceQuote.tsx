@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 export function SourceQuote({ quote, headings = [] }: { quote: string; headings?: string[] }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.quote}>
+    <View role="figure" aria-label="From the protocol" style={styles.quote}>
       {headings.length > 0 && (
         <AppText kind="small" ink="secondary">
           {[...new Set(headings)].join(' › ')}
