@@ -157,9 +157,11 @@ export class QuestionRun {
   private async keepBest(tx: Transaction, turn: Turn, items: Item[], wasSlow: boolean): Promise<number> {
     const { sectionId, context } = turn.survey;
     const bank = await this.loadBank(tx);
-    const fresh = items
+    const sound = items
       .map((item) => checkQuestion(item, context))
-      .flatMap((result) => (result.ok && bank.wants(result.question) ? result.question : []));
+      .flatMap((result) => (result.ok ? result.question : []));
+    const fresh = sound.filter((question) => bank.wants(question));
+    const repeats = sound.filter((question) => !bank.wants(question));
     const room = Math.min(
       this.goal.target - this.written(bank),
       questionLimit(this.deps.unlocked()) - bank.inUse,
@@ -167,7 +169,12 @@ export class QuestionRun {
     );
     const taken = takeBest(bank, sectionId, fresh, room);
     await saveQuestions(tx, { protocolId: this.protocolId, sectionId, now: this.deps.clock.now() }, taken);
-    await addFruitlessOffers(tx, sectionId, this.level, fruitlessOffers(turn.asked, fresh, wasSlow));
+    await addFruitlessOffers(
+      tx,
+      sectionId,
+      this.level,
+      fruitlessOffers(turn.asked, { fresh, repeats }, wasSlow),
+    );
     if (items[0]) this.includeProse = items[0].writer === 'model';
     return taken.length;
   }

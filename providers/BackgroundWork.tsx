@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ExtrasWork } from './ExtrasWork';
 import { ImportWork } from './ImportWork';
 import { ReaderMount } from './ReaderMount';
 
@@ -9,6 +10,7 @@ export function BackgroundWork(): ReactElement {
     <>
       <ReaderMount />
       <ImportWork />
+      <ExtrasWork />
     </>
   );
 }

@@ -5,9 +5,12 @@ import type { CheckedQuestion, Question } from './question';
 import type { AskableFact } from './survey';
 
 /** What prose is worth beside the facts that code has found, whose importance runs from 0 to 1. */
-const PROSE: AskableFact = { key: '', kind: 'prose', importance: 0.1 };
+const PROSE: AskableFact = { key: '', kind: 'prose', subject: null, answer: '', importance: 0.1 };
 
 const stemKey = (stem: string) => stem.toLowerCase().replace(/\s+/g, ' ').trim();
+
+/** Manuals restate a common order, such as a fluid bolus, in section after section. */
+const lessonOf = ({ kind, subject, answer }: AskableFact) => `${kind}|${subject}|${answer}`;
 
 class Tally<Key> extends Map<Key, number> {
   of(key: Key): number {
@@ -29,6 +32,7 @@ export class QuestionBank {
   private readonly bySection = new Tally<string>();
   private readonly byPassage = new Tally<number>();
   private readonly byKind = new Tally<string>();
+  private readonly byLesson = new Tally<string>();
 
   constructor(
     questions: readonly Question[],
@@ -49,7 +53,9 @@ export class QuestionBank {
     if (!suitsLevel(question.level, this.level)) return;
     this.studiable++;
     this.bySection.add(sectionId);
-    this.byKind.add(this.factOf(question).kind);
+    const fact = this.factOf(question);
+    this.byKind.add(fact.kind);
+    if (fact !== PROSE) this.byLesson.add(lessonOf(fact));
   }
 
   inSection(sectionId: string): number {
@@ -75,7 +81,8 @@ export class QuestionBank {
 
   private valueOfFact(fact: AskableFact, ordinal: number): number {
     const variety = varietyFactor(this.byKind.of(fact.kind), this.studiable);
-    return (fact.importance * variety) / (1 + this.byPassage.of(ordinal) / 2);
+    const familiarity = this.byPassage.of(ordinal) / 2 + this.byLesson.of(lessonOf(fact));
+    return (fact.importance * variety) / (1 + familiarity);
   }
 
   private factOf(question: CheckedQuestion): AskableFact {

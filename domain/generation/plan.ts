@@ -95,20 +95,20 @@ export function takeBest(
 
 /**
  * How much a reply counts against each asked passage that gave nothing new. A slow reply may have been
- * cut short, so it says little about the passages that the writer did not reach. Still, a reply with
+ * cut short, so it says nothing about the passages that the writer did not reach. Still, a reply with
  * nothing new always uses up a passage: that is why the job ends.
  */
 export function fruitlessOffers(
   asked: readonly Passage[],
-  fresh: readonly CheckedQuestion[],
+  { fresh, repeats }: Record<'fresh' | 'repeats', readonly CheckedQuestion[]>,
   wasSlow: boolean,
 ): Map<number, number> {
-  const fruitful = new Set(fresh.map((question) => question.passageOrdinal));
-  const barren = asked.filter(({ ordinal }) => !fruitful.has(ordinal));
-  if (fresh.length === 0) {
-    return new Map(barren.map(({ ordinal }, rank) => [ordinal, wasSlow && rank > 0 ? 1 : USED_UP]));
-  }
-  if (wasSlow) return new Map();
-  const times = fresh.some((question) => question.writer === 'model') ? 1 : USED_UP;
-  return new Map(barren.map(({ ordinal }) => [ordinal, times]));
+  const isSourceOf = (questions: readonly CheckedQuestion[], { ordinal }: Passage) =>
+    questions.some((question) => question.passageOrdinal === ordinal);
+  const strike = (passages: Passage[], times: number) =>
+    new Map(passages.map(({ ordinal }) => [ordinal, times]));
+  const barren = asked.filter((passage) => !isSourceOf(fresh, passage));
+  if (!wasSlow) return strike(barren, fresh.some(({ writer }) => writer === 'model') ? 1 : USED_UP);
+  const reached = barren.filter((passage) => isSourceOf(repeats, passage));
+  return strike(reached.length > 0 || fresh.length > 0 ? reached : barren.slice(0, 1), USED_UP);
 }

@@ -1,16 +1,12 @@
 import type { SectionContext } from '@/domain/facts/context';
-import { findFacts } from '@/domain/facts/findFacts';
+import { type Fact, findFacts } from '@/domain/facts/findFacts';
 import { type StudyLevel, suitsLevel } from '@/domain/protocol/level';
 import type { Section } from '@/domain/protocol/model';
 import type { Passage } from '@/domain/protocol/passage';
 
 import { sectionWeight } from './budget';
 
-export interface AskableFact {
-  key: string;
-  kind: string;
-  importance: number;
-}
+export type AskableFact = Pick<Fact, 'key' | 'subject' | 'answer' | 'importance'> & { kind: string };
 
 export interface Candidate {
   passage: Passage;

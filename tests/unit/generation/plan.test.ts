@@ -11,7 +11,7 @@ import type { Category } from '@/domain/protocol/model';
 import { assembledFrom } from '@/tests/support/library';
 import { aQuestion } from '@/tests/support/questions';
 
-type Outline = { title: string; category?: Category; kinds: string[]; padding?: number };
+type Outline = { title: string; category?: Category; kinds: string[]; padding?: number; answer?: string };
 
 /** Each passage holds one fact, whose key is its ordinal. */
 function surveysOf(outlines: Outline[]): Survey[] {
@@ -21,7 +21,7 @@ function surveysOf(outlines: Outline[]): Survey[] {
       passages: kinds.map((kind) => `${kind} ${'x'.repeat(padding)}`),
     })),
   );
-  return outlines.map(({ title, category = 'Treatment', kinds }, index) => {
+  return outlines.map(({ title, category = 'Treatment', kinds, answer }, index) => {
     const own = passages.filter(({ sectionIndex }) => sectionIndex === index);
     return {
       sectionId: title,
@@ -30,10 +30,9 @@ function surveysOf(outlines: Outline[]): Survey[] {
       sendable: own,
       candidates: own.map((passage, place) => {
         const kind = kinds[place];
-        return {
-          passage,
-          facts: [{ key: `${passage.ordinal}`, kind, importance: kind === 'dose' ? 1 : 0.8 }],
-        };
+        const key = `${passage.ordinal}`;
+        const importance = kind === 'dose' ? 1 : 0.8;
+        return { passage, facts: [{ key, kind, importance, subject: null, answer: answer ?? key }] };
       }),
     };
   });
@@ -88,6 +87,17 @@ describe('the spread', () => {
     expect(written.filter((kind) => kind === 'dose').length).toBeLessThan(36);
   });
 
+  it('prefers a new lesson to one that another section has already taught', () => {
+    const bolus = { kinds: doses(1), answer: '250 mL' };
+    const surveys = surveysOf([
+      { title: 'A', ...bolus },
+      { title: 'B', ...bolus },
+      { title: 'C', kinds: ['route'] },
+    ]);
+    const { bank } = spend(surveys, 2);
+    expect(['A', 'B', 'C'].map((id) => bank.inSection(id))).toEqual([1, 0, 1]);
+  });
+
   it('asks each fact once, and spends the budget or runs out of facts', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(9), { maxLength: 8 }), fc.nat(50), (sizes, budget) => {
@@ -115,10 +125,18 @@ it('plans a valid request about a few passages, however long the section', () =>
 
 describe('what a reply says about its passages', () => {
   const asked = surveysOf([{ title: 'Call', kinds: doses(3) }])[0].sendable;
-  const onFirst = (writer: 'model' | 'built-in') => [aQuestion({ passageOrdinal: 0, writer })];
+  const onFirst = (writer: 'model' | 'built-in') => ({
+    fresh: [aQuestion({ passageOrdinal: 0, writer })],
+    repeats: [],
+  });
 
   it('holds nothing against those that a slow model did not reach', () => {
     expect(fruitlessOffers(asked, onFirst('model'), true).size).toBe(0);
+  });
+
+  it('uses up only the one on which a slow model repeated itself', () => {
+    const reply = { fresh: [], repeats: [aQuestion({ passageOrdinal: 2 })] };
+    expect([...fruitlessOffers(asked, reply, true)]).toEqual([[2, USED_UP]]);
   });
 
   it('gives a quick model a second try, and the built-in writer none', () => {
@@ -127,6 +145,6 @@ describe('what a reply says about its passages', () => {
   });
 
   it.each([true, false])('uses one up when nothing is new (slow: %s)', (wasSlow) => {
-    expect(fruitlessOffers(asked, [], wasSlow).get(0)).toBe(USED_UP);
+    expect(fruitlessOffers(asked, { fresh: [], repeats: [] }, wasSlow).get(0)).toBe(USED_UP);
   });
 });
