@@ -96,6 +96,22 @@ function isOneLine<T extends Rect>(strip: Strip<T>, gutters: Gutter[]): boolean 
   return gutters.every(({ from, to }) => to - from < first.size * LONE_GUTTER);
 }
 
+/** The lines of a later column that starts above the first. */
+function startsAbove<T extends Rect>(runs: Run<T>[], first: Strip<T>, gutters: Gutter[]): Strip<T>[] {
+  const above: Strip<T>[] = [];
+  for (let at = runs.length - 1; runs[at]?.gutters.length === 0; at--) {
+    const row = runs[at]!.strips[0]!;
+    if (
+      row.left < gutters[0]!.to - 2 ||
+      (above[0] ?? first).top - row.bottom > 12 ||
+      narrowed(gutters, row).length < gutters.length
+    )
+      break;
+    above.unshift(row);
+  }
+  return above;
+}
+
 export function findRuns<T extends Rect>(strips: Strip<T>[]): Run<T>[] {
   const runs: Run<T>[] = [];
   for (let at = 0; at < strips.length; at++) {
@@ -124,23 +140,14 @@ export function findRuns<T extends Rect>(strips: Strip<T>[]): Run<T>[] {
     const sideBySide = run.filter((row) =>
       gutters.some(({ from, to }) => row.left < from && row.right > to),
     ).length;
-    if (gutters.length === 0 || (sideBySide < 2 && isOneLine(strip, gapsIn(strip)))) {
+    const above = gutters.length > 0 ? startsAbove(runs, strip, gutters) : [];
+    if (gutters.length === 0 || (sideBySide < 2 && above.length === 0 && isOneLine(strip, gapsIn(strip)))) {
       runs.push({ strips: [strip], gutters: [] });
       continue;
     }
     at += run.length - 1;
-    // A later column may start above the first.
-    for (let above = runs[runs.length - 1]; above?.gutters.length === 0; above = runs[runs.length - 1]) {
-      const row = above.strips[0]!;
-      if (
-        row.left < gutters[0]!.to - 2 ||
-        run[0]!.top - row.bottom > 12 ||
-        narrowed(gutters, row).length < gutters.length
-      )
-        break;
-      run.unshift(row);
-      runs.pop();
-    }
+    runs.length -= above.length;
+    run.unshift(...above);
     runs.push({ strips: run, gutters });
   }
   return runs;

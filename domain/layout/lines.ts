@@ -1,5 +1,5 @@
 import { isVivid } from './colour';
-import { isMarker, startsWithBullet } from './markers';
+import { isMarker, isStrayLetter, startsWithBullet } from './markers';
 import type { Line } from './pageLayout';
 import type { RawWord } from './rawPage';
 import { boundsOf, rounded, tenths, widthOf } from './rect';
@@ -52,7 +52,8 @@ function markerLength(words: RawWord[]): number {
     if (DECIMAL_NUMBERING.test(text)) return isTabbed && /^[A-Z][a-z]{3}/.test(next.text) ? at + 1 : 0;
     // These could be a minus sign, a section sign or a route.
     if (/^([-–§]|IV\.)$/.test(text) && !isTabbed && !/^[A-Z]/.test(next.text)) return 0;
-    return isMarker(text) ? at + 1 : 0;
+
+    return isMarker(text) || (isTabbed && isStrayLetter(text) && /^[A-Z\ufffd]/.test(next.text)) ? at + 1 : 0;
   }
   return 0;
 }

@@ -31,6 +31,8 @@ const NUMERALS = [
 export const isNumbering = (text: string): boolean => text.length <= 12 && NUMBERING.test(text);
 export const isMarker = (text: string): boolean =>
   text.length === 1 ? BULLET.test(text) : isNumbering(text);
+/** How a bullet comes through from a font that has lost its name. */
+export const isStrayLetter = (text: string): boolean => /^[lnqvxü]$/.test(text);
 export const startsWithBullet = (text: string): boolean => LEADING_BULLET.test(text);
 export const isEmptyBox = (marker: string | undefined): boolean =>
   !!marker && `${EMPTY_BOX}□❑❏▢`.includes(marker);

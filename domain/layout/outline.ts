@@ -1,7 +1,7 @@
 import type { Block } from './blocks';
 import { comesNext, placesOf, sameSeries, type Place } from './markers';
 import type { Scope } from './scope';
-import { isConditional, isFallback, kindOfHead, namesAudience, type HeadKind } from './wording';
+import { hasDose, isConditional, isFallback, kindOfHead, namesAudience, type HeadKind } from './wording';
 
 /** A heading, a list item or a lead-in line that later blocks may stand under. */
 interface Entry {
@@ -20,6 +20,8 @@ interface Entry {
 const SAME_INDENT = 0.45;
 /** Governs the lines under it, though it is set like them. */
 const INDICATION = /^indications?: \S/i;
+/** Says more about the dose on the line above. */
+const FOLLOW_UP = /^(\(|((may )?repeat|MR|max(imum)?|not to exceed|titrate|until|no repeat)\b)/i;
 const LEAD_LABEL = /^[^:]{2,40}:/;
 
 const shift = (entry: Entry, block: Block): number => (block.indent - entry.block.indent) / block.size;
@@ -197,6 +199,8 @@ export class Outline {
       placesOf(block.marker).every(({ count }) => count > 1)
     )
       return false;
+    if (!marker && !block.marker && FOLLOW_UP.test(block.text) && hasDose(text) && !FOLLOW_UP.test(text))
+      return !afterBlank;
     if (centred || block.centred) return !!block.marker && !marker;
     if (over > SAME_INDENT)
       return (

@@ -1,16 +1,8 @@
-import {
-  firstBlockOf,
-  isBlock,
-  plainTextOf,
-  type Block,
-  type BlockCell,
-  type BlockTable,
-  type Part,
-} from './blocks';
+import { firstBlockOf, isBlock, type Block, type BlockCell, type BlockTable, type Part } from './blocks';
 import { isHeading, weightOf } from './headings';
 import { Outline } from './outline';
 import type { Reading } from './reading';
-import { goesOnFrom, readTable, type TableEnd } from './readTable';
+import { goesOnFrom, TableReader, type TableEnd } from './readTable';
 import { boundsOf, widthOf } from './rect';
 import { isLevelKey } from './rowHeads';
 import {
@@ -24,7 +16,7 @@ import {
   type Scope,
 } from './scope';
 import { fitted, type Head } from './tableHeads';
-import { isConditional, kindOfHead } from './wording';
+import { hasDose, isConditional, kindOfHead, namesAudience } from './wording';
 import { isConnector, startsMidSentence } from './wrapping';
 
 /** A run of text, in a cell or down the pages of a section, and all that is open at its end. */
@@ -33,25 +25,33 @@ export interface Flow {
   section: number;
   /** Set while the last thing read was a table. */
   table: TableEnd<Flow> | null;
+  /** The scope of the last sentence, and whether an "OR" has come since. */
+  last?: { scope: Scope; hasAlternative: boolean };
 }
 
 export const newFlow = (reading: Reading, scope: Scope): Flow => ({
   outline: new Outline(scope),
   section: reading.section,
   table: null,
+  last: undefined,
 });
+
+/** In points. */
+const FURTHEST_HEADS = 40;
 
 const weigh = (reading: Reading, block: Block, banded: boolean): number =>
   weightOf(block, banded, reading.page.source === 'OCR');
 
 function readBlock(
   reading: Reading,
-  { outline }: Flow,
+  flow: Flow,
   block: Block,
   next: Part | undefined,
   resumes: boolean,
 ): void {
   const { text } = block;
+  const { outline, last } = flow;
+  flow.last = last && isConnector(text) ? { ...last, hasAlternative: true } : undefined;
   if (
     reading.opensSection(block) ||
     (!block.marker && reading.isTitle(text) && (outline.isEmpty || block.bold))
@@ -71,7 +71,11 @@ function readBlock(
     outline.open(block, underHeading(outer, text), weight);
   } else {
     outline.closeForText(block);
-    const { own, inner } = atSentence(atMarks(outline.scope, block), block, reading.passages.length);
+    // "Adults: …", "OR", "…": the alternative is for the same patients.
+    const sharesAudience = last?.hasAlternative && outline.scope.population === 'any' && !block.marker;
+    const outer = sharesAudience ? { ...outline.scope, population: last.scope.population } : outline.scope;
+    const { own, inner } = atSentence(atMarks(outer, block), block, reading.passages.length);
+    flow.last = { scope: own, hasAlternative: false };
     reading.add(block, own, false);
     outline.open(block, inner, null);
   }
@@ -100,6 +104,8 @@ function openBands(reading: Reading, { outline }: Flow, table: BlockTable, heads
   for (const head of heads) {
     const cell = table.cells.find(({ top, left }) => top === head.top && left === head.left);
     if (!cell || head.hasBody || head.row.length > 1 || reading.isTitle(head.text)) continue;
+    if (widthOf(cell) < reading.page.width * 0.35 && !namesAudience(head.kind) && head.kind !== 'topic')
+      continue;
     const block = { ...firstBlockOf(cell.parts[0]!), text: head.text, indent: cell.left };
     const weight = weigh(reading, block, true);
     outline.closeForHeading(block, weight);
@@ -118,67 +124,62 @@ function scopeInChart(reading: Reading, outer: Scope, box: BlockTable): Scope {
   return isHeaded && standsAlone ? scope : withDoubt(scope, 'flow');
 }
 
+/** Column heads that stand alone above the next table, fitted to its columns. */
+function headsForNext(table: BlockTable, { heads }: TableEnd<Flow>, next: Part | undefined): Head[] {
+  const row = heads.filter((head) => !head.hasBody && head.row.length > 1).pop()?.row;
+  if (!row || !next || isBlock(next) || next.top - table.bottom > FURTHEST_HEADS) return [];
+  return fitted(
+    row,
+    next,
+    table.cells.slice(-row.length).map((cell) => boundsOf(cell.parts)),
+  );
+}
+
+function enterSection(reading: Reading, flow: Flow): void {
+  if (flow.section !== reading.section) Object.assign(flow, newFlow(reading, OPEN_SCOPE));
+}
+
+/** A title or a reference number above the body does not end the table that is about to go on. */
+function isPageHead(reading: Reading, part: Part): boolean {
+  if (!isBlock(part))
+    return part.cells.every((cell) => cell.parts.every((inner) => isPageHead(reading, inner)));
+  const isLoose =
+    part.bottom < reading.page.height * 0.15 && !part.marker && part.text.length < 60 && !hasDose(part.text);
+  return (
+    reading.isTitle(part.text) ||
+    (isLoose && kindOfHead(part.text) === 'other' && !startsMidSentence(part.text))
+  );
+}
+
 /** Reads parts in order. `resumes` says that they are the first on a page and the flow began on an earlier one. */
 export function readFlow(reading: Reading, flow: Flow, parts: Part[], resumes: boolean): Flow {
   const readCell = (cell: BlockCell, scope: Scope, earlier: Flow | null): Flow =>
     readFlow(reading, earlier ?? newFlow(reading, scope), cell.parts, !!earlier);
-  let waiting: { heads: Head[]; table: BlockTable } | null = null;
+  let lent: Head[] = [];
   let atTop = resumes;
+
+  const readTable = (table: BlockTable, next: Part | undefined): TableEnd<Flow> => {
+    const carried = atTop && flow.table && goesOnFrom(flow.table, table) ? flow.table : null;
+    const outer = carried ? flow.outline.scope : scopeForTable(reading, flow, table);
+    const isChartBox =
+      !!reading.chart && table.kind === 'ruled' && widthOf(table) < reading.page.width * 0.75;
+    const scope = isChartBox ? scopeInChart(reading, outer, table) : outer;
+    const from = carried && lent.length === 0 ? carried : { heads: lent, columns: [] };
+    const end = new TableReader(reading, table, scope, from, readCell).read();
+    enterSection(reading, flow);
+    lent = headsForNext(table, end, next);
+    if (lent.length === 0 && isLevelKey(table)) reading.noteLevelKey();
+    else if (!isChartBox) openBands(reading, flow, table, end.heads);
+    return end;
+  };
 
   parts.forEach((part, at) => {
     reading.reach(firstBlockOf(part));
-    if (flow.section !== reading.section) Object.assign(flow, newFlow(reading, OPEN_SCOPE));
-    const above = waiting;
-    waiting = null;
-    if (isBlock(part)) {
-      const isTitle = reading.isTitle(part.text);
-      readBlock(reading, flow, part, parts[at + 1], atTop);
-      if (isTitle) return;
-      flow.table = null;
-      atTop = false;
-      return;
-    }
-
-    const carried = atTop && flow.table && goesOnFrom(flow.table, part) ? flow.table : null;
-    let scope = carried ? flow.outline.scope : scopeForTable(reading, flow, part);
-    const isChartBox = !!reading.chart && part.kind === 'ruled' && widthOf(part) < reading.page.width * 0.75;
-    if (isChartBox) scope = scopeInChart(reading, scope, part);
-    const lent = above
-      ? fitted(
-          above.heads,
-          part,
-          above.table.cells.slice(-above.heads.length).map((cell) => boundsOf(cell.parts)),
-        )
-      : [];
-    const end = readTable(
-      reading,
-      part,
-      scope,
-      lent.length > 0 ? { heads: lent, columns: [] } : (carried ?? { heads: [], columns: [] }),
-      readCell,
-    );
-    if (flow.section !== reading.section) Object.assign(flow, newFlow(reading, OPEN_SCOPE));
-
-    const unused = end.heads.filter((head) => !head.hasBody && head.row.length > 1);
-    const next = parts[at + 1];
-    if (unused.length > 1 && next && !isBlock(next) && next.top - part.bottom < 40)
-      waiting = { heads: unused[unused.length - 1]!.row, table: part };
-    if (
-      isLevelKey(part) &&
-      (!waiting ||
-        part.cells.length !==
-          (next as BlockTable).cells.filter((cell) => cell.top === (next as BlockTable).top).length)
-    )
-      reading.noteLevelKey();
-    else if (!isChartBox) openBands(reading, flow, part, end.heads);
-    // A row of heads or a banner at the top of a page does not end the table that is about to go on.
-    if (
-      end.columns.length === 0 &&
-      atTop &&
-      !carried &&
-      (waiting || part.cells.every((cell) => reading.isTitle(plainTextOf(cell) ?? '')))
-    )
-      return;
+    enterSection(reading, flow);
+    let end: TableEnd<Flow> | null = null;
+    if (isBlock(part)) readBlock(reading, flow, part, parts[at + 1], atTop);
+    else end = readTable(part, parts[at + 1]);
+    if (atTop && at < parts.length - 1 && (lent.length > 0 || isPageHead(reading, part))) return;
     flow.table = end;
     atTop = false;
   });

@@ -1,16 +1,21 @@
 import { firstBlockOf, isBlock, plainTextOf, type BlockCell, type BlockTable } from './blocks';
 import type { Reading } from './reading';
 import { overlapX, widthOf, type Rect } from './rect';
-import { cellsLeftOf, colourCodedCells, isBadgeLetter, rowHeadText } from './rowHeads';
+import { cellsLeftOf, colourCodedCells, flatListIn, isBadgeLetter, rowHeadText } from './rowHeads';
 import { atHeading, OPEN_SCOPE, underHeading, withDoubt, type Scope } from './scope';
 import { governs, headsOf, isHeadRow, rowsOf, withHeadRow, type Head } from './tableHeads';
-import { needsOrder } from './wording';
+import { hasDose, isConditional, needsOrder } from './wording';
+
+/** The lowest cell so far of one column. */
+interface Column<Flow> extends Rect {
+  flow: Flow | null;
+  rowHead: string | null;
+}
 
 /** What a table leaves open at its foot, in case it goes on over the page. */
 export interface TableEnd<Flow> {
   heads: Head[];
-  /** The lowest cell of each column. */
-  columns: (Rect & { flow: Flow | null; rowHead: string | null })[];
+  columns: Column<Flow>[];
 }
 
 /** Reads a cell's content under a scope, going on from an earlier flow of text where one is given. */
@@ -20,6 +25,7 @@ const SAME_COLUMN = 9;
 
 const sameColumn = (a: Rect, b: Rect): boolean =>
   Math.abs(a.left - b.left) < SAME_COLUMN && Math.abs(a.right - b.right) < SAME_COLUMN;
+const statesItsCase = (text: string): boolean => isConditional(text) || /^[<>≤≥]|^[^\d:]+:/.test(text);
 
 export function goesOnFrom<Flow>(end: TableEnd<Flow>, table: BlockTable): boolean {
   const known = [...end.columns, ...end.heads];
@@ -30,121 +36,161 @@ export function goesOnFrom<Flow>(end: TableEnd<Flow>, table: BlockTable): boolea
   return firstRow.every((cell) => known.some((column) => matches(cell, column)));
 }
 
-function addHeadCell(reading: Reading, cell: BlockCell, scope: Scope): void {
-  const own = atHeading(scope, plainTextOf(cell)!);
-  for (const block of cell.parts.filter(isBlock)) reading.add(block, own, true);
-}
+/** Goes down a table row by row, keeping track of the heads in force. */
+export class TableReader<Flow> {
+  private heads: Head[];
+  private columns: Column<Flow>[];
+  /** True until a row of content has been read on this page. */
+  private opening = true;
+  private section: number;
+  private readonly rowHeads = new Map<BlockCell, string>();
+  private readonly colourCoded: Set<BlockCell>;
 
-export function readTable<Flow>(
-  reading: Reading,
-  table: BlockTable,
-  start: Scope,
-  from: TableEnd<Flow>,
-  readCell: ReadCell<Flow>,
-): TableEnd<Flow> {
-  const rows = rowsOf(table);
-  let outer = start;
-  let { heads, columns } = from;
-  let { section } = reading;
-  let opening = true;
-  const colourCoded = colourCodedCells(table.cells, table);
-  const rowHeads = new Map<BlockCell, string>();
+  constructor(
+    private readonly reading: Reading,
+    private readonly table: BlockTable,
+    private outer: Scope,
+    private readonly from: TableEnd<Flow>,
+    private readonly readCell: ReadCell<Flow>,
+  ) {
+    this.section = reading.section;
+    this.heads = from.heads;
+    this.columns = from.columns;
+    this.colourCoded = colourCodedCells(table);
+  }
 
-  const under = (governing: Head[]): Scope =>
-    governing.reduce((scope, head) => {
-      const inner = reading.isTitle(head.text) ? scope : underHeading(scope, head.text);
-      // An order follows the levels' bands without saying whom it is for.
-      return needsOrder(head.text) && !inner.level ? withDoubt(inner, 'level') : inner;
-    }, outer);
-
-  const readHeadRow = (row: BlockCell[]): void => {
-    const fresh = headsOf(row, row.length > 1 && !heads.some((head) => head.isMain));
-    const isRepeat =
-      opening && fresh.every((head) => heads.some((old) => old.text === head.text && sameColumn(old, head)));
-    if (!isRepeat) {
-      heads = withHeadRow(heads, fresh);
-      columns = [];
+  read(): TableEnd<Flow> {
+    const { table } = this;
+    for (const row of rowsOf(table)) {
+      this.enterSection(row[0]!);
+      const carried = this.heads.filter((head) => head.isMain && head.hasBody);
+      const mayBeHeader =
+        this.opening && carried.every((head) => row.some((cell) => plainTextOf(cell) === head.text));
+      if (isHeadRow(row, table, mayBeHeader)) this.readHeadRow(row);
+      else this.readBodyRow(row);
     }
-    for (const cell of row) {
-      const text = plainTextOf(cell);
-      addHeadCell(
-        reading,
-        cell,
-        under(
-          heads.filter(
-            (head) => head.text !== text && governs(head, cell, row) && (!isRepeat || head.isMain),
-          ),
-        ),
-      );
-    }
-  };
+    return { heads: this.heads, columns: this.columns };
+  }
 
-  const readBodyRow = (row: BlockCell[]): void => {
-    const earlier = opening ? columns : [];
-    const startsRow = row.some((cell) =>
-      earlier.some((column) => column.rowHead && sameColumn(column, cell)),
+  /** One table can hold many sections, as a list of drugs does. Only its own column heads outlast them. */
+  private enterSection(cell: BlockCell): boolean {
+    this.reading.reach(firstBlockOf(cell.parts[0]!));
+    if (this.reading.section === this.section) return false;
+    this.section = this.reading.section;
+    this.outer = OPEN_SCOPE;
+    this.heads = this.heads.filter(
+      (head) => head.isMain && !(head.hasBody && this.from.heads.includes(head)),
     );
-    for (const cell of row) {
-      const governing = heads.filter((head) => governs(head, cell, row));
-      let scope = under(governing);
-      const carried = startsRow
-        ? []
-        : earlier.filter((column) => column.rowHead && column.right < cell.left + SAME_COLUMN);
-      const left = cellsLeftOf(cell, table);
-      for (const text of [
-        ...carried.map((column) => column.rowHead),
-        ...left.map((other) => rowHeads.get(other)),
-      ]) {
-        if (text) scope = underHeading(scope, text);
-      }
-      const levels = heads.filter(
-        (head) => head.kind === 'level' && head.row.length > 1 && overlapX(head, cell) > 0,
-      );
-      const isKeyed = !scope.level && new Set(levels.map((head) => head.fill)).size > 1;
-      if (isKeyed || left.some(isBadgeLetter)) scope = withDoubt(scope, 'level');
-      if (colourCoded.has(cell) && !['adult', 'pediatric'].includes(scope.population))
-        scope = withDoubt(scope, 'population');
+    this.columns = [];
+    return true;
+  }
 
+  private under(heads: Head[]): Scope {
+    return heads.reduce((scope, { text }) => {
+      const inner = this.reading.isTitle(text) ? scope : underHeading(scope, text);
+      // An order follows the levels' bands without saying whom it is for.
+      return needsOrder(text) && !inner.level ? withDoubt(inner, 'level') : inner;
+    }, this.outer);
+  }
+
+  private addAsHeading(cell: BlockCell, scope: Scope): void {
+    const own = atHeading(scope, plainTextOf(cell)!);
+    for (const block of cell.parts.filter(isBlock)) this.reading.add(block, own, true);
+  }
+
+  private readHeadRow(row: BlockCell[]): void {
+    const fresh = headsOf(row, row.length > 1 && !this.heads.some((head) => head.isMain && head.hasBody));
+    const isRepeat =
+      this.opening &&
+      fresh.every((head) => this.heads.some((old) => old.text === head.text && sameColumn(old, head)));
+    if (!isRepeat) {
+      this.heads = withHeadRow(this.heads, fresh);
+      this.columns = [];
+    }
+    for (const cell of row) {
+      const above = this.heads.filter((head) => head.text !== plainTextOf(cell) && governs(head, cell, row));
+      this.addAsHeading(cell, this.under(isRepeat ? above.filter((head) => head.isMain) : above));
+    }
+  }
+
+  private readBodyRow(row: BlockCell[]): void {
+    // The first row on a page is the rest of the last one, unless it has a row head of its own.
+    const startsRow = row.some((cell) =>
+      this.columns.some((column) => column.rowHead && sameColumn(column, cell)),
+    );
+    let earlier = this.opening && !startsRow ? this.columns : [];
+    for (const cell of row) {
+      if (this.enterSection(cell)) earlier = [];
+      const governing = this.heads.filter((head) => governs(head, cell, row));
       const rowHead = rowHeadText(
         cell,
-        table,
+        this.table,
         governing.filter((head) => head.row.length > 1),
       );
-      if (rowHead) rowHeads.set(cell, rowHead);
-      let flow: Flow | null = null;
-      if ((rowHead && left.length === 0 && !/\d|\.$/.test(rowHead)) || isBadgeLetter(cell))
-        addHeadCell(reading, cell, scope);
-      else {
-        const above = startsRow
-          ? undefined
-          : earlier.find((column) => overlapX(column, cell) > Math.max(widthOf(column), widthOf(cell)) * 0.6);
-        flow = readCell(cell, rowHead ? atHeading(scope, rowHead) : scope, above?.flow ?? null);
-      }
-      columns = [
-        ...columns.filter((column) => overlapX(column, cell) < SAME_COLUMN),
-        { left: cell.left, top: cell.top, right: cell.right, bottom: cell.bottom, flow, rowHead },
-      ].sort((a, b) => a.left - b.left);
-    }
-    for (const head of heads) head.hasBody = true;
-    opening = false;
-  };
-
-  for (const row of rows) {
-    reading.reach(firstBlockOf(row[0]!.parts[0]!));
-    if (reading.section !== section) {
-      // One table can hold many sections, as a list of drugs does.
-      section = reading.section;
-      outer = OPEN_SCOPE;
-      heads = heads.filter((head) => head.isMain && !from.heads.includes(head));
-      columns = [];
-    }
-    const mayOpen =
-      opening &&
-      !heads.some(
-        (head) => head.isMain && head.hasBody && !row.some((cell) => plainTextOf(cell) === head.text),
+      if (rowHead) this.rowHeads.set(cell, rowHead);
+      const { left, top, right, bottom } = cell;
+      const column = { left, top, right, bottom, rowHead, flow: this.readBodyCell(cell, governing, earlier) };
+      this.columns = [...this.columns.filter((other) => overlapX(other, cell) < SAME_COLUMN), column].sort(
+        (a, b) => a.left - b.left,
       );
-    if (isHeadRow(row, table, mayOpen)) readHeadRow(row);
-    else readBodyRow(row);
+    }
+    for (const head of this.heads) head.hasBody = true;
+    this.opening = false;
   }
-  return { heads, columns };
+
+  private readBodyCell(cell: BlockCell, governing: Head[], earlier: Column<Flow>[]): Flow | null {
+    const left = cellsLeftOf(cell, this.table);
+    const scopeFor = (item: number | null): Scope => {
+      const carried = earlier
+        .filter((column) => column.right < cell.left + SAME_COLUMN)
+        .map((column) => column.rowHead);
+      const beside = left.map(
+        (other) =>
+          this.rowHeads.has(other) &&
+          ((item !== null && flatListIn(other)?.[item]?.text) || this.rowHeads.get(other)),
+      );
+      const scope = [...carried, ...beside].reduce(
+        (outer, text) => (text ? underHeading(outer, text) : outer),
+        this.under(governing),
+      );
+      return this.withColourDoubts(scope, cell, left);
+    };
+
+    const rowHead = this.rowHeads.get(cell);
+    if (
+      isBadgeLetter(cell) ||
+      (rowHead && plainTextOf(cell) && left.length === 0 && !/\d|\.$/.test(rowHead))
+    ) {
+      this.addAsHeading(cell, scopeFor(null));
+      return null;
+    }
+
+    // A list of cases beside a list of doses is read across, item by item.
+    const cases = left
+      .filter((other) => this.rowHeads.has(other))
+      .map(flatListIn)
+      .find((list) => list?.[0]!.marker);
+    const items = cases ? flatListIn(cell)?.filter(({ text }) => !statesItsCase(text)) : undefined;
+    if (items?.length === cell.parts.length && items.length === cases?.length) {
+      items.forEach((item, at) => this.readCell({ ...cell, parts: [item] }, scopeFor(at), null));
+      return null;
+    }
+    let scope = scopeFor(null);
+    if (items && items.filter(({ text }) => hasDose(text)).length > 1) scope = withDoubt(scope, 'flow');
+    if (rowHead && plainTextOf(cell)) scope = atHeading(scope, rowHead);
+    const above = earlier.find(
+      (column) => overlapX(column, cell) > Math.max(widthOf(column), widthOf(cell)) * 0.6,
+    );
+    return this.readCell(cell, scope, above?.flow ?? null);
+  }
+
+  private withColourDoubts(scope: Scope, cell: BlockCell, left: BlockCell[]): Scope {
+    const levels = this.heads.filter(
+      (head) => head.kind === 'level' && head.row.length > 1 && overlapX(head, cell) > 0,
+    );
+    const isUnderKey = !scope.level && new Set(levels.map((head) => head.fill)).size > 1;
+    const marked = isUnderKey || left.some(isBadgeLetter) ? withDoubt(scope, 'level') : scope;
+    const isStated = scope.population === 'adult' || scope.population === 'pediatric';
+    return this.colourCoded.has(cell) && !isStated ? withDoubt(marked, 'population') : marked;
+  }
 }

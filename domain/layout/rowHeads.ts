@@ -1,4 +1,4 @@
-import { plainTextOf, type BlockCell, type BlockTable } from './blocks';
+import { isBlock, plainTextOf, type Block, type BlockCell, type BlockTable } from './blocks';
 import { isVivid, looksSame } from './colour';
 import { isLevelBadge } from './levels';
 import { widthOf } from './rect';
@@ -9,7 +9,7 @@ import { hasDose, kindOfHead, namesAudience } from './wording';
 const LONGEST_ROW_HEAD = 110;
 /** Columns that say which case the rest of the row is about. */
 const QUALIFIES =
-  /\b(indications?|conditions?|ages?|weights?|patients?|population|routes?|levels?|providers?|drugs?|medications?|situation|rhythm)\b/i;
+  /\b(indications?|conditions?|ages?|weights?|patients?|population|routes?|levels?|providers?|drugs?|medications?|criteria|situation|rhythm)\b/i;
 
 export const isBadgeLetter = (cell: BlockCell): boolean =>
   /^[A-Z]{1,2}$/.test(plainTextOf(cell) ?? '') && isLevelBadge(plainTextOf(cell)!) && widthOf(cell) < 45;
@@ -26,13 +26,17 @@ export const cellsLeftOf = (cell: BlockCell, { cells }: BlockTable): BlockCell[]
 
 /** The text of a cell, where it names what the cells to its right are about. */
 export function rowHeadText(cell: BlockCell, table: BlockTable, columnHeads: Head[]): string | null {
-  const text = table.kind === 'columns' ? null : plainTextOf(cell);
+  if (table.kind === 'columns') return null;
+  const column = columnHeads[columnHeads.length - 1];
+  const qualifies = !!column && QUALIFIES.test(column.text) && !/\bdos(e|es|age|ing)\b/i.test(column.text);
+  const text =
+    plainTextOf(cell) ??
+    (qualifies && cell.parts.every(isBlock) ? cell.parts.map((block) => block.text).join('; ') : null);
   if (!text || text.length > LONGEST_ROW_HEAD || isBadgeLetter(cell) || /^\W*\d{0,2}\W*$/.test(text))
     return null;
   if (cell.right > table.right - REACH || columnHeads.some((head) => namesAudience(head.kind))) return null;
-  const column = columnHeads[columnHeads.length - 1];
   if (column?.row.length === 2 && column.row.every((head) => /indication/i.test(head.text))) return null;
-  if (column && QUALIFIES.test(column.text)) return text;
+  if (qualifies) return text;
   if (hasDose(text)) return null;
   if (cell.left > table.left + REACH)
     return namesAudience(kindOfHead(text)) && text.length < 25 ? text : null;
@@ -45,9 +49,18 @@ export function rowHeadText(cell: BlockCell, table: BlockTable, columnHeads: Hea
     : null;
 }
 
+/** A cell's items, where it is a list of two or more with none nested. */
+export function flatListIn({ parts }: BlockCell): Block[] | null {
+  const blocks = parts.filter(isBlock);
+  const isFlat = blocks.every(
+    (block) => Math.abs(block.indent - blocks[0]!.indent) < REACH && block.marker === blocks[0]!.marker,
+  );
+  return blocks.length > 1 && blocks.length === parts.length && isFlat ? blocks : null;
+}
+
 /** Doses in one column on different strong colours, which is how some tables tell a child's from an adult's. */
-export function colourCodedCells(body: BlockCell[], table: BlockTable): Set<BlockCell> {
-  const vivid = body.filter(
+export function colourCodedCells(table: BlockTable): Set<BlockCell> {
+  const vivid = table.cells.filter(
     (cell) => cell.fill !== undefined && isVivid(cell.fill) && cell.left > table.left + REACH,
   );
   return new Set(

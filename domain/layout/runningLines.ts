@@ -1,6 +1,6 @@
 import { isLevelBadge } from './levels';
 import { printedText, type Line, type PageLayout } from './pageLayout';
-import { middleY } from './rect';
+import { heightOf, middleX, middleY, overlapY } from './rect';
 import { hasDose } from './wording';
 
 /** Shares of the page's height. */
@@ -10,6 +10,7 @@ const MARGIN = 0.075;
 /** How many pages away to look for the same line. A header can change with each protocol. */
 const NEARBY = 2;
 const SAME_PLACE = 4;
+const TALLEST_BAND = 30;
 
 const PAGE_NUMBER =
   /^(page\s*)?[-–]?\s*\d{1,3}\s*[-–]?(\s*(of|\/)\s*\d{1,3})?$|\bpage:?\s+\d+(\s+of\s+\d+)?$/i;
@@ -17,6 +18,9 @@ const DATE_STAMP =
   /^(\w+ ){0,2}(effective|revised|revision|reviewed|approved|approval|date|supersedes)\b[^.]{0,24}(:\s*$|\d{2,4}$)/i;
 
 const isStampText = (text: string): boolean => DATE_STAMP.test(text) || PAGE_NUMBER.test(text);
+
+const isSideStamp = (line: Line, { width }: PageLayout): boolean =>
+  !!line.sideways && line.text.length > 20 && Math.abs(middleX(line) / width - 0.5) > 0.5 - MARGIN;
 
 /** Counters differ from page to page; a dose that differs is another line. */
 const patternOf = (line: Line): string =>
@@ -43,10 +47,10 @@ function tableContent({ body, height }: PageLayout): Set<number> {
       }
       const reachesBody = item.kind === 'ruled' && item.bottom > height * 0.25 && item.top < height * 0.8;
       for (const cell of item.cells) {
-        const isBanner =
-          cell.right - cell.left > (item.right - item.left) * 0.9 &&
-          (cell.bottom < height * 0.15 || cell.top > height * FOOTER_ZONE);
-        visit(cell.items, inside || (reachesBody && !isBanner && cell.bottom - cell.top < height * 0.85));
+        const isAlone = !item.cells.some((other) => other !== cell && overlapY(other, cell) > 4);
+        const isBand =
+          heightOf(cell) < TALLEST_BAND && cell.bottom > height * 0.15 && cell.top < height * FOOTER_ZONE;
+        visit(cell.items, inside || (reachesBody && (isBand || !isAlone) && cell.bottom > height * 0.11));
       }
     }
   };
@@ -111,6 +115,7 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
       const above = page.lines[at - 1];
       if (line.wraps && above && !running.has(above) && !isStampText(line.text)) running.delete(line);
     });
+    for (const line of page.lines) if (isSideStamp(line, page)) running.add(line);
     // What shares the foot of the page with a footer is footer too: a short title, a code.
     const footTop = Math.min(
       ...found.filter(({ line, offset }) => offset < 0 && running.has(line)).map(({ line }) => line.top),
@@ -125,6 +130,7 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
 /** A heading that many pages start with has its own text close beneath it. */
 function opensBody(line: Line, page: PageLayout, repeated: Set<Line>): boolean {
   if (/^(adults?|pediatrics?)$/i.test(line.text)) return true;
+  if ([...repeated].some((other) => other !== line && overlapY(other, line) > 2)) return false;
   return page.lines.some(
     (other) =>
       !repeated.has(other) &&

@@ -1,4 +1,4 @@
-import { isMarker } from './markers';
+import { isMarker, isStrayLetter } from './markers';
 import type { RawWord } from './rawPage';
 import { heightOf, middleY, overlapX, overlapY, type Rect } from './rect';
 import type { Wall } from './walls';
@@ -72,7 +72,8 @@ export const spanText = (span: Span): string =>
 /** A tab after a bullet is not a gutter. */
 export function withMarkersAttached(spans: Span[]): Span[] {
   return spans.filter((marker) => {
-    if (marker.words.length > 3 || !isMarker(spanText(marker))) return true;
+    if (marker.words.length > 3 || !(isMarker(spanText(marker)) || isStrayLetter(spanText(marker))))
+      return true;
     let next: Span | undefined;
     for (const span of spans) {
       if (span.left > marker.left && sharesLine(marker, span) && (!next || span.left < next.left))

@@ -39,7 +39,10 @@ export const isBoldCell = (cell: BlockCell): boolean =>
 function headText(cell: BlockCell): string | null {
   const text = cell.parts.length <= 3 ? plainTextOf(cell) : null;
   return text &&
-    text.length <= (cell.fill !== undefined && isBoldCell(cell) ? LONGEST_SHADED_HEAD : LONGEST_HEAD) &&
+    text.length <=
+      (cell.fill !== undefined && (isBoldCell(cell) || firstBlockOf(cell.parts[0]!).centred)
+        ? LONGEST_SHADED_HEAD
+        : LONGEST_HEAD) &&
     !hasDose(text) &&
     !/[a-z]{3}\.$/.test(text.replace(/cont\.$/i, '')) &&
     !/^[^:]+: .*\d/.test(text)
@@ -67,6 +70,12 @@ export function isHeadRow(row: BlockCell[], table: BlockTable, opening: boolean)
   const kinds = texts.map((text) => kindOfHead(text!));
   const isBare = texts.every((text) => !/: \S/.test(text!) || text!.length < 60);
   if (kinds.every(namesAudience) && isBare && (row.length === 1 || new Set(kinds).size === 1)) return true;
+  // "Drug | Adult | Pediatric" is a row of heads however it is set.
+  if (
+    kinds.filter(namesAudience).length > 1 &&
+    texts.every((text) => text!.length < 40 && !/: \S/.test(text!))
+  )
+    return true;
   if (table.kind === 'columns')
     return (
       row.every((cell) => cell.parts.length === 1 && isBoldCell(cell)) &&
@@ -85,7 +94,7 @@ export function isHeadRow(row: BlockCell[], table: BlockTable, opening: boolean)
       isBoldCell(first) || isCapitals(texts[0]!) || kinds[0] === 'topic' || needsOrder(texts[0]!);
     return isAcross
       ? isSetOff ||
-          (isShaded(first) && texts[0]!.length < 50 && (opening || !!firstBlockOf(first.parts[0]!).centred))
+          (isShaded(first) && (!!firstBlockOf(first.parts[0]!).centred || (opening && texts[0]!.length < 50)))
       : isSetOff && (opening || isShaded(first));
   }
   if (!opening)
@@ -93,9 +102,16 @@ export function isHeadRow(row: BlockCell[], table: BlockTable, opening: boolean)
       row.every((cell) => isBoldCell(cell) && isShaded(cell)) &&
       !texts.some((text) => /^[\d\W]+$/.test(text!))
     );
+  const isTinted = (cell: BlockCell): boolean =>
+    cell.fill !== undefined &&
+    !/\d/.test(plainTextOf(cell)!) &&
+    table.cells.some(
+      (below) => below.top > cell.top && overlapX(below, cell) > REACH && below.fill === undefined,
+    );
   return (
-    row.every((cell, at) => isBoldCell(cell) || isShaded(cell) || COLUMN_NAME.test(texts[at]!)) &&
-    !texts[0]!.endsWith(':')
+    row.every(
+      (cell, at) => isBoldCell(cell) || isShaded(cell) || isTinted(cell) || COLUMN_NAME.test(texts[at]!),
+    ) && !texts[0]!.endsWith(':')
   );
 }
 

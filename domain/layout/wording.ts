@@ -36,7 +36,8 @@ export function conditionIn(text: string, isHeading: boolean): string | null {
   const whole = text.replace(/[\s:,.]+$/, '');
   if (isConditional(text)) {
     // "If the pulse is weak, give …:" sets only its first clause.
-    const label = /^(.{6,}?)(?:: |\. [A-Z])/.exec(whole)?.[1] ?? whole;
+    const label =
+      (hasDose(whole) ? /^(.{6,}?)(?:: |\. [A-Z])/ : /^(.{6,}?)\. [A-Z]/).exec(whole)?.[1] ?? whole;
     return (
       /^(.{8,}?)(?:[,:;]| -| –)?\s+(?:then\s+)?(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may)\b/i.exec(
         label,

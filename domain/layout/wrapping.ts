@@ -14,6 +14,19 @@ export interface Measure extends Pick<Rect, 'left' | 'right'> {
   scanned: boolean;
 }
 
+/** How a run of lines is set. */
+interface Setting {
+  /** Where its lines break. */
+  edge: number;
+  /** The gap between the lines of one paragraph. */
+  leading: number;
+  /** It parts its paragraphs with white space, so lines set close belong together. */
+  spacesParagraphs: boolean;
+  /** Most of its lines stop short of the edge. */
+  isList: boolean;
+}
+
+const ROUTES = /^(IV|IVP|IO|IM|IN|PO|SL|SQ|ODT)\b(?! (access|line|fluids?)|:)/;
 const LEFT_OPEN =
   /([,/(&+=<>≤≥×–-]|\b(a|an|the|of|to|in|on|at|by|for|from|with|without|and|or|than|per|via|if|is|are|be|as|not|every|over|may|should|shall|that))$/;
 const CONNECTOR = /^\W*(or|and|and\/or|then|plus)\W*$/i;
@@ -34,13 +47,7 @@ function breakingEdge(lines: SetLine[], measure: Measure): number {
   return Math.max(longest, measure.right - (measure.bordered ? 6 : 0));
 }
 
-function wraps(
-  opening: SetLine,
-  before: SetLine,
-  next: SetLine,
-  room: { edge: number; leading: number; lines: number },
-  measure: Measure,
-): boolean {
+function wraps(opening: SetLine, before: SetLine, next: SetLine, room: Setting, measure: Measure): boolean {
   const [start, above, line] = [opening.line, before.line, next.line];
   const { size } = line;
   const gap = next.first.baseline - before.last.baseline - size;
@@ -71,24 +78,28 @@ function wraps(
   if (startsMidSentence(line.text)) return ended ? full && !spaced : full || !spaced;
   if (spaced) return false;
   const sameTag = measure.tagsHoldParagraphs && before.last.tag === next.first.tag;
-  if (isLeftOpen(above.text) && (full || sameTag || !/\b(or|and)$/.test(above.text)))
+  if (isLeftOpen(above.text) && (full || sameTag || centred || !/\b(or|and)$/.test(above.text)))
     return !LABELLED.test(line.text) || full;
+  if (ROUTES.test(line.text) && !ended && hasDose(above.text.slice(-12))) return true;
   if (sameTag && (full || (hangs && !ended && !hasDose(line.text)))) return true;
-  if (hangs) return full || (!ended && /^(\(|(IV|IO|IM|IN|PO|SL)\b)/.test(line.text));
+  if (hangs) return full || (!ended && (line.text.startsWith('(') || ROUTES.test(line.text)));
   const isNarrow = room.edge - measure.left < size * 16;
   // In a narrow column every line is nearly full. A drawn cell is read as one thing, and a bare column as a list.
   if (isNarrow && !start.marker && !!above.bold === !!line.bold && !LABELLED.test(line.text)) {
     if (!measure.bordered) return line.text.startsWith('(');
     return (
-      !ended &&
-      !(hasDose(above.text) && hasDose(line.text) && !line.text.startsWith('(')) &&
-      (full || room.lines <= 4)
+      !ended && !(hasDose(above.text) && hasDose(line.text) && !line.text.startsWith('(')) && !room.isList
     );
   }
   if (!full) return !ended && line.text.startsWith('(') && !!above.bold === !!line.bold;
   if (above.text.endsWith(':') || (LABELLED.test(line.text) && !(line.bold && above.bold && !ended)))
     return false;
-  if (before.last.bold !== next.first.bold && (above.bold || line.bold || ended)) return false;
+  const looksLikeHeading = line.bold && !line.text.endsWith('.') && line.right < room.edge - size * 5;
+  if (before.last.bold !== next.first.bold) {
+    if ((above.bold && above === start) || looksLikeHeading || (ended && !room.spacesParagraphs))
+      return false;
+    if (room.spacesParagraphs) return true;
+  }
   if (!!above.underlined !== !!line.underlined && above === start) return false;
   return (
     !measure.tagsHoldParagraphs ||
@@ -107,24 +118,37 @@ function isCentred(line: Line, lines: SetLine[], { left, right }: Measure): bool
   );
 }
 
+function settingOf(lines: SetLine[], measure: Measure): Setting {
+  const { size } = lines[lines.length >> 1]!.line;
+  const gaps = lines
+    .slice(1)
+    .map(({ first, line }, at) => first.baseline - lines[at]!.last.baseline - line.size);
+  const tightest = gaps.reduce((least, gap) => (gap > 0 ? Math.min(least, gap) : least), Infinity);
+  const leading = Math.min(Math.max(tightest, size * (measure.scanned ? 0.4 : 0.2)), size * 0.7);
+  const edge = breakingEdge(lines, measure);
+  const short = lines
+    .slice(1)
+    .filter(
+      ({ firstWordWidth }, at) =>
+        widthOf(lines[at]!.line) + firstWordWidth + size < edge - measure.left - size,
+    );
+  return {
+    edge,
+    leading,
+    spacesParagraphs:
+      gaps.filter((gap) => gap > leading + size * 0.4).length >= Math.max(2, lines.length / 10),
+    isList: lines.length > 4 && short.length > gaps.length * 0.3,
+  };
+}
+
 /** Marks which of a run of lines are centred, and which are the wrapped rest of the line above. */
 export function markWrapping(lines: SetLine[], measure: Measure): void {
-  let leading = Infinity;
-  lines.forEach(({ line, first }, at) => {
-    if (isCentred(line, lines, measure)) line.centred = true;
-    const gap = at > 0 ? first.baseline - lines[at - 1]!.last.baseline - line.size : Infinity;
-    if (gap > 0) leading = Math.min(leading, gap);
-  });
-  const edge = breakingEdge(lines, measure);
+  for (const { line } of lines) if (isCentred(line, lines, measure)) line.centred = true;
+  const setting = settingOf(lines, measure);
   let opening = lines[0]!;
   for (let at = 1; at < lines.length; at++) {
     const [before, next] = [lines[at - 1]!, lines[at]!];
     const { line } = next;
-    const room = {
-      edge,
-      lines: lines.length,
-      leading: Math.min(Math.max(leading, line.size * (measure.scanned ? 0.4 : 0.2)), line.size * 0.7),
-    };
     // "… up to a total of / 3. Reassess" only looks like a numbered step.
     const isFigure =
       !!line.marker &&
@@ -137,7 +161,7 @@ export function markWrapping(lines: SetLine[], measure: Measure): void {
       delete line.marker;
       delete line.textLeft;
     }
-    if (isFigure || (!line.marker && wraps(opening, before, next, room, measure))) line.wraps = true;
+    if (isFigure || (!line.marker && wraps(opening, before, next, setting, measure))) line.wraps = true;
     else opening = next;
   }
 }

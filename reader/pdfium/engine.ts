@@ -83,11 +83,11 @@ export class Engine {
   }
 
   /** Lends a C string for the length of one call. */
-  withName<T>(name: string, use: (pointer: number) => T): T {
+  withName<T>(name: string, borrow: (pointer: number) => T): T {
     const pointer = this.call.malloc(name.length + 1);
     this.bytes.set([...[...name].map((letter) => letter.charCodeAt(0)), 0], pointer);
     try {
-      return use(pointer);
+      return borrow(pointer);
     } finally {
       this.call.free(pointer);
     }

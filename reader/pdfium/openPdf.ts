@@ -31,12 +31,12 @@ function documentAt(engine: Engine, handle: number, release: () => void): PdfDoc
   const assertOpen = (): void => {
     if (!open) throw new ReadError('interrupted');
   };
-  const withPage = <T>(pageNumber: number, use: (page: number) => T): T | null => {
+  const withPage = <T>(pageNumber: number, borrow: (page: number) => T): T | null => {
     assertOpen();
     const page = call.FPDF_LoadPage(handle, pageNumber - 1);
     if (!page) return null;
     try {
-      return use(page);
+      return borrow(page);
     } finally {
       call.FPDF_ClosePage(page);
     }
