@@ -8,7 +8,7 @@ import { Row } from './Row';
 
 export function Legend({ entries }: { entries: { label: string; colour: string }[] }): ReactElement {
   return (
-    <Row wrap gap={space.xs} style={styles.legend}>
+    <View style={styles.legend}>
       {entries.map(({ label, colour }) => (
         <Row key={label} gap={6}>
           <View style={[styles.swatch, { backgroundColor: colour }]} />
@@ -17,11 +17,11 @@ export function Legend({ entries }: { entries: { label: string; colour: string }
           </AppText>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.lg },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, columnGap: space.md },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

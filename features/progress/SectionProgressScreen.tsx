@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
 import { MissedAnswer } from '@/components/MissedAnswer';
+import { QuestionActions } from '@/components/QuestionActions';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { CoverageBar } from '@/components/ui/CoverageBar';
@@ -24,6 +25,7 @@ import { useStartQuiz } from '@/hooks/useStartQuiz';
 import { listMissedFacts, type MissedFact } from '@/repositories/missedFacts';
 import { questionCountOf } from '@/repositories/progress';
 import { getProtocol } from '@/repositories/protocols';
+import { listQuestions } from '@/repositories/questions';
 import { listStandingsOf } from '@/repositories/standings';
 import { useStudyLevel } from '@/stores/preferences';
 
@@ -36,11 +38,14 @@ export function SectionProgressScreen({ sectionId }: { sectionId: string }): Rea
   const query = useLocalQuery(queryKeys.sectionProgress(sectionId, level), async (db) => {
     const [standing] = await listStandingsOf(db, level, [sectionId]);
     const protocol = standing && (await getProtocol(db, standing.protocolId));
-    return protocol ? { standing, protocol, missed: await listMissedFacts(db, sectionId, level) } : null;
+    if (!protocol) return null;
+    const stored = await listQuestions(db, protocol.id, { sectionIds: [sectionId] });
+    const flagged = stored.filter((question) => question.flagged && !question.retired);
+    return { standing, protocol, flagged, missed: await listMissedFacts(db, sectionId, level) };
   });
   if (!query.data) return <PendingScreen title="Section progress" query={query} />;
 
-  const { standing, protocol, missed } = query.data;
+  const { standing, protocol, missed, flagged } = query.data;
   const questions = questionCountOf(standing);
   const openSection = (): void => router.navigate(`/section/${sectionId}`);
   return (
@@ -77,6 +82,13 @@ export function SectionProgressScreen({ sectionId }: { sectionId: string }): Rea
       {missed.length === 0 && <AppText ink="secondary">None so far.</AppText>}
       {missed.map((fact) => (
         <MissedFactPanel key={fact.key} fact={fact} protocolId={protocol.id} />
+      ))}
+      {flagged.length > 0 && <GroupTitle title="Questions you flagged" />}
+      {flagged.map((question) => (
+        <Panel key={question.id}>
+          <AppText kind="strong">{question.stem}</AppText>
+          <QuestionActions question={question} />
+        </Panel>
       ))}
     </ScreenFrame>
   );

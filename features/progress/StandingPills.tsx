@@ -5,7 +5,6 @@ import { Row } from '@/components/ui/Row';
 import { StatePill } from '@/components/ui/StatePill';
 import { trendOf } from '@/domain/study/weakness';
 import type { Standing } from '@/repositories/standings';
-import { space } from '@/theme';
 
 import { standingLook, TREND_LOOKS } from './standingLooks';
 
@@ -13,7 +12,7 @@ export function StandingPills({ standing }: { standing: Standing }): ReactElemen
   const { label, tone, figures } = standingLook(standing);
   const direction = trendOf(standing.recent)?.direction ?? 'steady';
   return (
-    <Row wrap gap={space.xs} style={{ columnGap: space.sm }}>
+    <Row wrap gap={6}>
       <StatePill label={label} tone={tone} />
       {!!figures && (
         <AppText kind="detail" ink="secondary">

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { QuestionActions } from '@/components/QuestionActions';
 import { AnswerVerdict } from '@/components/ui/AnswerVerdict';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { SourceQuote } from '@/components/ui/SourceQuote';
 import { WriterNote } from '@/components/ui/WriterNote';
 import type { QuizItem } from '@/repositories/quizzes';
-
-import { QuestionActions } from './QuestionActions';
 
 export function AfterAnswer({
   item: { question, chosenIndex, sectionTitle },

@@ -37,8 +37,7 @@ const useStyles = themedStyles((palette) =>
     track: {
       flexDirection: 'row',
       paddingHorizontal: frame.margin,
-      paddingTop: space.md,
-      paddingBottom: space.xs,
+      paddingVertical: 10,
     },
     segment: { flex: 1, height: 6, borderRadius: corner.pill, backgroundColor: palette.hairline },
     current: { backgroundColor: palette.gold },

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { GoalSummary } from '@/components/GoalSummary';
 import { MissedAnswer } from '@/components/MissedAnswer';
+import { QuestionActions } from '@/components/QuestionActions';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { FillRing } from '@/components/ui/FillRing';
@@ -28,7 +29,6 @@ import type { QuizItem } from '@/repositories/quizzes';
 import { useStudyLevel } from '@/stores/preferences';
 import { space } from '@/theme';
 
-import { QuestionActions } from './QuestionActions';
 import { SectionEffects } from './SectionEffects';
 
 export function ResultsScreen({ id }: { id: string }): ReactElement {

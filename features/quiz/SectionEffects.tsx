@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
-import { judgeSection, weaknessChange } from '@/domain/study/weakness';
+import { ENOUGH_ANSWERS, judgeSection, weaknessChange } from '@/domain/study/weakness';
 import { describeTally } from '@/domain/study/wording';
 import type { QuizItem } from '@/repositories/quizzes';
 import type { Standing } from '@/repositories/standings';
@@ -31,13 +31,18 @@ export function SectionEffects({
     const change = weaknessChange(before, standing.recent);
     return change ? [{ ...standing, ...LOOKS[change], before: judgeSection(before) }] : [];
   });
+  const unjudged = standings.filter(({ recent }) => recent.length < ENOUGH_ANSWERS).length;
   return (
     <Panel>
       <AppText kind="heading" role="heading" aria-level={2}>
         Weak areas
       </AppText>
       {effects.length === 0 && (
-        <AppText ink="secondary">None of this quiz’s sections counts as weak so far.</AppText>
+        <AppText ink="secondary">
+          {unjudged > 0
+            ? `None found yet. A section is judged from ${ENOUGH_ANSWERS} answers, and ${unjudged} of these ${unjudged === 1 ? 'has' : 'have'} fewer.`
+            : 'None of the sections in this quiz is weak.'}
+        </AppText>
       )}
       {effects.map(({ sectionId, title, recent, before, words, icon, tone }) => (
         <ListRow

@@ -2,14 +2,15 @@ import Flag from 'lucide-react-native/icons/flag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { SourceLink } from '@/components/ui/SourceLink';
 import type { Question } from '@/domain/generation/question';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 import { setQuestionFlag } from '@/repositories/questions';
 import { isUnlocked } from '@/stores/entitlement';
+
+import { ActionButton } from './ui/ActionButton';
+import { Notice } from './ui/Notice';
+import { Row } from './ui/Row';
+import { SourceLink } from './ui/SourceLink';
 
 /** Check a question against its page, and flag it if it is wrong. */
 export function QuestionActions({ question }: { question: Question }): ReactElement {
