@@ -1,11 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { StatePill } from '@/components/ui/StatePill';
 import { Tappable } from '@/components/ui/Tappable';
-import { corner, space, themedStyles, usePalette } from '@/theme';
+import { TickBox } from '@/components/ui/TickBox';
+import { corner, space, themedStyles } from '@/theme';
 
 interface SectionTickProps {
   title: string;
@@ -17,7 +17,6 @@ interface SectionTickProps {
 
 export function SectionTick({ title, detail, weak, ticked, onPress }: SectionTickProps): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <Tappable
       role="checkbox"
@@ -25,9 +24,7 @@ export function SectionTick({ title, detail, weak, ticked, onPress }: SectionTic
       onPress={() => onPress()}
       style={[styles.row, ticked && styles.ticked]}
     >
-      <View style={[styles.box, ticked && styles.filled]}>
-        {ticked && <Check size={16} strokeWidth={3} color={palette.onBrand} />}
-      </View>
+      <TickBox ticked={ticked} />
       <View style={styles.words}>
         <AppText kind="strong">{title}</AppText>
         <AppText kind="detail" ink="secondary">
@@ -53,16 +50,6 @@ const useStyles = themedStyles((palette) =>
       backgroundColor: palette.card,
     },
     ticked: { borderColor: palette.brandText, backgroundColor: palette.selected },
-    box: {
-      width: 24,
-      height: 24,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: 7,
-      borderWidth: 1.5,
-      borderColor: palette.outline,
-    },
-    filled: { borderColor: palette.brand, backgroundColor: palette.brand },
     words: { flex: 1 },
   }),
 );
