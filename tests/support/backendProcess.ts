@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -36,3 +36,9 @@ export async function startBackend(command = [process.execPath, 'dist/server.cjs
     },
   };
 }
+
+/** Everything in the backend's data folder, as text. */
+export const storedBy = ({ dataDir }: Backend) =>
+  readdirSync(dataDir)
+    .map((name) => readFileSync(join(dataDir, name), 'utf8'))
+    .join('');
