@@ -1,14 +1,17 @@
 import { levelsMeet, tierOf } from '@/domain/facts/audience';
 import { findReadings, isBound, rangeOf, within, findBounds, isBand } from '@/domain/facts/bounds';
+import { isClause } from '@/domain/facts/conditions';
 import { namesIn, sameDrug } from '@/domain/facts/drugs';
 import type { Fact } from '@/domain/facts/fact';
 import { findQuantities, isDose, sameAmount, dimensionOf, type Quantity } from '@/domain/facts/quantity';
 import { isAboutOrder } from '@/domain/facts/readSection';
+import { AILMENT } from '@/domain/facts/speakable';
+import { protocolName } from '@/domain/facts/title';
 import { isNegated, keywords, plain, sharesKeyword, textOf } from '@/domain/facts/words';
 
 import { firstFault, type Hearing } from './claim';
 import { clausesOf, meets } from './meets';
-import { protocolName, valueOf } from './stem';
+import { valueOf } from './stem';
 import { EVERYDAY } from './vocabulary';
 
 const LIGHTEST_ADULT_KG = 40;
@@ -40,9 +43,9 @@ function populationFault({ scope }: Fact, { stem }: Hearing): string | null {
 function levelFault(fact: Fact, hearing: Hearing): string | null {
   const { stem, section } = hearing;
   const stated = stem.levels.filter((level) => !fact.scope.conditions.some((text) => text.includes(level)));
-  if (fact.passage.doubts.includes('level') && (stated.length || fact.kind === 'authority'))
+  if (fact.passage.doubts.includes('level') && (stated.length || fact.answer === 'standing'))
     return 'The page does not say in words who may do this';
-  const { level } = fact;
+  const { level } = fact.scope;
   if (!level) return null;
   if (stated.some((named) => tierOf(named) < tierOf(level))) return `The passage is for ${level} providers`;
   const differsByLevel = section.facts.some(
@@ -52,7 +55,7 @@ function levelFault(fact: Fact, hearing: Hearing): string | null {
         ? other.measure === fact.measure
         : isAboutOrder(fact) && sameDrug(other.subject, fact.subject)) &&
       other.scope.population === fact.scope.population &&
-      !levelsMeet(other.level, level) &&
+      !levelsMeet(other.scope.level, level) &&
       other.answer !== fact.answer,
   );
   const isNamed = stated.length > 0 && stated.every((named) => levelsMeet(named, level));
@@ -64,11 +67,12 @@ function levelFault(fact: Fact, hearing: Hearing): string | null {
 function indicationFault(fact: Fact, { stem, section }: Hearing): string | null {
   const dropped = fact.scope.conditions.find((condition) => !meets(stem, condition));
   if (dropped) return `The stem leaves out or changes a condition: ${dropped}`;
+  const needsOrder = fact.scope.authority === 'base' && isAboutOrder(fact) && fact.kind !== 'authority';
+  if (needsOrder && !/\bbase\b|medical (?:control|direction)|physician/i.test(stem.story))
+    return 'The stem leaves out that a base order is needed';
   const title = keywords(protocolName(section.context.title)).filter((word) => !EVERYDAY.has(word));
   const isNamed = !title.length || keywords(stem.text).some((word) => title.includes(word));
-  const hasOwnCase = fact.scope.conditions.some(
-    (text) => keywords(text).length && !/^(?:if|when|optional)/i.test(text),
-  );
+  const hasOwnCase = fact.scope.conditions.some((text) => AILMENT.test(text) && !isClause(text));
   const isMonograph = section.context.category === 'Medication' && !!fact.subject;
   return isNamed || hasOwnCase || isMonograph || (fact.list && fact.subject !== section.context.title)
     ? null
@@ -141,7 +145,9 @@ export function caseFault(fact: Fact, hearing: Hearing): string | null {
   return firstFault(
     () => hearing.section.unusable.get(fact.passage),
     () => fact.order && hearing.section.unusable.get(fact.order.passage),
-    () => fact.scope.murky && 'What governs the passage is not clear',
+    () =>
+      (fact.scope.murky || (isAboutOrder(fact) && !fact.sure && !fact.aside)) &&
+      'What governs the passage is not clear',
     () => populationFault(fact, hearing),
     () => levelFault(fact, hearing),
     () => drugFault(fact, hearing),

@@ -4,16 +4,16 @@ import { plain, squeezed } from '@/domain/facts/words';
 
 import { BLANK } from './stem';
 
-const REFERENCE =
-  /\s*\((?:see|refer|per|[A-Z]{0,2}-?\d)[^()_]*\)(?<![a-z%°]\)|[^)])|\s*\((?:see|refer)[^()_]*\)/gi;
+const REFERENCE = /\s*\((?:see|refer)[^()_]*\)/gi;
 
 /** A fact's sentence with its answer left blank. */
 export function clozeOf({ passage, sentence, span }: Statement): string {
   const text = plain(passage.text);
   const line = `${text.slice(sentence.start, span.start)} ____ ${text.slice(span.end, sentence.end)}`;
-  return withSafeDoses(squeezed(line.replace(REFERENCE, '').replace(/"/g, "'").replace(/[Ⓐ-ⓩ]/g, '')))
+  return withSafeDoses(squeezed(line.replace(REFERENCE, '').replace(/"/g, "'")))
     .replace(/_ ([,.;:)])/g, '_$1')
     .replace(/\( _/g, '(_')
+    .replace(/,? (?:or|and)$/i, '')
     .replace(/\ban? ____/gi, 'a(n) ____');
 }
 

@@ -28,8 +28,8 @@ function saysWords(wanted: string, stem: Stem, negated: boolean): boolean {
   const needed = [...new Set(keywords(withoutReadings(wanted)))].filter((word) => !JOINING.has(word));
   if (!needed.length) return true;
   const found = (text: string): number => needed.filter((word) => keywords(text).includes(word)).length;
-  if (found(stem.text) < Math.ceil(needed.length * 0.66)) return false;
-  const clauses = clausesOf(stem.text);
+  if (found(stem.story) < Math.ceil(needed.length * 0.66)) return false;
+  const clauses = clausesOf(stem.story);
   const best = Math.max(...clauses.map(found));
   return clauses.some((clause) => found(clause) === best && isNegated(clause) === negated);
 }
@@ -61,7 +61,7 @@ const flat = (text: string): string =>
 export function meets(stem: Stem, condition: string): boolean {
   const text = plain(condition);
   const bare = withoutBrackets(text);
-  const [said, wanted] = [flat(stem.text), flat(bare)];
+  const [said, wanted] = [flat(stem.story), flat(bare)];
   const isVerbatim = said.includes(wanted) && !isNegated(said.slice(0, said.indexOf(wanted)).slice(-9));
   const bracketed = findBounds(text).filter(
     (bound) => !bare.includes(text.slice(bound.quantity.start, bound.quantity.end)),

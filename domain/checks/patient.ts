@@ -1,5 +1,14 @@
 import { levelsMeet, populationsMeet } from '@/domain/facts/audience';
-import { findBounds, isBand, isBound, within, withoutReadings, type Reading } from '@/domain/facts/bounds';
+import {
+  findBounds,
+  findReadings,
+  isBand,
+  isBound,
+  rangeOf,
+  within,
+  withoutReadings,
+  type Reading,
+} from '@/domain/facts/bounds';
 import { sameDrug } from '@/domain/facts/drugs';
 import type { Fact } from '@/domain/facts/fact';
 import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
@@ -8,6 +17,7 @@ import { isNegated, keywords, plain } from '@/domain/facts/words';
 import { foreignWords } from './caseFaults';
 import type { Hearing } from './claim';
 import { breaks, clausesOf } from './meets';
+import { valueOf, type Stem } from './stem';
 
 export function contraindicationsTo(fact: Fact, section: SectionFacts): Fact[] {
   const subject = isAboutOrder(fact) ? fact.subject : section.context.title;
@@ -15,7 +25,7 @@ export function contraindicationsTo(fact: Fact, section: SectionFacts): Fact[] {
     (other) =>
       other.kind === 'contraindication' &&
       sameDrug(other.subject, subject) &&
-      levelsMeet(other.level, fact.level) &&
+      levelsMeet(other.scope.level, fact.scope.level) &&
       populationsMeet(other.scope.population, fact.scope.population),
   );
 }
@@ -41,12 +51,19 @@ export function requiredFor(fact: Fact, section: SectionFacts): Reading[] {
   return [...provisos.flatMap(findBounds).filter((bound) => !isBand(bound)), ...ages];
 }
 
+/** A child known only by weight is about as old as that weight suggests: twice the age, plus eight kilograms. */
+function likelyAge(stem: Stem): readonly Reading[] {
+  const weight = valueOf(stem, 'weight');
+  if (!weight || valueOf(stem, 'age') || stem.population !== 'pediatric') return [];
+  return findReadings(`${Math.max((rangeOf(weight)[0] - 8) / 2, 0.1).toFixed(1)} years old`);
+}
+
 /** Whether the stem's patient may have what the fact orders, by all that the section says. */
 export function patientFault(fact: Fact, { stem, section }: Hearing): string | null {
   if (fact.list || !isAboutOrder(fact)) return null;
   if (requiredFor(fact, section).some((bound) => breaks(bound, stem)))
     return 'The patient is outside the limits of the order';
-  const values = stem.readings.filter((reading) => !isBound(reading));
+  const values = [...stem.readings.filter((reading) => !isBound(reading)), ...likelyAge(stem)];
   if (forbiddenFor(fact, section).some((bound) => values.some((value) => within(value, bound))))
     return "The patient's figures are a contraindication";
 

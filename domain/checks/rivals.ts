@@ -31,7 +31,7 @@ function formsAgree(forms: string[], stem: Stem): boolean {
 export function holdsFor(fact: Fact, stem: Stem): boolean {
   return (
     populationsMeet(fact.scope.population, stem.population ?? 'any') &&
-    levelsMeet(fact.level, stem.levels[0] ?? null) &&
+    levelsMeet(fact.scope.level, stem.levels[0] ?? null) &&
     fact.scope.conditions.every((condition) => meets(stem, condition))
   );
 }

@@ -3,6 +3,7 @@ import { findReadings, isBound, rangeOf, type Measure, type Reading } from '@/do
 import { findForms, namesIn } from '@/domain/facts/drugs';
 import type { SectionFacts } from '@/domain/facts/readSection';
 import { findRoutes, type Route } from '@/domain/facts/routes';
+import { protocolName } from '@/domain/facts/title';
 import { escaped, plain, sentencesOf, squeezed } from '@/domain/facts/words';
 import type { PageLevel } from '@/domain/protocol/level';
 import type { Population } from '@/domain/protocol/passage';
@@ -26,10 +27,10 @@ export interface Stem {
   drugs: string[];
   routes: Route[];
   forms: string[];
-  readings: Reading[];
+  readings: readonly Reading[];
 }
 
-function populationOf(story: string, titled: string, readings: Reading[]): Population | null {
+function populationOf(story: string, titled: string, readings: readonly Reading[]): Population | null {
   const person = /\b(?:boy|girl|baby)\b/i.test(story) ? `${story} child` : story;
   const named = populationNamed(person) === 'any' ? populationNamed(titled) : populationNamed(person);
   const age = readings.find((reading) => reading.measure === 'age' && !isBound(reading));
@@ -68,15 +69,6 @@ export function readStem(raw: string, { context, findDrugs }: SectionFacts): Ste
     routes: findRoutes(ask),
     forms: findForms(story),
   };
-}
-
-/** A title without its index number: "110 Chest Pain (110)" is "Chest Pain". */
-export function protocolName(title: string): string {
-  const name = squeezed(plain(title))
-    .replace(/^(?:(?:protocol|policy|procedure) )?(?:[A-Z]{1,3}[- ]?)?\d+[\w.-]*:? (?:- )?(?!lead)/i, '')
-    .replace(/ ?\((?:[A-Z]{1,3}[- ]?)?\d[\w.-]*\)$/, '')
-    .replace(/ (?:protocols?|procedures?|policy)$/i, '');
-  return name || title;
 }
 
 /** The patient's own value, as against a limit. */

@@ -1,5 +1,5 @@
 import { dimensionOf, findQuantities } from '@/domain/facts/quantity';
-import { squeezed } from '@/domain/facts/words';
+import { escaped, squeezed } from '@/domain/facts/words';
 
 import { firstFault, type Claim } from './claim';
 
@@ -44,7 +44,7 @@ export function styleFault(claim: Claim): string | null {
       'A dose is not written safely',
     () =>
       answer.length > 3 &&
-      ` ${claim.stem.toLowerCase()}`.includes(` ${answer}`) &&
+      new RegExp(`(?<![\\w.–-])${escaped(answer)}(?![\\w/])`, 'i').test(claim.stem) &&
       'The stem holds the answer',
     () => optionFault(claim),
   );

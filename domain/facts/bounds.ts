@@ -1,4 +1,5 @@
 import { dimensionOf, findQuantities, inBaseUnits, type Quantity } from './quantity';
+import { remembered } from './remembered';
 import { plain } from './words';
 
 const MEASURES = {
@@ -61,13 +62,15 @@ function measureOf(text: string, quantity: Quantity, from: number): Measure | nu
     : null;
 }
 
-export function findReadings(raw: string): Reading[] {
+function readReadings(raw: string): readonly Reading[] {
   const text = plain(raw);
   return findQuantities(text).flatMap((quantity, index, all) => {
     const measure = measureOf(text, quantity, all[index - 1]?.end ?? 0);
     return measure ? [{ measure, quantity }] : [];
   });
 }
+
+export const findReadings = remembered(readReadings);
 
 export function isBound({ quantity }: Reading): boolean {
   return quantity.sign !== null || quantity.low !== quantity.high;

@@ -23,7 +23,7 @@ const IMPERATIVE = new RegExp(
 const CLAUSE =
   /^(?:only )?(?:if|when|unless|after|once|while|until|as long as|prior to|before|during|upon)\b/i;
 const TRAILING =
-  /\b(?:(?:only )?(?:if|when|unless|as long as|after|prior to|before|while)|(?:only )?for(?! (?:a |an )?(?:total|max|\d|up to|at least))|in (?=(?:\w+ )?(?:patients?|cases?|the (?:setting|presence|absence))\b)|with(?= no\b|out\b))\b.*/i;
+  /\b(?:(?:only )?(?:if|when|unless|as long as|after|prior to|before|while)|(?:only )?for(?! (?:a |an )?(?:total|max|\d|up to|at least))|in (?=(?:\w+ )?(?:patients?|cases?|the (?:setting|presence|absence))\b)|with(?= no\b)|without)\b.*/i;
 const OPTIONAL_SCOPE = /\b(?:local )?optional (?:scope|skill)|\blocal scope|\bexpanded scope/i;
 const BASE_ORDER =
   /\bBHP?O\b|(?:base|medical (?:control|direction)|physician|OLMC)[\w ]{0,20}(?:required|orders?\b|approval)|\bpost[- ](?:radio|medical control)|(?:requires?|with|by order of|after) (?:an? |on-?line )?(?:base|medical control|medical direction)|contact (?:base|medical control)[\w ]{0,25}\b(?:for|prior to|before|and)\b/i;
@@ -39,7 +39,7 @@ const FILLER = new Set(
     medication medications name cont continued start here initial single repeat additional second subsequent max
     maximum total administer administration give consider iv io im ivp ivpb po sl slow rapid push bolus direction
     general guidelines policy purpose key points information action actions intervention interventions orders
-    follows following below steps technique assessment basic advanced life support therapy relative absolute`),
+    follows following below steps technique assessment basic advanced life support therapy relative absolute field table drip recognition overview reminders level`),
 );
 
 export function isClause(condition: string): boolean {
@@ -58,13 +58,11 @@ export function imperativeAt(text: string): number {
 function tidied(text: string): string {
   return squeezed(text)
     .replace(
-      /^(?:(?:or|and|then|note|indications?|dosing|BLS|ALS|adults?|pediatrics?)\b ?[:,-] ?|(?:or|and|then) )+/i,
+      /^(?:(?:or|and|then|note|indications?|dosing|[AB]LS|adults?|pediatrics?|(?:table|figure) \d+)\b ?(?:[:,-] ?|$)|(?:or|and|then) )+/i,
       '',
     )
-    .replace(
-      /(?:[\s,;:.(/-]|\b(?:then|and|or|may|should|you|IV|IO|with|of)\b(?<!no IV|no IV\/IO|no IV or IO))+$/i,
-      '',
-    )
+    .replace(/(?:^|[,;:] ?)(?:IV|IO)(?:\/IO)?$/, '')
+    .replace(/(?:[\s,;:.(/-]|\b(?:then|and|or|may|should|you|with|of|slowly)\b)+$/i, '')
     .replace(/^[\s,;:.)-]+/, '');
 }
 
@@ -76,7 +74,7 @@ function saysSomething(text: string, findDrugs: FindDrugs): boolean {
   if (isClause(text)) return /\s/.test(text);
   const rest = findDrugs(text).reduceRight((all, drug) => blanked(all, drug), text);
   // An age beside "Pediatrics" defines the population, and is no further condition.
-  if (/^(?:adults?|pediatrics?)(?: patients?)? ?\([^()]*\)$/i.test(text) && !/kg|lb/i.test(text))
+  if (/^(?:for )?(?:adults?|pediatrics?)(?: patients?)? ?\([^()]*\)$/i.test(text) && !/kg|lb/i.test(text))
     return false;
   return findBounds(rest).length > 0 || keywords(withoutBrackets(rest)).some((word) => !FILLER.has(word));
 }
@@ -84,7 +82,10 @@ function saysSomething(text: string, findDrugs: FindDrugs): boolean {
 /** "(optional scope only)", "if no rales", "for tetany": what follows an order and limits it. */
 export function trailingConditions(raw: string, findDrugs: FindDrugs): string[] {
   const text = plain(raw);
-  const clause = tidied((TRAILING.exec(text)?.[0] ?? '').replace(/^([^(]*)\).*/, '$1'));
+  // A bracket limits the order only if it opens as a condition does; others explain it.
+  const limiting = text.replace(/\((?!if|when|unless|for|only|with)[^()]*\)/gi, '');
+  const found = TRAILING.exec(limiting)?.[0] ?? /\((with [^()]*access)\)/i.exec(text)?.[1] ?? '';
+  const clause = tidied(found.replace(/^([^(]*)\).*/, '$1'));
   return [
     ...(clause && saysSomething(clause, findDrugs) && !authorityIn(clause) ? [clause] : []),
     ...(OPTIONAL_SCOPE.test(text) ? ['optional scope'] : []),
@@ -96,7 +97,11 @@ export function leadingConditions(raw: string, findDrugs: FindDrugs): string[] {
   const text = plain(raw);
   const verb = imperativeAt(text);
   const head = tidied(verb < 0 ? text : text.slice(0, verb));
-  const rest = verb < 0 ? [] : trailingConditions(text.slice(verb), findDrugs);
+  // What follows "hold" or "do not" is when not to act.
+  const rest =
+    verb < 0 || /^(?:withhold|hold|avoid|do not|discontinue|stop)/i.test(text.slice(verb))
+      ? []
+      : trailingConditions(text.slice(verb), findDrugs);
   if (OPTIONAL_SCOPE.test(head)) return ['optional scope'];
   return saysSomething(head, findDrugs) && (isClause(head) || !authorityIn(head)) ? [head, ...rest] : rest;
 }

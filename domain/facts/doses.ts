@@ -8,7 +8,7 @@ import { dimensionOf, formatAmount, type Quantity } from './quantity';
 import { figuresOf, MAX_CUE, REPEAT_CUE, type Figure } from './roles';
 import { findRoutes } from './routes';
 import { withConditions, withLabel, type Placed } from './scope';
-import { isNegated, keywords, squeezed, withoutBrackets, type Span } from './words';
+import { isNegated, keywords, squeezed, withoutBrackets, wordCount, type Span } from './words';
 
 const NOT_AN_ORDER =
   /\b(?:mix\w*|draw|withdraw|add(?:ing)?|remove|waste|expel|discard|dilut\w+|reconstitut\w+|contains?|suppl\w+|packag\w+|stock\w*|carry|yields?|provides|equals?|example|inflate)\b/i;
@@ -91,6 +91,19 @@ function piecesOf(text: string, findDrugs: FindDrugs): Piece[] {
 
 const ownPart = (tail: string): string => tail.split(NEXT_PART)[0] ?? '';
 
+/** False for the wordings in which a condition, a route or a figure could belong to something else. */
+function isPlainOrder({ head, tail, own }: Record<'head' | 'tail' | 'own', string>): boolean {
+  const conditionMayBeTheRepeats = /\bif\b/i.test(own) && /^repeat/i.test(tail.slice(own.length));
+  const conditionMayBeOneRoutes = /\bor (?:I[MNVO]|PO)\S* if\b/i.test(own);
+  const isDivided = /(?:per|each|\/) ?(?:nare|nostril)|^ ?\/ ?\d+ ?m(?:c)?g/i.test(own);
+  const wanders =
+    /\b(?:see|refer|enter|contact|warning)\b/i.test(head) ||
+    (head.length > 0 &&
+      imperativeAt(head) >= 0 &&
+      wordCount(withoutBrackets(head.slice(imperativeAt(head)))) > 7);
+  return !conditionMayBeTheRepeats && !conditionMayBeOneRoutes && !isDivided && !wanders;
+}
+
 export interface SentenceSetting {
   placed: Placed;
   sentence: Span;
@@ -130,9 +143,11 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
     const inherited =
       !mention && previous && !doses.length && (repeats || !ownLead.length) ? previous.scope : scope;
     const linkIsPlain = keywords(withoutBrackets(link)).every((word) => LINKING.has(word));
-    const routes = [findRoutes(link + own), findRoutes(mention ? head.slice(-8) : head)].find(
-      (found) => found.length,
-    );
+    const routes = [
+      findRoutes(link + own),
+      findRoutes(ownPart(withoutBrackets(text.slice(figure.quantity.start, figure.quantity.end) + tail))),
+      findRoutes(mention ? head.slice(-8) : head),
+    ].find((found) => found.length);
     const fallback = repeats || !mention ? previous?.routes : undefined;
     const labelled = withLabel(withLabel(inherited, shared.head), head + link + own);
     const conditions = [...sharedLead, ...ownLead, ...ownTrail, ...sharedTrail];
@@ -159,6 +174,7 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
       turn: repeats ? 'repeat' : /\b(?:initial|first)\b/i.test(head + link) ? 'first' : undefined,
       sure:
         linkIsPlain &&
+        isPlainOrder({ head, tail, own }) &&
         populationNamed(text) !== 'both' &&
         !(sharedLead.length && ownLead.length) &&
         !/^ ?[-+x×] ?\d|^ ?(?:per|\/) ?(?![\d.]|I[VMON])/i.test(tail) &&
@@ -167,7 +183,25 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
         ) &&
         !(NARRATIVE.test(head) && !isClause(head.trim()) && !/\bdose is $/i.test(head)),
     };
-    if (!mention) dose.forms = [...new Set([...findForms(head + own), ...(previous?.forms ?? [])])];
+    if (!mention)
+      dose.forms = [
+        ...new Set([
+          ...findForms(
+            [...placed.passage.headings, ...placed.leads.map((lead) => lead.text)]
+              .filter((above) => findDrugs(above).some(({ name }) => name === subject))
+              .join(', '),
+          ),
+          ...findForms(head + own),
+          ...(previous?.forms ?? []),
+        ]),
+      ];
+    // A bare figure in a cell may be a strength, a limit or a volume to draw up.
+    const column = [...placed.passage.headings, placed.leads.at(-1)?.text ?? ''];
+    if (column.some((text) => /^(?:concentration|how supplied|supplied|packag|vol)/i.test(text))) continue;
+    if (column.some((text) => /^max\w*\.?(?: single| total)?(?: dos\w+)?:?$/i.test(text)))
+      Object.assign(dose, { kind: 'max', sure: false });
+    const hasRouteOrNeedsNone = dose.routes.length > 0 || [...FLUIDS, ...SHOCKS].includes(subject);
+    if (!mention && !hasRouteOrNeedsNone) dose.sure = false;
     doses.push(dose);
   }
   return doses;

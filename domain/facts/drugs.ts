@@ -1,13 +1,14 @@
 import type { SectionContext } from './context';
 import { DRUG_NAMES, FLUIDS } from './drugNames';
 import { dimensionOf, findQuantities, isDose } from './quantity';
+import { remembered } from './remembered';
 import { findRoutes } from './routes';
 import { escaped, plain, type Span } from './words';
 
 export interface DrugMention extends Span {
   name: string;
 }
-export type FindDrugs = (text: string) => DrugMention[];
+export type FindDrugs = (text: string) => readonly DrugMention[];
 
 const KNOWN = DRUG_NAMES.map((row) => ({
   name: row.split('|')[0] ?? row,
@@ -17,12 +18,13 @@ const SPELLINGS = DRUG_NAMES.flatMap((row) => row.split('|')).sort((a, b) => b.l
 
 function finderFor(learnt: string[]): FindDrugs {
   const pattern = new RegExp(`\\b(?:${[...SPELLINGS, ...learnt.map(escaped)].join('|')})(?![a-z])`, 'gi');
-  return (text) =>
+  return remembered((text) =>
     [...plain(text).matchAll(pattern)].map((match) => ({
       name: KNOWN.find(({ is }) => is.test(match[0]))?.name ?? match[0].toLowerCase(),
       start: match.index,
       end: match.index + match[0].length,
-    }));
+    })),
+  );
 }
 
 export const findKnownDrugs: FindDrugs = finderFor([]);
@@ -63,7 +65,7 @@ export function sameDrug(a: string | null, b: string | null): boolean {
   return a === b || (FLUIDS.includes(a ?? '') && FLUIDS.includes(b ?? ''));
 }
 
-export function namesIn(mentions: DrugMention[]): string[] {
+export function namesIn(mentions: readonly DrugMention[]): string[] {
   return mentions
     .map(({ name }) => name)
     .filter((name, index, all) => all.findIndex((other) => sameDrug(name, other)) === index);

@@ -13,7 +13,7 @@ export const IMPORTANCE = {
   max: 0.85,
   contraindication: 0.85,
   threshold: 0.75,
-  drug: 0.7,
+  drug: 0.6,
   interval: 0.7,
   authority: 0.65,
   term: 0.65,
@@ -22,8 +22,8 @@ export const IMPORTANCE = {
   route: 0.55,
   repeats: 0.5,
   duration: 0.5,
-  directive: 0.45,
-  step: 0.4,
+  directive: 0.4,
+  step: 0.35,
 } as const;
 export type FactKind = keyof typeof IMPORTANCE;
 

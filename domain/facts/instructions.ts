@@ -9,6 +9,7 @@ import { TERMS } from './terms';
 import {
   isNegated,
   keywords,
+  plain,
   sentencesOf,
   squeezed,
   textOf,
@@ -23,7 +24,8 @@ export const CLERICAL =
 const CROSS_REFERENCE =
   /\b(?:see|refer|enter|go to|per|follow)\b.*\b(?:protocol|policy|procedure|table|chart|appendix|step)/i;
 const POINTS_BACK =
-  /^(?:this|these|it|they|then|otherwise|however|also|if (?:yes|no|so|not),|and|or)\b|\b(?:following|above(?! \d)|below(?! \d)|steps? \d)/i;
+  /^(?:this|these|it|they|then|otherwise|however|also|if (?:yes|no|so|not)(?=,)|and|or|first|next)\b|\b(?:following|above(?! \d)|below(?! \d)|steps? \d)/i;
+const CRITERIA = /^(?:table \d+: )?((?:[\w/-]+ ){1,3}criteria)\b/i;
 const FIGURE_UNITS = [
   'L/min',
   'cmH2O',
@@ -48,17 +50,36 @@ interface Line {
   instructs: boolean;
 }
 
+/** For a line in a list of triage or destination criteria: the list's name, and the bullets that the line is under. */
+function criteriaOver({ passage, leads }: Placed, { findDrugs }: Outline): string[] | null {
+  const over = [...passage.headings, ...leads.map(({ text }) => text)].map((text) => squeezed(plain(text)));
+  const at = over.map((text) => CRITERIA.test(text)).lastIndexOf(true);
+  if (at < 0 || /destination|preference/i.test(over.slice(at).join(' '))) return null;
+  const narrowing = over
+    .slice(at + 1)
+    .filter((text, index) => /\d/.test(text) || at + 1 + index >= passage.headings.length);
+  return [
+    CRITERIA.exec(over[at] ?? '')?.[1] ?? '',
+    ...narrowing.flatMap((text) => conditionsOfLead(text, findDrugs)),
+  ];
+}
+
 function linesOf(placed: Placed, outline: Outline): Line[] {
   const list = listOf(placed);
+  const criteria = criteriaOver(placed, outline);
   const sentences = sentencesOf(placed.text);
   const opening = sentences[0] ? textOf(placed.text, sentences[0]) : '';
   const aboutPaper = [outline.context.title, ...placed.passage.headings].some((text) => CLERICAL.test(text));
+  const opensPlainly =
+    imperativeAt(opening) === 0 &&
+    !outline.findDrugs(opening).length &&
+    !conditionsOfLead(opening, outline.findDrugs).length;
   return sentences.map((sentence, index) => {
     const text = textOf(placed.text, sentence);
-    const carried =
-      index > 0 && !isClause(text) ? conditionsOfLead(opening, outline.findDrugs).filter(isClause) : [];
+    const carried = index > 0 ? conditionsOfLead(opening, outline.findDrugs) : [];
     const labelled = withLabel(placed.scope, /^[\w ]+:/.exec(opening)?.[0] ?? '');
-    const scope = list ? { ...labelled, conditions: [], murky: false } : withConditions(labelled, carried);
+    const own = list ? [] : criteria;
+    const scope = own ? { ...labelled, conditions: own, murky: false } : withConditions(labelled, carried);
     const subject = list ? subjectOfList(placed, outline) : placed.drugAbove;
     const instructs = imperativeAt(text) >= 0 || /\b(?:should|shall|must)\b/i.test(text);
     return {
@@ -72,8 +93,13 @@ function linesOf(placed: Placed, outline: Outline): Line[] {
         !aboutPaper &&
         !CLERICAL.test(text) &&
         !POINTS_BACK.test(text) &&
-        !/[:?]\s*$|\b(?:and|or|of|to|the|with)\s*$/i.test(text) &&
-        (index === 0 || isClause(text) || outline.findDrugs(opening).length === 0) &&
+        !/^[a-z]/.test(text) &&
+        !/[:?]\s*$|\b(?:and|or|of|to|the|with)\s*$/i.test(
+          criteria ? text.replace(/ (?:or|and)\s*$/i, '') : text,
+        ) &&
+        (index === 0 || (isClause(text) && !opening.endsWith('?')) || opensPlainly) &&
+        (!/\b(?:repeat|dos(?:e|es|ing)|administ\w+)\b/i.test(text) || outline.findDrugs(text).length > 0) &&
+        (outline.context.category !== 'Medication' || !!subject) &&
         text.split('(').length === text.split(')').length &&
         wordCount(text) <= 32,
     };
@@ -94,13 +120,25 @@ function figures(line: Line, taken: Statement[], outline: Outline): Statement[] 
     const measure = readings.find(({ quantity }) => quantity.start === amount.start)?.measure;
     const isThreshold = !!measure && (amount.sign !== null || amount.low !== amount.high);
     if (!isThreshold && (!isFigure(amount) || isDose(amount))) return [];
-    const isListed = !!line.common.list && !!line.common.subject;
-    const isCriterion = isThreshold && /criteria/i.test(line.common.scope.conditions.at(-1) ?? '');
+    const isListed =
+      !!line.common.list &&
+      !!line.common.subject &&
+      wordCount(line.text) <= 20 &&
+      (isThreshold || line.common.list === 'contraindication');
+    const isCriterion =
+      (isThreshold || !!amount.sign) &&
+      CRITERIA.test(line.common.scope.conditions[0] ?? '') &&
+      keywords(withoutBrackets(line.text).replace(/\b(?:age|years?)\b/gi, '')).length > 0;
     const sure =
       line.standsAlone &&
-      (isListed || isCriterion || (line.instructs && keywords(line.text).length >= 4)) &&
+      (isListed ||
+        isCriterion ||
+        (line.instructs &&
+          !line.common.list &&
+          keywords(line.text).length >= 4 &&
+          !/^[<>≤≥\d]/.test(line.text))) &&
       (!isPolicy || /\bpatients?\b/i.test(line.text) || isThreshold) &&
-      !/^\s?[/-]\s?\d/.test(line.text.slice(amount.end)) &&
+      !/^\s?[/-]\s?\d|^ ?\+ ?\(?\d/.test(line.text.slice(amount.end)) &&
       amount.low > 0;
     const kind = isThreshold ? 'threshold' : 'figure';
     return [{ ...line.common, kind, span, amount, measure, answer: formatAmount(amount), sure }];
@@ -117,7 +155,9 @@ function terms(line: Line): Statement[] {
     const hasCase = line.common.scope.conditions.length > 0 || /\b(?:if|for|when|in)\b/i.test(line.text);
     const sure =
       found.filter(({ set }) => set === term.set).length === 1 &&
-      (hasCase || keywords(line.text).length >= 6) &&
+      (hasCase || (term.set !== 'therapy' && keywords(line.text).length >= 4)) &&
+      wordCount(line.text.slice(imperativeAt(line.text), match.index)) <= (term.set === 'therapy' ? 3 : 10) &&
+      !/\([^)]*$/.test(line.text.slice(0, match.index)) &&
       !CROSS_REFERENCE.test(line.text) &&
       !/\bor\b|\//i.test(line.text.slice(Math.max(0, match.index - 8), match.index + match[0].length + 16));
     return [{ ...line.common, kind: 'term', span, answer: term.name, sure }];
@@ -128,7 +168,8 @@ function terms(line: Line): Statement[] {
 function directive(line: Line, outline: Outline): Statement[] {
   const text = squeezed(withoutBrackets(line.text)).replace(/[.!]$/, '');
   if (!line.standsAlone || line.common.list || CROSS_REFERENCE.test(text)) return [];
-  if (outline.context.category === 'Policy' || findQuantities(line.text).some(isDose)) return [];
+  if (['Policy', 'Medication'].includes(outline.context.category) || findQuantities(line.text).some(isDose))
+    return [];
   const ban = /\b(?:do not|never) /i.exec(text);
   const verb = ban?.index ?? imperativeAt(text);
   const [head, action] = [
@@ -141,6 +182,8 @@ function directive(line: Line, outline: Outline): Statement[] {
     wordCount(action) >= 3 &&
     wordCount(action) <= 14 &&
     wordCount(head) <= 14 &&
+    imperativeAt(action.replace(/^(?:do not |never )?\S+/i, '').replace(/ and \S+/g, '')) < 0 &&
+    !/\b(?:await|wait|ensure|if)\b/i.test(action) &&
     (!!ban || /,\s*(?:then )?$/i.test(text.slice(0, verb))) &&
     !isNegated(action.replace(/^(?:do not|never) /i, '')) &&
     !/\d|[;:]|\b(?:it|them|this|these|but|may|should|consider|repeat|exceed|contact|as indicated|as needed)\b/i.test(

@@ -4,7 +4,9 @@ import { namesIn } from './drugs';
 import type { Statement } from './fact';
 import { withSafeDoses } from './quantity';
 import { withLabel, type Outline, type Placed } from './scope';
-import { sentencesOf, squeezed, textOf, withoutBrackets, wordCount } from './words';
+import { AILMENT } from './speakable';
+import { isCatalogue } from './title';
+import { sentencesOf, squeezed, textOf, wordCount } from './words';
 
 const CONTRAINDICATIONS =
   /contra-?indications?(?: (?:to|for) [\w ]+)?(?: include| are)?:?\s*$|contraindicated[\w ]*:\s*$/i;
@@ -24,17 +26,24 @@ export function listOf({ passage, leads }: Placed): Statement['list'] {
 
 export function subjectOfList(placed: Placed, { context }: Outline): string | null {
   const isAboutTitle = context.category === 'Medication' || context.category === 'Procedure';
-  return placed.drugAbove ?? (isAboutTitle ? context.title : null);
+  return placed.drugAbove ?? (isAboutTitle && !isCatalogue(context.title) ? context.title : null);
 }
 
 function listItem(placed: Placed, outline: Outline, hasChildren: boolean): Statement[] {
   const list = listOf(placed);
   if (!list) return [];
   const whole = { start: 0, end: placed.text.length };
-  const answer = withSafeDoses(withoutBrackets(placed.text)).replace(/[.,;]$|,? (?:and|or)$/i, '');
+  const unexampled = squeezed(
+    placed.text
+      .replace(/\((?:e\.?g|i\.?e)[^()]*\)|\(s\)/gi, '')
+      .replace(/^\s*(?:management|treatment) of /i, ''),
+  );
+  const answer = withSafeDoses(unexampled).replace(/[.,;]$|,? (?:and|or)$/i, '');
   const subject = subjectOfList(placed, outline);
   const lead = placed.leads.at(-1)?.text ?? placed.passage.headings.at(-1) ?? '';
-  const isDirect = placed.leads.length === 0 || CONTRAINDICATIONS.test(lead) || INDICATIONS.test(lead);
+  const isDirect =
+    (CONTRAINDICATIONS.test(lead) || INDICATIONS.test(lead) || !placed.leads.length) &&
+    (placed.leads.length < 2 || !!placed.drugAbove);
   const isPlain = wordCount(answer) <= 13 && sentencesOf(answer).length === 1 && !NO_ITEM.test(answer);
   return [
     {
@@ -59,6 +68,8 @@ function listItem(placed: Placed, outline: Outline, hasChildren: boolean): State
         isPlain &&
         !hasChildren &&
         answer.length > 4 &&
+        (list === 'contraindication' || AILMENT.test(answer)) &&
+        answer.split('(').length === answer.split(')').length &&
         imperativeAt(answer) !== 0 &&
         !findBounds(answer).length &&
         !/\b(?:must|should|may|is|are)\b/i.test(answer),

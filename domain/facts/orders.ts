@@ -45,7 +45,12 @@ function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outli
         scope: withConditions(withLabel(order.scope, alone ? text : ''), [...opening, ...limits]),
         order,
         ...common,
-        sure: order.sure && namesIn(named).length < 2 && details.sure !== false,
+        // A maximum after a repeat dose may limit that dose or all of them.
+        sure:
+          order.sure &&
+          namesIn(named).length < 2 &&
+          details.sure !== false &&
+          !(details.kind === 'max' && order.turn === 'repeat' && !details.extent),
       },
     ];
   };
@@ -69,7 +74,8 @@ function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outli
         ...(extent === 'total' && { turn: undefined }),
       });
     }
-    const repeated = REPEAT_CUE.test(lead) || (/(?:every|q) ?$/i.test(before) && figures[0]?.role === 'dose');
+    const repeated =
+      /\brepeat|\bMR\b/i.test(lead) || (/(?:every|q) ?$/i.test(before) && figures[0]?.role === 'dose');
     const isInterval = role === 'interval' && repeated && !OTHER_REPEATS.test(lead);
     return isInterval ? qualify(quantity, { ...details, kind: 'interval' }) : [];
   });
@@ -90,7 +96,7 @@ function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outli
 /** What else an order states: its drug, its route, and who authorises it. */
 function implied(dose: Statement): Statement[] {
   const subject = dose.subject ?? '';
-  if (dose.turn === 'repeat' || SHOCKS.includes(subject)) return [];
+  if (dose.kind !== 'dose' || dose.turn === 'repeat' || SHOCKS.includes(subject)) return [];
   const common = { ...dose, amount: undefined, order: dose };
   const isDrug = !FLUIDS.includes(subject);
   return [
@@ -140,7 +146,10 @@ export function findOrders(outline: Outline): Statement[] {
       if (sentence.start === 0 && doses[0]) scope = { ...doses[0].scope, conditions: scope.conditions };
       if (sentence.start === 0 || !own.length) {
         const opening = text.slice(0, findDrugs(text).at(-1)?.start ?? doses[0]?.span.start);
-        scope = withConditions(withLabel(scope, opening), conditionsOfLead(opening, findDrugs));
+        scope = withConditions(
+          withLabel(scope, opening),
+          text.endsWith('?') ? [text] : conditionsOfLead(opening, findDrugs),
+        );
       }
     }
     dosesOf.set(passage.ordinal, own);

@@ -1,3 +1,4 @@
+import { remembered } from './remembered';
 import { plain, type Span } from './words';
 
 export type Sign = '<' | '≤' | '>' | '≥';
@@ -104,7 +105,8 @@ function perNamed(spelling = ''): string {
   return parts.map((part) => `/${names[part] ?? part}`).join('');
 }
 
-export function findQuantities(raw: string): Quantity[] {
+function readQuantities(raw: string): readonly Quantity[] {
+  if (!/\d/.test(raw)) return [];
   const text = plain(raw);
   return [...text.matchAll(QUANTITY)].flatMap((match): Quantity[] => {
     const [whole, first = '', firstUnit, second, lastUnit, per] = match;
@@ -123,6 +125,8 @@ export function findQuantities(raw: string): Quantity[] {
   });
 }
 
+export const findQuantities = remembered(readQuantities);
+
 export function dimensionOf(amount: Amount): Dimension {
   return ROWS.get(amount.unit)?.[2] ?? 'other';
 }
@@ -133,7 +137,7 @@ export function isDose(amount: Amount): boolean {
 }
 
 export function rounded(value: number): number {
-  return Number(value.toPrecision(10));
+  return Math.round(value * 1e9) / 1e9;
 }
 
 /** In milligrams, millilitres, minutes, kilograms, years or centimetres. */
@@ -150,7 +154,7 @@ export function comparable(a: Amount, b: Amount): boolean {
 
 /** Equal in any units: 0.5 mg and 500 mcg. */
 export function sameAmount(a: Amount, b: Amount): boolean {
-  return comparable(a, b) && String(inBaseUnits(a)) === String(inBaseUnits(b));
+  return comparable(a, b) && inBaseUnits(a).every((end, index) => end === inBaseUnits(b)[index]);
 }
 
 /** The same figures in the same unit. */
@@ -159,8 +163,9 @@ export function sameFigures(a: Amount, b: Amount): boolean {
 }
 
 export function overlaps(a: Amount, b: Amount): boolean {
+  if (!comparable(a, b)) return false;
   const [[aLow, aHigh], [bLow, bHigh]] = [inBaseUnits(a), inBaseUnits(b)];
-  return comparable(a, b) && aLow <= bHigh && bLow <= aHigh;
+  return aLow <= bHigh && bLow <= aHigh;
 }
 
 export function single(value: number, unit: string, per = ''): Amount {

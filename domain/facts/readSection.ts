@@ -1,11 +1,17 @@
+import type { PageLevel } from '@/domain/protocol/level';
+
+import { tierOf } from './audience';
 import type { ContextPassage, SectionContext } from './context';
 import { contradictionIn } from './contradictions';
+import { sameDrug } from './drugs';
 import { IMPORTANCE, type Fact, type Statement } from './fact';
 import { findInstructions } from './instructions';
 import { findListed } from './lists';
 import { findOrders } from './orders';
 import { outlineOf, type Outline, type Placed } from './scope';
+import { isSpeakable } from './speakable';
 import { findSteps } from './steps';
+import { isCatalogue } from './title';
 import { keywords, plain, textOf } from './words';
 
 /** A section, read once for the writers and the checks. */
@@ -68,6 +74,30 @@ function keyOf(fact: Statement, title: string): string {
   return [kind, where, gist(textOf(text, fact.sentence)), before.length].join('|');
 }
 
+/** A drug named with no level takes the lowest that it has in the section. */
+function levelElsewhere(
+  { passage, sentence, subject }: Statement,
+  orders: Statement[],
+  { findDrugs }: Outline,
+): PageLevel | null {
+  const drug = subject ?? findDrugs(textOf(passage.text, sentence))[0]?.name ?? null;
+  const levels = orders.flatMap((order) => (sameDrug(order.subject, drug) && order.scope.level) || []);
+  return levels.sort((a, b) => tierOf(a) - tierOf(b))[0] ?? null;
+}
+
+function isClear(fact: Statement, { context, findDrugs }: Outline): boolean {
+  const { murky, conditions, level } = fact.scope;
+  const order = fact.order ?? fact;
+  const isWrittenOut =
+    findDrugs(order.passage.text).some(({ name }) => name === order.subject) && order.routes.length > 0;
+  if (murky || !isSpeakable(conditions, !isAboutOrder(fact) || isWrittenOut)) return false;
+  if (!isAboutOrder(fact)) return true;
+  // An injection into a vein at a basic level is more likely a heading that was missed.
+  const isBeyondLevel = !!level && tierOf(level) < tierOf('AEMT') && fact.routes.includes('IV');
+  // In a table of many drugs, a dose with no indication has lost it.
+  return !isBeyondLevel && (!isCatalogue(context.title) || conditions.length > 0);
+}
+
 function read(context: SectionContext): SectionFacts {
   const outline = outlineOf(context);
   const orders = findOrders(outline);
@@ -88,9 +118,9 @@ function read(context: SectionContext): SectionFacts {
       ...statement,
       key: keyOf(statement, context.title),
       passageOrdinal: statement.passage.ordinal,
-      level: statement.scope.level,
+      level: statement.scope.level ?? levelElsewhere(statement, orders, outline),
       importance: IMPORTANCE[statement.kind],
-      sure: statement.sure && !statement.scope.murky && !unusable.has(statement.passage),
+      sure: statement.sure && !unusable.has(statement.passage) && isClear(statement, outline),
     }));
   const text = [
     context.title,

@@ -30,14 +30,16 @@ function doseRole(quantity: Quantity, before: string, after: string, previous?: 
   if (capped || MAX_AFTER.test(after)) return 'max';
   const restates = previous && isDose(previous.quantity) && /^(?: [A-Z/]{2,8})? ?\( ?$/.test(before);
   if (restates) return previous.role === 'dose' ? 'aside' : 'other';
-  if (previous?.role === 'max' && /^ or $/i.test(before)) return 'max';
-  return quantity.sign ? 'other' : 'dose';
+  if (previous?.role === 'max' && /^[ A-Z/]* (?:or|OR) $/.test(before)) return 'max';
+  return quantity.sign || /\bmin(?:imum|\.)?(?: single)?(?: dose)?(?: of|:)? $|\/$/i.test(before)
+    ? 'other'
+    : 'dose';
 }
 
 function timeRole(before: string): Role {
   if (/(?:\bevery|\bq\.?) ?$/i.test(before)) return 'interval';
   if (/\bover $/i.test(before)) return 'duration';
-  return /\b(?:in|after) $/i.test(before) ? 'interval' : 'other';
+  return /\b(?:in|after) $/i.test(before) && !/\bif\b/i.test(before) ? 'interval' : 'other';
 }
 
 export function figuresOf(sentence: string): Figure[] {

@@ -4,7 +4,8 @@ import type { ContextPassage, SectionContext } from './context';
 import { drugFinder, namesIn, type FindDrugs } from './drugs';
 import type { Scope } from './fact';
 import { findQuantities, isDose } from './quantity';
-import { coverage, keywords, plain, squeezed, wordCount } from './words';
+import { protocolName } from './title';
+import { coverage, keywords, plain, squeezed } from './words';
 
 /** A passage with all that stands over it. */
 export interface Placed {
@@ -23,20 +24,21 @@ export interface Outline {
   placed: Placed[];
 }
 
-const LONGEST_CONDITION = 24;
-/** These point at something that the stem would not have. */
-const DANGLING =
-  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see)\b|\?/i;
+const FORBIDS_WHAT_FOLLOWS = /\b(?:do not|never|avoid|withhold)\b[^.]*:\s*$/i;
+/** A line that opens so is the end of the one before it, whose case it limits. */
+const CUT_OFF = /^(?:if|when|unless|for|prior|before|after|only|in|with|to|and|as long)\b/;
 
 export function withConditions(scope: Scope, conditions: string[]): Scope {
   const all = [...scope.conditions, ...conditions];
-  const words = all.map((condition) => [...keywords(condition), ...(condition.match(/\d+|\bno\b/gi) ?? [])]);
+  const words = all.map((condition) => [
+    ...keywords(condition),
+    ...(condition.match(/\d+|\bno\b|[<>≤≥]/gi) ?? []),
+  ]);
   const holds = (outer: number, inner: number): boolean =>
     !!words[inner]?.every((w) => words[outer]?.includes(w));
   // A condition that another one repeats in full adds nothing.
   const kept = all.filter((_, i) => !all.some((__, j) => j !== i && holds(j, i) && (!holds(i, j) || j < i)));
-  const murky = conditions.some((text) => wordCount(text) > LONGEST_CONDITION || DANGLING.test(text));
-  return { ...scope, conditions: kept, murky: scope.murky || murky };
+  return { ...scope, conditions: kept };
 }
 
 /** Narrows a scope by a label within the text, such as "Pediatrics:" or "BLS:". */
@@ -57,7 +59,7 @@ const sameFlow = (a: ContextPassage, b: ContextPassage): boolean =>
 /** A line with nothing nested under it that still governs what follows: "If pain is severe, give:". */
 function isLeadIn(passage: ContextPassage): boolean {
   const text = squeezed(plain(passage.text));
-  if (findQuantities(text).some(isDose)) return false;
+  if (findQuantities(text).some(isDose) || /^[a-z]/.test(text)) return false;
   return text.endsWith(':') || (isClause(text) && imperativeAt(text) < 0 && !/[,.] /.test(text));
 }
 
@@ -97,19 +99,21 @@ function scopeOf(
   );
   const nested = leads.flatMap(({ text }) => {
     const dose = findQuantities(text).find(isDose);
-    const end = dose ? Math.min(dose.start, findDrugs(text).pop()?.start ?? dose.start) : text.length;
+    const end = dose ? Math.min(dose.start, findDrugs(text).at(-1)?.start ?? dose.start) : text.length;
     return conditionsOfLead(text.slice(0, end), findDrugs);
   });
+  // A running header holds the title among other words.
   const isTitle = (text: string): boolean =>
     !isClause(text) &&
-    !/\d/.test(text.replace(/^\d+|\(\d+\)/, '')) &&
-    coverage(title, text) + coverage(text, title) === 2;
+    coverage(title, text) === 1 &&
+    (coverage(protocolName(text).replace(/\b(?:adult|pediatric|treatment)s?\b/gi, ''), title) === 1 ||
+      /\b(?:section|protocols?)\b/i.test(text));
   const base: Scope = {
     population: passage.population,
     level: passage.level,
     conditions: [],
     authority: over.map(authorityIn).filter(Boolean).pop() ?? null,
-    murky: passage.parent !== null && !leads.length,
+    murky: (passage.parent !== null && !leads.length) || over.some((text) => FORBIDS_WHAT_FOLLOWS.test(text)),
   };
   const labelled = leads.reduce((scope, lead) => withLabel(scope, lead.text), base);
   return withConditions(
@@ -121,14 +125,18 @@ function scopeOf(
 export function outlineOf(context: SectionContext): Outline {
   const findDrugs = drugFinder(context);
   const allLeads = leadsOf(context.passages);
-  const placed = context.passages.map((passage): Placed => {
+  const placed = context.passages.map((passage, index): Placed => {
+    const next = context.passages[index + 1];
+    const isCut =
+      !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
+    const scope = scopeOf(passage, allLeads.get(passage) ?? [], protocolName(context.title), findDrugs);
     const leads = allLeads.get(passage) ?? [];
     const above = [context.title, ...passage.headings, ...leads.map((lead) => lead.text)];
     return {
       passage,
       text: plain(passage.text),
       leads,
-      scope: scopeOf(passage, leads, context.title, findDrugs),
+      scope: { ...scope, murky: scope.murky || isCut },
       drugAbove: drugAbove(above, findDrugs),
     };
   });

@@ -17,7 +17,7 @@ export function stepText({ text }: Placed): string | null {
   const first = sentencesOf(text)[0];
   const step = withoutBrackets(first ? textOf(text, first) : '').replace(/\.$/, '');
   const isPlain =
-    imperativeAt(step) === 0 && wordCount(step) >= 3 && wordCount(step) <= 16 && !/[:;]/.test(step);
+    imperativeAt(step) === 0 && wordCount(step) >= 3 && wordCount(step) <= 20 && !/[:;]/.test(step);
   const isTimeless =
     /^(?:consider|monitor|continue|maintain|ensure|limit|repeat|use|see|refer|follow)|\b(?:if|before|prior|during|while|throughout)\b/i;
   return isPlain &&

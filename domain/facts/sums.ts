@@ -47,7 +47,8 @@ export function ceilingOf(dose: Fact, section: SectionFacts): number {
     const isAdults = dose.scope.population === 'pediatric' && other.scope.population !== 'pediatric';
     if (other.kind === 'dose') return isAdults && other.turn !== 'repeat' && !other.aside;
     const isMine =
-      populationsMeet(other.scope.population, dose.scope.population) && levelsMeet(other.level, dose.level);
+      populationsMeet(other.scope.population, dose.scope.population) &&
+      levelsMeet(other.scope.level, dose.scope.level);
     return other.kind === 'max' && (isAdults || isMine);
   });
   return Math.min(

@@ -45,7 +45,7 @@ const SETS = {
     ['occlusive', 'occlusive(?= dressing)'],
     ['pressure', 'pressure(?= dressing)'],
     ['hemostatic', 'hemostatic(?= dressing)'],
-    ['iced', 'iced(?= dressing)'],
+    ['petrolatum', 'petrolatum(?= dressing)'],
   ],
   maneuver: [
     ['jaw thrust', 'jaw[- ]thrust'],

@@ -4,13 +4,14 @@ import { imperativeAt } from '@/domain/facts/conditions';
 import type { Fact } from '@/domain/facts/fact';
 import { formatAmount, withSafeDoses, type Sign } from '@/domain/facts/quantity';
 import type { SectionFacts } from '@/domain/facts/readSection';
+import { isOnlyFigures } from '@/domain/facts/speakable';
 import { labelOfSteps, stepText } from '@/domain/facts/steps';
 import { TERMS } from '@/domain/facts/terms';
 import { coverage, isNegated, squeezed, withoutBrackets, wordCount } from '@/domain/facts/words';
 
 import type { Ask } from './draft';
 import { capitalised, inSentence } from './prose';
-import { isOnlyFigures, settingOf, staged, subjectName } from './setting';
+import { settingOf, staged, subjectName } from './setting';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
 import { alikeInLength, wrongWords } from './wrongWords';
 
@@ -78,7 +79,8 @@ export const askFigure: Ask = (fact, section, random) => {
 };
 
 export const askTerm: Ask = (fact, section, random) => {
-  const set = TERMS.find(({ name }) => name === fact.answer)?.set;
+  const { set, mention } = TERMS.find(({ name }) => name === fact.answer) ?? {};
+  if (mention?.test(section.context.title)) return [];
   const absent = TERMS.filter((term) => term.set === set && !term.mention.test(section.text)).map(
     ({ name }) => name,
   );
@@ -96,12 +98,12 @@ export const askTerm: Ask = (fact, section, random) => {
 const LIST_QUESTIONS = {
   contraindication: [
     (subject: string) => `which of these does the protocol list as a contraindication to ${subject}?`,
-    (subject: string) => `which of these findings rules out ${subject}?`,
+    (subject: string) => `which of these is a listed reason to withhold ${subject}?`,
     (subject: string) => `you are considering ${subject}. Which of these is a listed contraindication?`,
   ],
   indication: [
     (subject: string) => `which of these does the protocol list as an indication for ${subject}?`,
-    (subject: string) => `in which of these cases is ${subject} indicated?`,
+    (subject: string) => `you are considering ${subject}. Which of these is a listed indication?`,
   ],
 };
 
@@ -122,7 +124,7 @@ export const askListed: Ask = (fact, section, random) => {
   );
   const subject = subjectName(fact, section);
   const question = LIST_QUESTIONS[list][items.indexOf(fact)]?.(subject);
-  if (!question || (isRelative && question.includes('rules out'))) return [];
+  if (!question || (isRelative && question.includes('withhold'))) return [];
   const setting = settingOf(fact, section);
   const isOwnPage = fact.subject === section.context.title;
   const stem = staged(

@@ -4,6 +4,7 @@ import { sameDrug } from '@/domain/facts/drugs';
 import type { Fact } from '@/domain/facts/fact';
 import { formatAmount, single } from '@/domain/facts/quantity';
 import type { SectionFacts } from '@/domain/facts/readSection';
+import { isOnlyFigures } from '@/domain/facts/speakable';
 import { REPEAT_COUNTS } from '@/domain/facts/roles';
 import { findRoutes, ROUTE_NAMES, type Route } from '@/domain/facts/routes';
 import { isPerKilogram } from '@/domain/facts/sums';
@@ -12,7 +13,7 @@ import { shuffled, type Random } from '@/domain/random';
 import type { Ask, Draft } from './draft';
 import { bandsOf, described, patientsFor } from './patients';
 import { capitalised } from './prose';
-import { isOnlyFigures, settingOf, staged, subjectName } from './setting';
+import { settingOf, staged, subjectName } from './setting';
 import { workSum } from './sum';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
 import { wrongWords } from './wrongWords';
@@ -104,7 +105,7 @@ export const askAmount: Ask = (fact, section, random) => {
   const wrong = wrongAmounts(fact.amount, statedAmounts(fact, section), random).map(formatAmount);
   const explanation = capitalised(statement(fact.answer));
   const choice = { stem: staged(setting, question), answer: fact.answer, wrong, explanation };
-  const said = truth ? fact.answer : shuffled(wrong, random)[0];
+  const said = truth ? fact.answer : shuffled(wrong.slice(0, 2), random)[0];
   const trueFalse = said ? [{ stem: staged(setting, statement(said)), truth, explanation }] : [];
   if (isShorthand(fact)) return trueFalse;
   const wantsSum = isPerKilogram(fact) && (form > 1 - SUM_SHARE || bandsOf(fact).length > 0);
@@ -191,6 +192,8 @@ export const askAuthority: Ask = (fact, section, random) => {
     /\bBHP?O\b|order/i.test(fact.passage.text)
   )
     return [];
+  // Where nothing needs a base order, the answer would always be the same.
+  if (!section.facts.some(({ kind, answer }) => kind === 'authority' && answer === 'base')) return [];
   const drug = given(fact, section);
   const saying = (authority: string): string =>
     authority === 'base'

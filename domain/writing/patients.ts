@@ -77,5 +77,6 @@ export function patientsFor(fact: Fact, noun: string, section: SectionFacts, ran
       );
     },
   );
-  return shuffled(fitting, random);
+  const isInfant = (patient: Patient): number => Number(patient.noun === 'infant');
+  return shuffled(fitting, random).sort((a, b) => isInfant(a) - isInfant(b));
 }

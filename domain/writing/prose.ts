@@ -18,7 +18,11 @@ export function inSentence(text: string): string {
       /^[AV]-$/.test(text.slice(at - 2, at));
     const isPlainWord =
       /^[A-Z][a-z']+$|^A$/.test(word) ||
-      ((shouted || /^(?:OR|AND|IF|NO|NOT|FOR)$/.test(word)) && /^[A-Z']+$/.test(word));
+      ((shouted ||
+        /^(?:OR|AND|IF|NO|NOT|FOR|DO|ONLY|THE|TO|OF|IS|WITH|ALL|ANY|USE|STOP|MUST|PUSH|DOSE|POST)$/.test(
+          word,
+        )) &&
+        /^[A-Z']+$/.test(word));
     return isPlainWord && !keeps ? word.toLowerCase() : word;
   });
 }
@@ -40,7 +44,7 @@ export function withArticle(noun: string): string {
 }
 
 const FULLER: [RegExp, string][] = [
-  [/[Ⓐ-ⓩ\uE000-\uF8FF]|\s*\((?:see|refer)[^()]*\)?/gi, ''],
+  [/[\uE000-\uF8FF]|\s*\((?:see|refer)[^()]*\)?/gi, ''],
   [/\s*([<>≤≥])\s*/g, ' $1 '],
   [/\( /g, '('],
   [/\bpt\.?(?= )/gi, 'patient'],
@@ -59,9 +63,15 @@ const FULLER: [RegExp, string][] = [
   ],
   [/^if no (signs|rales|pulses)\b(?!.*\b(?:is|are)\b)/i, 'if there are no $1'],
   [/^if no (?!.*\b(?:is|are|can|has|available|present|noted|occurs)\b(?<!patient is))/i, 'if there is no '],
-  [/^if (?=unable)/i, 'if you are '],
+  [/(\d)(kg|mmHg|bpm|mg\/dl)\b/gi, '$1 $2'],
+  [/mmhg/gi, 'mmHg'],
+  [/mg\/dl/gi, 'mg/dL'],
   [
-    /\b(SBP|B\/?P|HR|RR|SpO2|EtCO2|GCS|B[GS]|rate|pulse|pressure|glucose|temperature|age) (?=[<>≤≥]|(?:less|greater) than)/gi,
+    /^if (?=(?:persistent|continued|symptomatic|severe|mild|moderate|significant|increased) [a-z -]+$)(?!.*\b(?:is|are|has|occurs|persists|present|suspected|noted|continues)\b)/i,
+    'if the patient has ',
+  ],
+  [
+    /(?<!\bwith (?:\w+ )?)\b(SBP|B\/?P|HR|RR|SpO2|EtCO2|GCS|B[GS]|rate|pulse|pressure|glucose|temperature|age) (?=[<>≤≥]|(?:less|greater) than)/gi,
     '$1 is ',
   ],
   [/\b(rales|pulses|symptoms) (?=not present|present|unresolved|absent)/i, '$1 are '],

@@ -1,10 +1,10 @@
-import { protocolName } from '@/domain/checks/stem';
-import { findBounds, isBand, withoutReadings } from '@/domain/facts/bounds';
+import { findBounds, isBand } from '@/domain/facts/bounds';
 import { isClause } from '@/domain/facts/conditions';
 import { FLUIDS } from '@/domain/facts/drugNames';
 import type { Fact } from '@/domain/facts/fact';
-import type { SectionFacts } from '@/domain/facts/readSection';
-import { keywords } from '@/domain/facts/words';
+import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
+import { AILMENT, isOnlyFigures } from '@/domain/facts/speakable';
+import { protocolName } from '@/domain/facts/title';
 import type { PageLevel } from '@/domain/protocol/level';
 
 import { asTitle, capitalised, inSentence, spelledOut, withArticle } from './prose';
@@ -18,9 +18,6 @@ const PROVIDERS: Record<PageLevel, string> = {
   Paramedic: 'a paramedic',
 };
 
-/** Something that a patient can be treated for. */
-const AILMENT =
-  /pain|fever|nausea|vomit|seizure|epilep|shock|arrest|burn|injur|trauma|bleed|hemorrhag|reaction|anaphyla|overdose|\bOD\b|poison|ingest|exposure|distress|wheez|spasm|asthma|COPD|croup|stridor|edema|failure|cardia\b|emia\b|tension|thermia|stroke|sepsis|fracture|bite|sting|wound|agitat|delirium|eclampsia|asystole|PEA|SVT|fib|tach|torsade|syndrome|amputat|obstruct|pneumo|altered|dehydrat|exhaustion|envenom|toxicity|symptoms|withdrawal|rhythm|hives|inhalation|evisceration|prolapse/i;
 const HAS_VERB = /\b(?:is|are|has|have|remains|persists|cannot|becomes)\b/i;
 
 /** The case that a stem must name, in pieces that read well. */
@@ -44,13 +41,6 @@ function patientNoun({ scope, passage }: Fact, title: string): string {
   return /\binfants?\b/i.test(around) && !/child/i.test(around) ? 'infant' : 'child';
 }
 
-export function isOnlyFigures(condition: string): boolean {
-  return (
-    findBounds(condition).length > 0 &&
-    !keywords(withoutReadings(condition).replace(/pediatrics?|adults?|child\w*/gi, '')).length
-  );
-}
-
 /** `known` leaves out conditions that a patient's own figures already meet. */
 export function settingOf(
   fact: Fact,
@@ -61,14 +51,19 @@ export function settingOf(
   for (const condition of fact.scope.conditions.filter((text) => !known(text))) {
     const text = spelledOut(condition)
       .replace(/^(?:only )?(?:for|in) /, '')
-      .replace(/ (?:treatment|management)$/, '');
+      .replace(
+        / (?:treatment|management)$|^(?:general )?(?:management|treatment) of | ?\((?:adult|pediatric)s?\)/g,
+        '',
+      )
+      .replace(/^(?:adult|pediatric|peds) (?!patient|[<>≤≥(])/, '');
     const person =
       /^(?:an? |the |all )?(?:adult |pediatric )?(?:patients?|adults?|pediatrics|children) (?:is (?=[<>≤≥]))?(.*)/.exec(
         text,
       )?.[1];
     if (condition === 'optional scope') labels.push(condition);
     else if (isClause(text)) provisos.push(text.replace(/^only /, ''));
-    else if (person && /^(?:with|who|on|in|taking|experiencing)\b/.test(person)) described.push(person);
+    else if (person && /^(?:with|who|on|in|taking|experiencing)\b/.test(person))
+      described.push(person.replace(/^who have/, 'who has').replace(/^who are/, 'who is'));
     else if (isOnlyFigures(text) && findBounds(text).every(isBand))
       provisos.push(`if the patient is ${(person ?? text).replace(/^(?:age is|weight|age) /, '')}`);
     else if (
@@ -78,8 +73,10 @@ export function settingOf(
     )
       provisos.push(spelledOut(`if ${text}`));
     else if (/^with(?:out)? /.test(text)) described.push(text);
-    else (AILMENT.test(text) && ailments.length < 2 ? ailments : labels).push(text);
+    else (AILMENT.test(text) && !/\bpatients?\b/.test(text) ? ailments : labels).push(text);
   }
+  if (fact.scope.authority === 'base' && isAboutOrder(fact) && fact.kind !== 'authority')
+    provisos.push('once you have a base order');
   const [ailment, ...more] = ailments;
   const name = asTitle(protocolName(context.title));
   const kind = { Treatment: ' protocol', Procedure: ' procedure', Policy: ' policy', Medication: '' }[
@@ -91,7 +88,7 @@ export function settingOf(
     .filter(Boolean)
     .join(' ');
   return {
-    provider: fact.level && !fact.passage.doubts.includes('level') ? PROVIDERS[fact.level] : null,
+    provider: fact.scope.level && !fact.passage.doubts.includes('level') ? PROVIDERS[fact.scope.level] : null,
     patient: patientNoun(fact, context.title),
     presentation,
     protocol: source && (notes ? `${source} (${notes})` : source),
@@ -128,11 +125,22 @@ export function staged(setting: Setting, question: string, patient = withArticle
 }
 
 /** "push-dose epinephrine (1:100,000)", or a procedure's name. */
-export function subjectName({ subject, forms, list }: Fact, { findDrugs }: SectionFacts): string {
+export function subjectName(
+  { subject, forms, list, order, kind }: Fact,
+  { findDrugs }: SectionFacts,
+): string {
   if (!subject) return '';
   if (list) return findDrugs(subject)[0]?.name ?? inSentence(protocolName(subject).replace(/^[\w ]+: /, ''));
   const strength = forms.find((form) => /^\d/.test(form));
   const name = FLUIDS[1] === subject ? 'IV fluid' : subject;
   const device = ['auto-injector', 'paste'].find((form) => forms.includes(form));
-  return [forms.includes('push-dose') && 'push-dose', name, device, strength].filter(Boolean).join(' ');
+  return [
+    forms.includes('push-dose') && 'push-dose',
+    name,
+    device,
+    strength,
+    kind !== 'dose' && /min|hr/.test(order?.amount?.per ?? '') && 'by infusion',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

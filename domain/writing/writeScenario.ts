@@ -1,5 +1,5 @@
 import { checkScenario, checkStage } from '@/domain/checks/checkScenario';
-import { protocolName } from '@/domain/checks/stem';
+
 import { levelsMeet } from '@/domain/facts/audience';
 import { findBounds, isBand } from '@/domain/facts/bounds';
 import { isClause } from '@/domain/facts/conditions';
@@ -8,6 +8,8 @@ import type { Fact, FactKind } from '@/domain/facts/fact';
 import { findFacts } from '@/domain/facts/findFacts';
 import { formatAmount, single } from '@/domain/facts/quantity';
 import { readSection, type SectionFacts } from '@/domain/facts/readSection';
+import { isOnlyFigures } from '@/domain/facts/speakable';
+import { protocolName } from '@/domain/facts/title';
 import type { ScenarioItem, Stage } from '@/domain/generation/contract';
 import { seededRandom, type Random } from '@/domain/random';
 
@@ -16,7 +18,7 @@ import { arranged } from './draft';
 import { described, patientsFor, type Patient } from './patients';
 import { asTitle, capitalised } from './prose';
 import { quoteFor } from './quoteFor';
-import { isOnlyFigures, settingOf, subjectName } from './setting';
+import { settingOf } from './setting';
 import { workSum } from './sum';
 import { vitalsFor } from './vitals';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
@@ -55,12 +57,8 @@ function choiceFor(fact: Fact, patient: Patient, section: SectionFacts, random: 
     .filter(({ per }) => per === '/kg')
     .map(({ low, unit }) => single(low * patient.kg, unit));
   const right = sum?.dose ?? fact.amount;
-  const lead =
-    fact.kind === 'dose' && fact.subject !== 'fluid bolus'
-      ? `You decide on ${subjectName(fact, section)}. `
-      : '';
   return {
-    prompt: lead + capitalised(question),
+    prompt: capitalised(question),
     best: formatAmount(right),
     wrong: wrongAmounts(right, [...stated, ...sums], random).map(formatAmount),
     feedback: sum?.explanation ?? capitalised(statement(fact.answer)),
@@ -72,7 +70,7 @@ function choiceFor(fact: Fact, patient: Patient, section: SectionFacts, random: 
 function findingsFor(fact: Fact, patient: Patient, section: SectionFacts): string {
   const { provisos } = settingOf(fact, section, isOnlyFigures);
   const history = provisos.map((text) =>
-    /^(?:if|when) /.test(text) ? text.replace(/^\w+ /, '') : `this is ${text}`,
+    /^(?:if|when|once) /.test(text) ? text.replace(/^\w+ /, '') : `this is ${text}`,
   );
   return [vitalsFor(fact, patient, section), ...history].map((text) => `${capitalised(text)}.`).join(' ');
 }
@@ -135,7 +133,9 @@ export function writeScenario(context: SectionContext): ScenarioItem | null {
     .filter(({ kind }) => STAGE_ORDER.includes(kind))
     .sort((a, b) => orderOf(a) - orderOf(b) || STAGE_ORDER.indexOf(a.kind) - STAGE_ORDER.indexOf(b.kind));
   const together = (a: Fact, b: Fact): boolean =>
-    topicsOf(a) === topicsOf(b) && a.scope.population === b.scope.population && levelsMeet(a.level, b.level);
+    topicsOf(a) === topicsOf(b) &&
+    a.scope.population === b.scope.population &&
+    levelsMeet(a.scope.level, b.scope.level);
   const openings = facts.filter(
     (fact, index) =>
       fact.kind === 'dose' &&

@@ -6,9 +6,9 @@ import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
 import type { Random } from '@/domain/random';
 
 const ROUND = [-3, -2, -1, 0, 1, 2, 3].flatMap((power) =>
-  [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8].map((n) => rounded(n * 10 ** power)),
+  [1, 1.5, 2, 2.5, 3, 4, 5, 6].map((n) => rounded(n * 10 ** power)),
 );
-const MINUTES = [1, 2, 3, 5, 8, 10, 15, 20, 30, 45, 60, 90, 120, 180];
+const MINUTES = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180];
 const LADDERS: Record<string, number[]> = {
   seconds: MINUTES,
   minutes: MINUTES,
@@ -108,7 +108,7 @@ export function wrongAmounts(
   count = 3,
 ): Amount[] {
   const apart = (a: Amount, b: Amount): boolean =>
-    !overlaps(a, b) && (!!measure || Math.max(a.low / b.low, b.low / a.low) >= 1.19);
+    !overlaps(a, b) && (!!measure || Math.max(a.low / b.low, b.low / a.low) >= 1.3);
   const usable = neighbours(right, measure).filter(
     (amount) => apart(amount, right) && !avoid.some((other) => overlaps(amount, other)),
   );
@@ -121,5 +121,6 @@ export function wrongAmounts(
   const above = spaced(usable.filter(({ low }) => low > right.low));
   const drawn = Math.floor(random() * (count + 1));
   const rank = Math.min(below.length, Math.max(drawn, count - above.length));
-  return [...below.slice(0, rank), ...above.slice(0, count - rank)];
+  const chosen = [...below.slice(0, rank), ...above.slice(0, count - rank)];
+  return chosen.sort((a, b) => Math.abs(Math.log(a.low / right.low)) - Math.abs(Math.log(b.low / right.low)));
 }

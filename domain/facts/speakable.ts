@@ -1,0 +1,50 @@
+import { findBounds, withoutReadings } from './bounds';
+import { imperativeAt, isClause } from './conditions';
+import { findQuantities, isDose } from './quantity';
+import { keywords, wordCount } from './words';
+
+/** Something that a patient can be treated for. */
+export const AILMENT =
+  /pain|fever|febrile|nausea|vomit|seiz|epilep|shock|arrest|burn|injur|trauma|bleed|hemorrhag|reaction|anaphyla|overdose|\bOD\b|poison|ingest|exposure|distress|wheez|spasm|asthma|COPD|croup|stridor|edema|failure|cardia\b|emia\b|tension|tensive|thermia|stroke|sepsis|fracture|bite|sting|wound|agitat|delirium|eclampsia|asystole|\bPEA\b|SVT|\bV[FT]\b|fib|flutter|tach|torsade|syndrome|amputat|obstruct|pneumo|altered|dehydrat|exhaustion|envenom|toxicity|symptoms|withdrawal|rhythm|hives|inhalation|evisceration|prolapse|sedation|deliver(?:y|ies)\b|birth|labor\b|partum|pregnan|CHF|frostbite|contamination|epistaxis|tetany|ROSC|congestion|psychosis|insufficiency|perfusion|submer|drown|narcotic|opioid|blockers|tricyclic|organophosphate/i;
+const STATE =
+  /^(?:(?:mild|moderate|severe|(?:un)?stable|a?symptomatic|(?:un)?conscious|patients?|(?:no )?(?:IV|IO|vascular)(?:\/IO)? access|optional scope|to|or|and)\b[ ,()]*)+$/i;
+/** These point at something that the stem would not have. */
+const DANGLING =
+  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[?:@=$]|\b(?:than|to|the|is|of|a|in|by|from|using)$|[<>≤≥]\s*(?:$|then)/i;
+const [MOST_CONDITIONS, LONGEST_CONDITION, MOST_WORDS] = [4, 20, 30];
+
+export function isOnlyFigures(condition: string): boolean {
+  const rest = withoutReadings(condition).replace(/pediatrics?|adults?|child\w*/gi, '');
+  return findBounds(condition).length > 0 && !keywords(rest).length;
+}
+
+function isWellFormed(condition: string): boolean {
+  return (
+    wordCount(condition) <= LONGEST_CONDITION &&
+    !DANGLING.test(condition) &&
+    condition.split('(').length === condition.split(')').length &&
+    !findQuantities(condition).some(isDose)
+  );
+}
+
+function describesPatient(condition: string): boolean {
+  if (isClause(condition) || STATE.test(condition) || /^with(?:out)? /i.test(condition)) return true;
+  const isStatement =
+    /\b(?:required|should|must|may|will|can)\b|^manage |^reminders|^use of/i.test(condition) ||
+    imperativeAt(condition) >= 0;
+  return !isStatement && (AILMENT.test(condition) || isOnlyFigures(condition));
+}
+
+/**
+ * Whether a case can be put to a learner in a sentence. Conditions must describe the patient:
+ * under any other heading, a figure may be a stock level or a column of a chart. Only a line that speaks for itself may stand under a short label.
+ */
+export function isSpeakable(conditions: string[], allowsLabels: boolean): boolean {
+  const isLabel = (text: string): boolean =>
+    allowsLabels && wordCount(text) <= 4 && imperativeAt(text) !== 0 && !/\b(?:is|are|was|be)\b/i.test(text);
+  return (
+    conditions.length <= MOST_CONDITIONS &&
+    wordCount(conditions.join(' ')) <= MOST_WORDS &&
+    conditions.every((text) => isWellFormed(text) && (describesPatient(text) || isLabel(text)))
+  );
+}
