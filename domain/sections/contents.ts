@@ -44,8 +44,10 @@ export function readEntries({ lines }: PageLayout): Listing[] {
 
 export function hasLeaders({ lines }: PageLayout): boolean {
   return (
-    lines.filter((line) => LEADERS.test(line.text) && /[.·…] ?(?:page )?\S{0,6}\d$/i.test(line.text))
-      .length >= 6
+    lines.filter(
+      (line) =>
+        /\d/.test(line.text.at(-1) ?? '') && /(?:[.·…] ?){4}(?:page )?\S{0,6}$/i.test(line.text.slice(-24)),
+    ).length >= 6
   );
 }
 
@@ -57,7 +59,8 @@ export function toPhysicalPages(entries: Listing[], byPage: Heading[][]): Listin
   const firstPages = new Map<string, number[]>();
   for (const { key, page } of byPage.flat()) {
     const pages = firstPages.get(key) ?? [];
-    if (pages.length < 8) firstPages.set(key, [...pages, page]);
+    if (pages.length < 8) pages.push(page);
+    firstPages.set(key, pages);
   }
   const votes = new Map<number, number>();
   const numbered = entries.filter((entry) => entry.page !== null);

@@ -1,8 +1,9 @@
 import { printedText, type Line, type PageLayout } from '@/domain/layout/pageLayout';
 import { boundsOf, overlapX, type Rect } from '@/domain/layout/rect';
 
+import { countPresence } from './presence';
 import { bareTitle, titleKey, titleWords } from './titleText';
-import { ORGANISATION, PAPERWORK } from './vocabulary';
+import { OPENING_HEADING, ORGANISATION, PAPERWORK } from './vocabulary';
 
 /** A few lines in one style that might be a title. */
 export interface Heading extends Rect {
@@ -34,7 +35,7 @@ export interface Headings {
 
 const LONGEST_TITLE = 150;
 const MOST_LINES = 3;
-const HEAD_SHARE = 0.3;
+const HEAD_SHARE = 0.35;
 const FOOT_SHARE = 0.86;
 
 /** The size in which most of the characters are set. */
@@ -66,120 +67,148 @@ function headBottom({ lines, height }: PageLayout, bodySize: number): number {
   return Math.min(height * HEAD_SHARE, tops[1] ?? Infinity);
 }
 
-interface Presence {
-  pages: number;
-  runs: number;
-  lastPage: number;
+/** A line that stands out or lies in a margin. */
+interface Candidate {
+  line: Line;
+  index: number;
+  zone: Heading['zone'];
+  key: string;
 }
 
-function countPresence(keysByPage: string[][]): Map<string, Presence> {
-  const presence = new Map<string, Presence>();
-  keysByPage.forEach((keys, page) => {
-    for (const key of keys) {
-      const seen = presence.get(key) ?? { pages: 0, runs: 0, lastPage: -2 };
-      if (seen.lastPage === page) continue;
-      presence.set(key, {
-        pages: seen.pages + 1,
-        runs: seen.runs + (seen.lastPage < page - 1 ? 1 : 0),
-        lastPage: page,
-      });
-    }
+function candidatesOn(layout: PageLayout, bodySize: number): Candidate[] {
+  const head = headBottom(layout, bodySize);
+  const candidates: Candidate[] = [];
+  layout.lines.forEach((line, index) => {
+    const zone = line.top < head ? 'head' : line.top > layout.height * FOOT_SHARE ? 'foot' : 'body';
+    const standsOut =
+      line.bold ||
+      line.underlined ||
+      line.sideways ||
+      line.size >= bodySize * 1.12 ||
+      !/[a-z]/.test(line.text);
+    if (!line.garbled && !isBulleted(line) && (zone !== 'body' || standsOut))
+      candidates.push({ line, index, zone, key: titleKey(line.text) });
   });
-  return presence;
+  return candidates;
 }
 
 const ENDS_UNFINISHED = /(?:[:,&/–—-]|\b(?:and|or|of|for|the|with|to|in|by))$/i;
 
-function goesOn(above: Line, below: Line): boolean {
+function goesOn(above: Line, below: Line, isScanned: boolean): boolean {
+  // OCR only estimates a size.
+  const slack = isScanned ? above.size * 0.15 : 0.6;
   return (
     !below.marker &&
-    Math.abs(above.size - below.size) < 0.6 &&
+    Math.abs(above.size - below.size) < slack &&
     above.bold === below.bold &&
     below.top > above.top + above.size * 0.5 &&
     below.top - above.bottom < above.size * 0.7 &&
-    overlapX(above, below) > 0
+    overlapX(above, below) > 0 &&
+    !(below.text.includes(':') && OPENING_HEADING.test(below.text))
   );
+}
+
+function joinWrapped(
+  candidates: Candidate[],
+  isScanned: boolean,
+  pagesWith: (key: string) => number,
+): Candidate[][] {
+  // A chapter or an agency is printed on more pages than the title beside it.
+  const standsAlone = ({ line, key }: Candidate, other: Candidate): boolean =>
+    pagesWith(key) > 3 * pagesWith(other.key) + 1 ||
+    PAPERWORK.test(line.text) ||
+    ORGANISATION.test(line.text);
+  const joins = (above: Candidate, below: Candidate): boolean =>
+    goesOn(above.line, below.line, isScanned) &&
+    ((ENDS_UNFINISHED.test(above.line.text) && !PAPERWORK.test(below.line.text)) ||
+      (!standsAlone(above, below) && !standsAlone(below, above)));
+
+  const groups: Candidate[][] = [];
+  for (const candidate of candidates) {
+    // The cells of a header may come between the lines of its title.
+    const group = groups.slice(-4).find((lines) => joins(lines.at(-1)!, candidate));
+    if (group) group.push(candidate);
+    else groups.push([candidate]);
+  }
+  return groups;
+}
+
+type Wording = Pick<Heading, 'title' | 'key' | 'words'>;
+
+function headingsOn(
+  layout: PageLayout,
+  candidates: Candidate[],
+  bodySize: number,
+  pagesWith: (key: string) => number,
+  wordingOf: (printed: string) => Wording,
+): Heading[] {
+  const byIndex = new Map(candidates.map((candidate) => [candidate.index, candidate]));
+  const isText = layout.lines.map((line, index) => {
+    const candidate = byIndex.get(index);
+    if (!candidate) return !line.garbled;
+    return (candidate.zone !== 'head' || pagesWith(candidate.key) <= 2) && isProse(line, bodySize);
+  });
+  return joinWrapped(candidates, layout.source === 'OCR', pagesWith).flatMap((group): Heading[] => {
+    const { line, zone, index } = group[0]!;
+    const printed = group.map((member) => printedText(member.line)).join(' ');
+    if (group.length > MOST_LINES || printed.length > LONGEST_TITLE) return [];
+    const { left, top, right, bottom } = boundsOf(group.map((member) => member.line));
+    const { title, key, words } = wordingOf(printed);
+    const underText = layout.lines.some(
+      (other, at) => at < index && isText[at] && (other.bottom <= top + 1 || other.right < left),
+    );
+    return [
+      {
+        left,
+        top,
+        right,
+        bottom,
+        printed,
+        title,
+        key,
+        words,
+        zone,
+        underText,
+        page: layout.pageNumber,
+        lines: group.map((member) => member.index),
+        size: line.size,
+        bold: !!line.bold,
+        centred: !!line.centred,
+        underlined: !!line.underlined,
+        sideways: !!line.sideways,
+        pages: 1,
+        runs: 1,
+      },
+    ];
+  });
 }
 
 /** Every line that stands out or lies in a margin, with wrapped titles joined. */
 export function findHeadings(layouts: PageLayout[]): Headings {
   const bodySize = findBodySize(layouts);
-  const pages = layouts.map((layout) => {
-    const head = headBottom(layout, bodySize);
-    return layout.lines.flatMap((line, index) => {
-      const zone: Heading['zone'] =
-        line.top < head ? 'head' : line.top > layout.height * FOOT_SHARE ? 'foot' : 'body';
-      const standsOut =
-        line.bold || line.underlined || line.size >= bodySize * 1.12 || !/[a-z]/.test(line.text);
-      if (line.garbled || isBulleted(line) || (zone === 'body' && !standsOut && !line.sideways)) return [];
-      return [{ line, index, zone, key: titleKey(line.text) }];
-    });
-  });
-  const linePresence = countPresence(pages.map((lines) => lines.map(({ key }) => key)));
-  const pagesWith = (key: string): number => linePresence.get(key)?.pages ?? 1;
+  const candidates = layouts.map((layout) => candidatesOn(layout, bodySize));
+  const linePresence = countPresence(candidates.map((lines) => lines.map(({ key }) => key)));
+  const pagesWith = (key: string): number => linePresence.get(key)!.pages;
 
-  const byPage = pages.map((candidates, pageIndex) => {
-    const groups: (typeof candidates)[] = [];
-    for (const candidate of candidates) {
-      const group = groups.slice(-4).find((lines) => goesOn(lines.at(-1)!.line, candidate.line));
-      const above = group?.at(-1);
-      const standsAlone = ({ line, key }: typeof candidate, other: typeof candidate): boolean =>
-        // A chapter or an agency is printed on more pages than the title beside it.
-        pagesWith(key) > 3 * pagesWith(other.key) + 1 ||
-        PAPERWORK.test(line.text) ||
-        ORGANISATION.test(line.text);
-      const joins =
-        above &&
-        ((ENDS_UNFINISHED.test(above.line.text) && !PAPERWORK.test(candidate.line.text)) ||
-          (!standsAlone(above, candidate) && !standsAlone(candidate, above)));
-      if (group && joins) group.push(candidate);
-      else groups.push([candidate]);
-    }
-    const marginal = new Set(candidates.map(({ line }) => line));
-    const inHead = new Set(
-      candidates.filter(({ zone, key }) => zone === 'head' && pagesWith(key) > 2).map(({ line }) => line),
-    );
-    const text = layouts[pageIndex]!.lines.map((line, index) => ({ line, index })).filter(
-      ({ line }) => (isProse(line, bodySize) && !inHead.has(line)) || (!marginal.has(line) && !line.garbled),
-    );
-    return groups.flatMap((group): Heading[] => {
-      const { line, zone } = group[0]!;
-      const printed = group.map((member) => printedText(member.line)).join(' ');
-      if (group.length > MOST_LINES || printed.length > LONGEST_TITLE) return [];
+  // Most headings are running lines, which need reading only once.
+  const wordings = new Map<string, Wording>();
+  const wordingOf = (printed: string): Wording => {
+    if (!wordings.has(printed)) {
       const title = bareTitle(printed);
-      return [
-        {
-          ...boundsOf(group.map((member) => member.line)),
-          page: layouts[pageIndex]!.pageNumber,
-          lines: group.map((member) => member.index),
-          printed,
-          title,
-          key: titleKey(title),
-          words: titleWords(title),
-          size: line.size,
-          bold: !!line.bold,
-          centred: !!line.centred,
-          underlined: !!line.underlined,
-          sideways: !!line.sideways,
-          zone,
-          underText: text.some(
-            (other) =>
-              other.index < group[0]!.index &&
-              (other.line.bottom <= line.top + 1 || other.line.right < line.left),
-          ),
-          pages: 1,
-          runs: 1,
-        },
-      ];
-    });
-  });
+      wordings.set(printed, { title, key: titleKey(title), words: titleWords(title) });
+    }
+    return wordings.get(printed)!;
+  };
+  const byPage = layouts.map((layout, index) =>
+    headingsOn(layout, candidates[index]!, bodySize, pagesWith, wordingOf),
+  );
 
-  // A title may be cited all over the body of a manual, so each zone is counted apart.
-  const zonedKey = (heading: Heading): string => `${heading.zone === 'body'} ${heading.key}`;
-  const presence = countPresence(byPage.map((headings) => headings.map(zonedKey)));
-  for (const heading of byPage.flat()) {
-    const { pages: printedOn, runs } = presence.get(zonedKey(heading))!;
-    Object.assign(heading, { pages: printedOn, runs });
+  // A title may be cited all over the body of a manual, so the body and the margins are counted apart.
+  for (const inBody of [true, false]) {
+    const zoned = byPage.map((headings) => headings.filter(({ zone }) => (zone === 'body') === inBody));
+    const presence = countPresence(zoned.map((headings) => headings.map(({ key }) => key)));
+    for (const heading of zoned.flat())
+      ({ pages: heading.pages, runs: heading.runs } = presence.get(heading.key)!);
   }
   return { bodySize, byPage };
 }

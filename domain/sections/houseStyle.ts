@@ -36,6 +36,7 @@ export function favourHouseStyle(pages: ScoredHeading[][]): ScoredHeading[][] {
     const nearest = winners.slice(from, from + NEAREST);
     const agreement = Math.max(0, ...nearest.map((example) => countLike(nearest, example, samePlace)));
     if (!isCommon && agreement < 2) return headings;
+    const nextTitle = bestOf(pages[index + 1] ?? []);
     const straying = agreement >= Math.max(4, nearest.length * 0.6) ? -2 : -1;
     return headings.map((heading) => {
       if (heading.score < -2) return heading;
@@ -44,7 +45,8 @@ export function favourHouseStyle(pages: ScoredHeading[][]): ScoredHeading[][] {
         countLike(nearest, heading, samePlace) >= Math.max(2, nearest.length * 0.4);
       const isShifted =
         heading.zone === 'head' && countLike(nearest, heading, sameStyle) > nearest.length / 2;
-      const isVouchedFor = heading.pointedAt || heading.listed;
+      // A first page often has a taller banner than the pages that repeat its title.
+      const isVouchedFor = heading.pointedAt || heading.listed || heading.key === nextTitle?.key;
       return {
         ...heading,
         inTitleStyle,

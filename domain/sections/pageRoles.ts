@@ -9,8 +9,8 @@ import { CONTENTS_TITLE, HOUSEKEEPING_TITLE, LEFT_BLANK, PAPERWORK } from './voc
 export type PageRole = 'study' | 'front' | 'contents' | 'housekeeping' | 'divider' | 'blank';
 
 const LAST_PAGE_OF_FRONT = 10;
-const MOST_WORDS_ON_COVER = 90;
-const MOST_WORDS_ON_DIVIDER = 14;
+const WORDS_ON_COVER = 90;
+const WORDS_ON_DIVIDER = 15;
 
 const givesDose = ({ lines }: PageLayout): boolean =>
   lines.some((line) => findQuantities(line.text).some(isDose));
@@ -29,65 +29,62 @@ function countOwnWords({ lines }: PageLayout, headings: Heading[], enough: numbe
 }
 
 /** Whether most of a page's lines are titles that are printed at the head of other pages. */
-function listsTitles(layout: PageLayout, headPages: Map<string, number[]>, fewest: number): boolean {
+function listsTitles(layout: PageLayout, lastPages: Map<string, number>, fewest: number): boolean {
   if (layout.lines.filter((line) => line.text.length > 50 && /[a-z][.,;]( |$)/.test(line.text)).length > 4)
     return false;
   const entries = readEntries(layout);
-  const elsewhere = entries.filter(({ key }) => headPages.get(key)?.some((page) => page > layout.pageNumber));
+  const elsewhere = entries.filter(({ key }) => (lastPages.get(key) ?? 0) > layout.pageNumber);
   return elsewhere.length >= fewest && elsewhere.length >= entries.length * 0.4;
 }
 
-function indexHeads(byPage: Heading[][]): Map<string, number[]> {
-  const headPages = new Map<string, number[]>();
+/** The last page that each possible title heads. */
+function indexHeads(byPage: Heading[][]): Map<string, number> {
+  const lastPages = new Map<string, number>();
   for (const { key, page, zone, runs, pages } of byPage.flat()) {
-    if (zone === 'head' && runs <= 4 && pages <= 15)
-      headPages.set(key, [...(headPages.get(key) ?? []), page]);
+    if (zone === 'head' && runs <= 4 && pages <= 15) lastPages.set(key, page);
   }
-  return headPages;
+  return lastPages;
 }
 
 export function findPageRoles(layouts: PageLayout[], { byPage, bodySize }: Headings): PageRole[] {
-  const headPages = indexHeads(byPage);
-  const roles: PageRole[] = [];
-  layouts.forEach((layout, index) => {
-    const headings = byPage[index]!;
-    const previous = roles[index - 1];
-    const titled = (pattern: RegExp): boolean =>
-      headings.some(
-        (heading) =>
-          heading.zone === 'head' &&
-          heading.runs <= 3 &&
-          (heading.bold || heading.centred || heading.size > bodySize) &&
-          pattern.test(heading.title),
-      );
-    const words = countOwnWords(layout, headings, MOST_WORDS_ON_COVER);
-    const isDisplay = headings.some((heading) => heading.size >= bodySize * 1.4 && heading.zone === 'body');
-    const mayList = index < LAST_PAGE_OF_FRONT || previous !== 'study';
-    const mayBeCover = layouts.length > 3 && (index === 0 || previous === 'front');
+  const lastPages = indexHeads(byPage);
+  const isBook = layouts.length > 3;
 
-    if (layout.lines.length === 0) roles.push('blank');
-    else if (words <= MOST_WORDS_ON_DIVIDER && layout.lines.some((line) => LEFT_BLANK.test(line.text)))
-      roles.push('blank');
-    else if (hasLeaders(layout) && !givesDose(layout)) roles.push('contents');
-    else if (
-      (titled(CONTENTS_TITLE) ||
-        (mayList && listsTitles(layout, headPages, previous === 'contents' ? 1 : 4))) &&
-      !givesDose(layout)
-    )
-      roles.push('contents');
-    else if (titled(HOUSEKEEPING_TITLE)) roles.push('housekeeping');
-    else if (mayBeCover && words < MOST_WORDS_ON_COVER && isDisplay && !givesDose(layout))
-      roles.push('front');
-    else if (
-      layouts.length > 3 &&
-      words <= MOST_WORDS_ON_DIVIDER &&
-      layout.lines.length <= MOST_WORDS_ON_DIVIDER &&
-      isDisplay &&
-      !givesDose(layout)
-    )
-      roles.push('divider');
-    else roles.push('study');
-  });
+  function roleOf(layout: PageLayout, index: number, previous: PageRole | undefined): PageRole {
+    const { lines } = layout;
+    const headings = byPage[index]!;
+    const isTitled = (pattern: RegExp): boolean =>
+      headings.some(
+        ({ zone, runs, underText, bold, centred, size, title }) =>
+          zone === 'head' &&
+          runs <= 3 &&
+          !underText &&
+          (bold || centred || size > bodySize) &&
+          pattern.test(title),
+      );
+    const hasUnder = (words: number): boolean => countOwnWords(layout, headings, words) < words;
+
+    if (!lines.length || (hasUnder(WORDS_ON_DIVIDER) && lines.some((line) => LEFT_BLANK.test(line.text))))
+      return 'blank';
+    if (isTitled(HOUSEKEEPING_TITLE)) return 'housekeeping';
+
+    // Dotted leaders alone do not make contents: scoring tables have them too.
+    const isDue = index < LAST_PAGE_OF_FRONT || previous !== 'study';
+    const isDotted = hasLeaders(layout);
+    const isContents =
+      isTitled(CONTENTS_TITLE) ||
+      (isDotted && (index === 0 || previous !== 'study')) ||
+      ((isDotted || isDue) && listsTitles(layout, lastPages, previous === 'contents' ? 1 : 4));
+    const isDisplay = isBook && headings.some(({ size, zone }) => size >= bodySize * 1.4 && zone === 'body');
+    const isCover = isDisplay && (index === 0 || previous === 'front') && hasUnder(WORDS_ON_COVER);
+    const isDivider = isDisplay && lines.length < WORDS_ON_DIVIDER && hasUnder(WORDS_ON_DIVIDER);
+
+    if (!(isContents || isCover || isDivider) || givesDose(layout)) return 'study';
+    return isContents ? 'contents' : isCover ? 'front' : 'divider';
+  }
+
+  const roles: PageRole[] = [];
+  layouts.forEach((layout, index) => roles.push(roleOf(layout, index, roles.at(-1))));
 
   // Letters and signatures come between the cover and the contents.
   const contents = roles.indexOf('contents');

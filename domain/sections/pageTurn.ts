@@ -60,6 +60,8 @@ export function beginsSection({ title, first, before, page, best }: PageTurn): b
     sameCode ? -2.5 : Number(!!page.code && !!before.code),
     best.inTitleStyle && samePlace(best, title) ? 1 : 0,
     carried ? -1.5 : 0,
+    // A title that heads several pages has ended where another such begins.
+    !carried && title.pages > title.runs && best.pages > best.runs && best.zone === 'head' ? 0.5 : 0,
     best.size < title.size * 0.85 && !isVouchedFor ? -2 : 0,
   ];
   return signs.reduce((sum, sign) => sum + sign, best.score) >= TITLE_SCORE;

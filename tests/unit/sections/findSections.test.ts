@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import type { PageLayout } from '@/domain/layout/pageLayout';
 import { findSections } from '@/domain/sections/findSections';
 
 import { bullet, footer, header, outline, prose, subhead, title, typeset, type Typed } from './pages';
@@ -111,6 +112,29 @@ describe('where sections begin', () => {
     expect(outline(pages)).toEqual(['1-2 Snakebite', '3-3 Drowning']);
   });
 
+  it('takes a title that is a picture from the contents, whose page numbers are offset', () => {
+    const names = ['Snakebite', 'Drowning', 'Frostbite', 'Lightning'];
+    const contents = [
+      title('Contents'),
+      ...names.map((name, index) => ({ text: `${name} ........ ${index + 1}` })),
+    ];
+    const pages = typeset(contents, protocol('Snakebite'), protocol('Drowning'), rest, protocol('Lightning'));
+    expect(outline(pages)).toEqual(['2-2 Snakebite', '3-3 Drowning', '4-4 Frostbite', '5-5 Lightning']);
+  });
+
+  it('prefers the subject of a form to the heads of its table', () => {
+    const heads = ['DRUG NAME', 'VOLUME', 'STRENGTH'].map((text, column) => ({
+      ...title(text, 13),
+      top: 120,
+      left: 60 + column * 170,
+    }));
+    const subject = [
+      { text: 'SUBJECT:', bold: true as const },
+      { text: 'Weight Chart', beside: true as const, left: 130 },
+    ];
+    expect(outline(typeset([...subject, ...heads, ...prose()]))).toEqual(['1-1 Weight Chart']);
+  });
+
   it('divides a file with no structure into short runs of pages', () => {
     expect(outline(typeset(...Array.from({ length: 9 }, () => prose())))).toEqual([
       '1-4 Pages 1–4',
@@ -149,6 +173,16 @@ describe('what is left out', () => {
       ...names.map(protocol),
     );
     expect(outline(pages)[0]).toBe('2-2 Snakebite');
+  });
+
+  it('keeps a scoring table with dotted leaders', () => {
+    const scores = ['Obeys', 'Localizes', 'Withdraws', 'Flexes', 'Extends', 'None'].map((name, index) => ({
+      text: `${name} ........ ${6 - index}`,
+    }));
+    expect(outline(typeset(protocol('Head Injury'), scores, protocol('Burns')))).toEqual([
+      '1-2 Head Injury',
+      '3-3 Burns',
+    ]);
   });
 
   it('keeps a sparse first page that gives a dose, and a protocol that lists the contents of a kit', () => {
@@ -238,4 +272,110 @@ it('divides any pages in order, from the first line', () => {
       }
     }),
   );
+});
+
+describe('titles that look alike', () => {
+  it.each([
+    ['Lidocaine 2%', 'Lidocaine 4%'],
+    [
+      'Heat Cramps, Heat Exhaustion and Exertional Collapse Care',
+      'Pediatric Heat Cramps, Heat Exhaustion and Exertional Collapse Care',
+    ],
+  ])('keeps %j and %j apart', (one, other) => {
+    expect(outline(typeset(protocol(one), protocol(other)))).toEqual([`1-1 ${one}`, `2-2 ${other}`]);
+  });
+
+  it('holds a protocol together by its number when a header misprints its title', () => {
+    const numbered = (code: string, name: string) => [header(code), ...protocol(name)];
+    const pages = typeset(
+      numbered('Protocol 21', 'Crush Injury'),
+      numbered('Protocol 21', 'Crush Injury Syndrome'),
+      numbered('Protocol 22', 'Burns'),
+    );
+    expect(outline(pages)).toEqual(['1-2 Crush Injury', '3-3 Burns']);
+  });
+});
+
+describe('chapters', () => {
+  const populations = (layouts: PageLayout[]) =>
+    findSections(layouts).flatMap(({ section, population }) =>
+      section ? `${section.title}: ${population}` : [],
+    );
+  const divider = (name: string) => [{ ...title(name, 30), top: 340 }];
+
+  it('passes the population of a divider on to the protocols after it', () => {
+    const pages = typeset(
+      protocol('Drowning'),
+      divider('Adult Protocols'),
+      protocol('Burns'),
+      protocol('Stroke'),
+      divider('Pediatric Protocols'),
+      protocol('Croup'),
+    );
+
+    expect(populations(pages)).toEqual([
+      'Drowning: any',
+      'Burns: adult',
+      'Stroke: adult',
+      'Croup (Pediatric): pediatric',
+    ]);
+  });
+
+  it('does not take the caption of a picture for a divider', () => {
+    const pages = typeset(
+      protocol('Burns'),
+      divider('Rule of Nines'),
+      divider('Pediatric Airway'),
+      protocol('Stroke'),
+    );
+    expect(populations(pages)).toEqual(['Burns: any', 'Stroke: any']);
+  });
+
+  it('follows the bookmarks that protocols are filed under, but not across a gap in them', () => {
+    const pages = typeset(protocol('Croup'), protocol('Burns'), protocol('Stroke'));
+    const mark = (name: string, depth: number, order: number) => ({ title: name, depth, order, top: null });
+    pages[0]!.bookmarks = [mark('Pediatric', 0, 0), mark('Croup', 1, 1)];
+    pages[1]!.bookmarks = [mark('Burns', 1, 2)];
+    pages[2]!.bookmarks = [mark('Stroke', 1, 4)];
+    expect(populations(pages)).toEqual([
+      'Croup (Pediatric): pediatric',
+      'Burns (Pediatric): pediatric',
+      'Stroke: any',
+    ]);
+  });
+
+  it('changes population where a chapter begins in the middle of a page', () => {
+    const part = (name: string) => [title(name, 14), ...prose(7)];
+    const pages = typeset(
+      [title('Adult Protocols', 16), ...part('Burns'), ...part('Stroke'), ...part('Sepsis')],
+      [...part('Syncope'), ...part('Shock'), title('Pediatric Protocols', 16), ...part('Croup')],
+      [...part('Fever'), ...part('Drowning'), ...part('Nausea')],
+    );
+    expect(populations(pages).slice(3, 7)).toEqual([
+      'Syncope: adult',
+      'Shock: adult',
+      'Croup (Pediatric): pediatric',
+      'Fever (Pediatric): pediatric',
+    ]);
+  });
+
+  it('keeps the population of a counted protocol whose pages each have a title', () => {
+    const counted = (name: string, page: number) => [...protocol(name), footer(`Page ${page} of 4`)];
+    const pages = typeset(
+      protocol('Stroke'),
+      [header('Pediatric Protocol'), ...counted('Arrhythmias', 1)],
+      counted('Bradycardia', 2),
+      counted('Tachycardia', 3),
+      counted('Asystole', 4),
+    );
+    expect(populations(pages).slice(2)).toEqual(
+      ['Bradycardia', 'Tachycardia', 'Asystole'].map((name) => `${name} (Pediatric): pediatric`),
+    );
+  });
+
+  it('does not give a mother the population of her baby', () => {
+    expect(populations(typeset(protocol('Childbirth and Newborn Care')))).toEqual([
+      'Childbirth and Newborn Care: any',
+    ]);
+  });
 });
