@@ -68,7 +68,8 @@ async function main(given: string[]): Promise<void> {
       ...flags,
       ...['--alias', name, '--host', '127.0.0.1', '--port', port, '--no-webui', '--reasoning', 'off'],
       ...['--parallel', String(slots), '--ctx-size', String(slots * CONTEXT_TOKENS_PER_SLOT)],
-      ...['--cache-ram', '512', '--log-verbosity', '2'],
+      // It notices that a client has left only between batches.
+      ...['--batch-size', '256', '--cache-ram', '512', '--log-verbosity', '2'],
       ...given.slice(source ? 1 : 0),
     ],
     { stdio: ['ignore', 'inherit', 'inherit'], env: { ...process.env, LLAMA_API_KEY: model.apiKey } },

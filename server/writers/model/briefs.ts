@@ -1,13 +1,15 @@
 import { clozeOf } from '@/domain/checks/cloze';
-import { protocolName, readStem, valueOf } from '@/domain/checks/stem';
+import { readStem, valueOf } from '@/domain/checks/stem';
+import { protocolName } from '@/domain/facts/title';
 import { findBounds, isBand } from '@/domain/facts/bounds';
 import type { Fact, FactKind } from '@/domain/facts/fact';
 import { withSafeDoses } from '@/domain/facts/quantity';
 import type { SectionFacts } from '@/domain/facts/readSection';
+import { isOnlyFigures } from '@/domain/facts/speakable';
 import { squeezed, withoutBrackets } from '@/domain/facts/words';
 import { nameOfAmount, routeWords } from '@/domain/writing/askOrders';
 import { asTitle, withArticle } from '@/domain/writing/prose';
-import { isOnlyFigures, settingOf, subjectName } from '@/domain/writing/setting';
+import { settingOf, subjectName } from '@/domain/writing/setting';
 
 import type { Case, FactBrief } from './tasks';
 

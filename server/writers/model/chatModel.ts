@@ -40,9 +40,9 @@ function readReply<Reply>(schema: z.ZodType<Reply>, content: string | null | und
   }
 }
 
-export function connectModel({ url, name, apiKey }: ModelSettings): ChatModel {
+export function createChatClient({ url, apiKey }: ModelSettings): OpenAI {
   // Each is stated, or the library would take it from OPENAI_* variables meant for another service.
-  const client = new OpenAI({
+  return new OpenAI({
     baseURL: url,
     apiKey: apiKey ?? 'none',
     organization: null,
@@ -52,14 +52,17 @@ export function connectModel({ url, name, apiKey }: ModelSettings): ChatModel {
     // llama-server drops a kept connection just as the next request goes out on it.
     defaultHeaders: { Connection: 'close' },
   });
+}
 
+export function connectModel(settings: ModelSettings): ChatModel {
+  const client = createChatClient(settings);
   return {
     async ask(task, input, signal) {
       const schema = task.reply(input);
       const completion = await client.chat.completions
         .create(
           {
-            model: name,
+            model: settings.name,
             messages: [
               { role: 'system', content: task.instructions },
               ...task.examples.flatMap(([given, reply]) => [

@@ -11,8 +11,8 @@ import type { Dropped, Session } from './review';
 import { writeCall } from './scenario';
 
 const WAITING_PER_PLACE = 4;
-/** A request that opens a whole section costs a fast model no more than this many tries. */
-const MOST_TRIES = 40;
+/** A few to a request, so that an import's questions spread over sections and no client holds the model long. */
+const MOST_TRIES = 6;
 
 export interface ModelWriterOptions {
   concurrency: number;

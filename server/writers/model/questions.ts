@@ -19,6 +19,8 @@ import { askAboutFact } from './tasks';
 
 /** The server remembers nothing, so a passage that is sent again must not always give the same fact first. */
 const IMPORTANCE_JITTER = 0.4;
+/** Time may run out, so a passage's second fact waits behind most other passages' first. */
+const SAME_PASSAGE_PENALTY = 0.3;
 
 /** A fact, with options, a quote and any sum that are known to pass the checks. Only its question is missing. */
 export interface Opening {
@@ -30,6 +32,11 @@ export function* openingsIn(section: SectionFacts, random: Random): Generator<Op
   const ranked = findFacts(section.context)
     .filter(({ kind }) => kind in TOPICS)
     .map((fact) => ({ fact, rank: fact.importance + IMPORTANCE_JITTER * random() }))
+    .sort((a, b) => b.rank - a.rank)
+    .map(({ fact, rank }, index, all) => {
+      const ahead = all.slice(0, index).filter((other) => other.fact.passage === fact.passage);
+      return { fact, rank: rank - SAME_PASSAGE_PENALTY * ahead.length };
+    })
     .sort((a, b) => b.rank - a.rank);
   for (const { fact } of ranked) {
     const worked = draftQuestions(fact, section).find((draft) => {
