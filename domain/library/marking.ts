@@ -40,11 +40,16 @@ export function markDifferences(text: string, other: string): TextRun[] {
     }
   }
   let j = 0;
-  return ours.map((word, i) => {
+  return ours.flatMap((word, i) => {
     while (!same(i, j) && common[i]![j + 1]! > common[i + 1]![j]!) j += 1;
     const marked = !same(i, j);
     if (!marked) j += 1;
-    return { text: word, marked };
+    // The space stays unmarked: struck through, it would look like a hyphen.
+    const text = word.trimEnd();
+    return [
+      { text, marked },
+      { text: word.slice(text.length), marked: false },
+    ];
   });
 }
 

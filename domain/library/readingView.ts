@@ -1,4 +1,4 @@
-import type { Doubt, Passage } from '@/domain/protocol/passage';
+import type { Doubt, Passage, Population } from '@/domain/protocol/passage';
 
 import { scopeOf } from './scope';
 
@@ -9,6 +9,7 @@ export interface ReadingLine {
   depth: number;
   /** Set on the first line of a run that stands under the same headings. */
   scope: string | null;
+  population: Population;
   /** Why this line must be checked against the page. */
   warning: string | null;
 }
@@ -46,7 +47,7 @@ export function layOutForReading(passages: readonly Passage[]): ReadingPage[] {
   let lastScope = '';
   let lastWarning: string | null = null;
   for (const passage of passages) {
-    const { ordinal, page, text, isHeading } = passage;
+    const { ordinal, page, text, isHeading, population } = passage;
     if (isHeading && [text, text.replace(/:$/, '')].some((form) => restated.has(`${page} ${form}`))) continue;
     if (pages[pages.length - 1]?.page !== page) {
       pages.push({ page, lines: [] });
@@ -60,7 +61,7 @@ export function layOutForReading(passages: readonly Passage[]): ReadingPage[] {
     const warns =
       opensRun || warning !== lastWarning || passage.doubts.some((kind) => OF_ONE_LINE.includes(kind));
     pages[pages.length - 1]!.lines.push({
-      ...{ ordinal, text, isHeading, depth },
+      ...{ ordinal, text, isHeading, depth, population },
       scope: opensRun ? scope || NO_SCOPE : null,
       warning: warns ? warning : null,
     });

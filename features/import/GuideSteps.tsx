@@ -20,17 +20,17 @@ export const FILE_STEPS: Step[] = [
   {
     icon: BadgeCheck,
     title: 'Use the official PDF',
-    detail: 'Download the current edition from your agency.',
+    detail: 'Your agency’s current edition.',
   },
   {
     icon: TextSelect,
     title: 'Prefer a text PDF',
-    detail: 'One whose words you can select. Scans work too, at a few seconds a page.',
+    detail: 'Scans work too, but more slowly.',
   },
   {
     icon: FileStack,
     title: 'One protocol set per file',
-    detail: 'A whole manual is fine. Keep other agencies’ apart.',
+    detail: 'A whole manual is fine.',
   },
   {
     icon: Ruler,

@@ -96,7 +96,7 @@ export function ImportGuideScreen({ replacesId }: { replacesId?: string }): Reac
             icon={FlaskConical}
             tone="note"
             title={sample ? 'Open the sample protocol' : 'Try the sample protocol'}
-            detail="A fictional 40-page manual. It does not use your free place."
+            detail="A fictional 40-page manual. It does not count toward the free limit."
             onPress={() => {
               if (sample) router.replace(`/protocol/${sample.id}`);
               else if (!start.isPending || start.variables !== 'sample') start.mutate('sample');

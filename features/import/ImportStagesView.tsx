@@ -7,7 +7,6 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { describeTimeLeft, importFraction, type ImportProgress } from '@/domain/library/importProgress';
 import { DeleteProtocolButton } from '@/features/library/DeleteProtocolCard';
 import { proceedWithImport, useImportStatus } from '@/features/library/useImportStatus';
-import { goHome } from '@/hooks/goBack';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 import type { ProtocolSummary } from '@/repositories/library';
 import { getImporter } from '@/stores/importWork';
@@ -66,11 +65,8 @@ export function RunningView({ id, progress, name, counts = NOTHING_STORED }: Run
 }
 
 function openProtocol({ id, isNewEdition }: ProtocolSummary): void {
-  if (!isNewEdition) return router.dismissTo(`/protocol/${id}`);
-  // The screens behind this one are of the edition that is gone.
-  goHome();
-  router.push(`/protocol/${id}`);
-  router.push(`/protocol/${id}/changes`);
+  if (isNewEdition) router.replace(`/protocol/${id}/changes`);
+  else router.dismissTo(`/protocol/${id}`);
 }
 
 export function ImportStagesView({ protocol }: { protocol: ProtocolSummary }): ReactElement {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -27,13 +28,21 @@ export function ProtocolMenu({ protocol, pendingEdition }: ProtocolDetail): Reac
     <>
       <IconButton icon={Ellipsis} label="Protocol options" onPress={() => setOpen('menu')} />
       <BottomSheet visible={open === 'menu'} title="Protocol options" onClose={close}>
+        {protocol.questionCount > 0 && !protocol.replacesId && (
+          <ListRow
+            bare
+            icon={ChartColumn}
+            title="See your progress"
+            onPress={leaveFor(`/progress?protocolId=${protocol.id}`)}
+          />
+        )}
         <ListRow bare icon={Pencil} title="Rename" onPress={() => setOpen('rename')} />
         {isReplaceable && !isBeingReplaced && (
           <ListRow
             bare
             icon={RefreshCw}
             title="Replace with a newer edition"
-            detail="Keeps your progress on what has not changed"
+            detail="Keeps your history where it still holds"
             onPress={leaveFor(`/import?replaces=${protocol.id}`)}
           />
         )}

@@ -20,7 +20,6 @@ import { SampleWarning } from '@/components/ui/SampleWarning';
 import { StatePill } from '@/components/ui/StatePill';
 import { Tappable } from '@/components/ui/Tappable';
 import { counted } from '@/domain/plural';
-import { questionCountOf } from '@/repositories/progress';
 import { useGenerationWork } from '@/stores/generationWork';
 import { space } from '@/theme';
 
@@ -56,7 +55,7 @@ function BackgroundWriting({ protocolId }: { protocolId: string }): ReactElement
     <View style={styles.writing}>
       <FillBar fraction={written / target} label="Writing questions" tone="note" height={6} />
       <AppText kind="detail" ink="secondary">
-        Writing questions: {written} of up to {target}. You can study now.
+        Writing questions: {written} of up to {target}
       </AppText>
     </View>
   );
@@ -96,7 +95,7 @@ export function ProtocolOverview({
         {(!!reason || status === 'Draft' || status === 'Failed') && (
           <ActionButton label={status === 'Failed' ? 'Retry' : 'Continue'} onPress={proceed} />
         )}
-        {questionCountOf(coverage) > 0 && <CoverageBar coverage={coverage} height={8} />}
+        {coverage.known + coverage.learning > 0 && <CoverageBar coverage={coverage} height={8} />}
         {status === 'Ready' && <BackgroundWriting protocolId={id} />}
         {protocol.pageCount > 0 && (
           <>

@@ -19,11 +19,19 @@ interface LineProps {
 function Line({ line, isSought, onLayout }: LineProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const indent = { marginLeft: Math.max(0, line.depth - 1) * space.lg };
+  const indent = { marginLeft: line.depth * space.lg };
+  // A child's dose must not be mistaken for an adult's at a glance.
+  const isPediatric = line.population === 'pediatric';
   return (
     <View onLayout={onLayout} style={styles.block}>
       {line.scope !== null && (
-        <AppText kind="detail" ink="brandText" role="heading" aria-level={3} style={styles.scope}>
+        <AppText
+          kind="detail"
+          ink={isPediatric ? 'note' : 'brandText'}
+          role="heading"
+          aria-level={3}
+          style={[styles.scope, isPediatric && styles.pediatric]}
+        >
           {line.scope}
         </AppText>
       )}
@@ -36,9 +44,9 @@ function Line({ line, isSought, onLayout }: LineProps): ReactElement {
         </Row>
       )}
       <View style={[styles.line, indent, isSought && styles.sought]}>
-        {line.depth > 0 && (
-          <AppText aria-hidden ink="secondary" style={styles.bullet}>
-            {line.depth === 1 ? '•' : '–'}
+        {!line.isHeading && (
+          <AppText aria-hidden ink="quiet" style={styles.bullet}>
+            {line.depth === 0 ? '•' : '–'}
           </AppText>
         )}
         <AppText selectable kind={line.isHeading ? 'strong' : 'body'} style={styles.text}>
@@ -102,6 +110,7 @@ const useStyles = themedStyles((palette) =>
       fontWeight: '700',
       backgroundColor: palette.selected,
     },
+    pediatric: { backgroundColor: palette.noteFill },
     line: { flexDirection: 'row' },
     sought: { borderRadius: space.xs, backgroundColor: palette.highlight },
     bullet: { minWidth: space.lg, paddingLeft: space.xs },

@@ -76,7 +76,8 @@ export function SectionList({ detail, header, selected, onSelect }: SectionListP
       contentContainerStyle={[screenContent, styles.list]}
       ListHeaderComponent={
         <View style={styles.header}>
-          {header}
+          {/* Out of the way while typing, so that the matches are above the keyboard. */}
+          {!query && header}
           {sections.length > 0 && (
             <SectionFilters {...{ sections, query, category }} onQuery={setQuery} onCategory={setCategory} />
           )}

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
+import { TickBox } from '@/components/ui/TickBox';
 import { describePages } from '@/domain/library/pageRanges';
 import { counted } from '@/domain/plural';
 import type { Section } from '@/domain/protocol/model';
@@ -41,9 +41,7 @@ export const SectionRow = memo(function SectionRow(props: SectionRowProps): Reac
           onPress={() => onSelect([section.id], !selected)}
           style={styles.target}
         >
-          <View style={[styles.box, selected && styles.ticked]}>
-            {selected && <Check size={16} strokeWidth={3} color={palette.onBrand} />}
-          </View>
+          <TickBox ticked={selected} />
         </Tappable>
       )}
       <Tappable onPress={() => openSection(section.id)} style={styles.link}>
@@ -72,16 +70,6 @@ const useStyles = themedStyles((palette) =>
     },
     selected: { borderColor: palette.brandText, backgroundColor: palette.selected },
     target: { width: 52, alignItems: 'center', justifyContent: 'center' },
-    box: {
-      width: 24,
-      height: 24,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: 7,
-      borderWidth: 1.5,
-      borderColor: palette.outline,
-    },
-    ticked: { borderColor: palette.brand, backgroundColor: palette.brand },
     link: {
       flex: 1,
       flexDirection: 'row',

@@ -54,7 +54,8 @@ describe('marking', () => {
 
   it('leaves the same words unmarked on both sides', () => {
     const text = fc.array(fc.constantFrom('a', 'b', 'c')).map((words) => words.join(' '));
-    const unmarked = (a: string, b: string) => markDifferences(a, b).filter((run) => !run.marked).length;
+    const unmarked = (a: string, b: string) =>
+      markDifferences(a, b).filter((run) => !run.marked && run.text.trim()).length;
     fc.assert(fc.property(text, text, (a, b) => unmarked(a, b) === unmarked(b, a)));
   });
 });
