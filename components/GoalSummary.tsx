@@ -28,11 +28,13 @@ export function GoalSummary({ status, size }: { status: DayStatus; size?: number
       />
       <View style={styles.words}>
         <Row gap={6}>
-          <Flame
-            size={22}
-            color={qualified ? palette.caution : palette.quiet}
-            fill={qualified ? palette.gold : 'none'}
-          />
+          <View>
+            <Flame
+              size={22}
+              color={qualified ? palette.caution : palette.quiet}
+              fill={qualified ? palette.gold : 'none'}
+            />
+          </View>
           <AppText kind="title" style={styles.streak}>{`${streakDays}-day streak`}</AppText>
         </Row>
         <AppText ink="secondary">{describeGoal(answered, dailyGoal, streakDays, qualified)}</AppText>

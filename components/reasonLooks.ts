@@ -6,7 +6,7 @@ export const REASON_LOOKS: Record<Reason, { counted: string; alone: string; tone
   changed: { counted: 'changed', alone: 'Changed in this edition', tone: 'caution' },
   due: { counted: 'due', alone: 'Due', tone: 'brand' },
   missed: { counted: 'missed', alone: 'Missed before', tone: 'caution' },
-  weak: { counted: 'from weak areas', alone: 'Weak area', tone: 'caution' },
+  weak: { counted: 'weak', alone: 'Weak area', tone: 'caution' },
   new: { counted: 'new', alone: 'New', tone: 'note' },
   review: { counted: 'to review', alone: 'Review', tone: 'neutral' },
 };

@@ -1,5 +1,5 @@
 import type { StudyLevel } from '@/domain/protocol/level';
-import { addDays, type LocalDate } from '@/domain/study/localDate';
+import { addDays, localDateOf, type LocalDate } from '@/domain/study/localDate';
 import { dailyQuizLength, type Reason } from '@/domain/study/quizPlan';
 import { hasQualified, type StreakRun } from '@/domain/study/streak';
 import type { SqlReader } from '@/services/database/database';
@@ -35,11 +35,13 @@ export async function getTodayOverview(
 ): Promise<TodayOverview> {
   const status = await getDayStatus(db, today);
   const count = dailyQuizLength(status.answered, dailyGoal);
+  const open = await findUnfinishedQuiz(db);
   return {
     ...status,
     runs: await listStreakRuns(db, addDays(today, -6), today),
     reasons: (await planQuiz(db, { kind: 'today' }, { count, level, today })).map(({ reason }) => reason),
-    unfinished: await findUnfinishedQuiz(db),
+    // One that was opened on an earlier day and never begun is not worth going back to.
+    unfinished: open && (open.answered > 0 || localDateOf(new Date(open.startedAt)) === today) ? open : null,
   };
 }
 

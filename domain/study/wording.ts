@@ -17,7 +17,7 @@ export function describeGoal(
   if (left <= 0) return 'Today’s goal reached';
   if (qualified) return `Today is counted. ${counted(left, 'more answer')} for your new goal`;
   const answers = counted(left, answered > 0 ? 'more answer' : 'answer');
-  return `${answers} today to ${streakDays > 0 ? 'keep it going' : 'start one'}`;
+  return `${answers} to ${streakDays > 0 ? 'keep it going' : 'start one'}`;
 }
 
 /** Fewer can be asked than match when one question would give away another. */

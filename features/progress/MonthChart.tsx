@@ -21,6 +21,8 @@ const shortDate = (day: DayTotal | undefined): string => dayjs(day?.localDate).f
 
 export function MonthChart({ days }: { days: DayTotal[] }): ReactElement {
   const palette = usePalette();
+  // A third as strong, so that it differs from the green in lightness as well as hue.
+  const wrongColour = `${palette.bad}59`;
   const dailyGoal = usePreferences((preferences) => preferences.dailyGoal);
   const [width, setWidth] = useState(0);
   const sum = (key: 'answered' | 'correct' | 'wrong'): number =>
@@ -51,8 +53,8 @@ export function MonthChart({ days }: { days: DayTotal[] }): ReactElement {
             <BarChart
               stackData={days.map((day) => ({
                 stacks: [
-                  { value: day.correct, color: palette.brandText },
-                  { value: day.wrong, color: palette.gold },
+                  { value: day.correct, color: palette.good },
+                  { value: day.wrong, color: wrongColour },
                   { value: day.answered - day.correct - day.wrong, color: palette.outline },
                 ],
               }))}
@@ -64,8 +66,6 @@ export function MonthChart({ days }: { days: DayTotal[] }): ReactElement {
               spacing={slot * 0.3}
               initialSpacing={0}
               endSpacing={0}
-              stackBorderTopLeftRadius={2}
-              stackBorderTopRightRadius={2}
               yAxisLabelWidth={AXIS_WIDTH}
               yAxisThickness={0}
               yAxisTextStyle={{ ...lettering.small, color: palette.quiet }}
@@ -88,8 +88,8 @@ export function MonthChart({ days }: { days: DayTotal[] }): ReactElement {
       </View>
       <Legend
         entries={[
-          { label: `${correct} right`, colour: palette.brandText },
-          { label: `${wrong} wrong`, colour: palette.gold },
+          { label: `${correct} right`, colour: palette.good },
+          { label: `${wrong} wrong`, colour: wrongColour },
           ...(flagged > 0 ? [{ label: `${flagged} flagged`, colour: palette.outline }] : []),
         ]}
       />
@@ -98,6 +98,6 @@ export function MonthChart({ days }: { days: DayTotal[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT + 22, overflow: 'hidden', pointerEvents: 'none' },
+  plot: { height: PLOT_HEIGHT + 18, overflow: 'hidden', pointerEvents: 'none' },
   dates: { paddingLeft: AXIS_WIDTH },
 });

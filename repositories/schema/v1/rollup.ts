@@ -1,5 +1,5 @@
 interface Rollup {
-  /** The table of totals, whose primary key is `scope` followed by `keys`. */
+  /** The table of totals, whose primary key is `scope` and `keys`. */
   totals: string;
   source: string;
   /** Columns that have the same name in both tables. */

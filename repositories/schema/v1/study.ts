@@ -83,7 +83,6 @@ CREATE TABLE card (
   missedLast INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX cardByDue ON card (pool, due, turn);
-CREATE INDEX cardByProtocol ON card (protocolId, due, turn);
 CREATE INDEX cardBySection ON card (sectionId);
 CREATE INDEX cardAskedFirst ON card (pool) WHERE askFirst = 1;
 
@@ -123,7 +122,7 @@ CREATE TABLE categoryTotal (
   unseen INTEGER NOT NULL,
   learning INTEGER NOT NULL,
   known INTEGER NOT NULL,
-  PRIMARY KEY (scope, tier, category, pool)
+  PRIMARY KEY (tier, scope, category, pool)
 ) WITHOUT ROWID;
 
 CREATE TABLE dayTotal (

@@ -33,6 +33,10 @@ const following = `
 CREATE TRIGGER protocolChanged AFTER UPDATE OF replacesId, isSample ON protocol BEGIN
   UPDATE section SET excluded = excluded WHERE protocolId = new.id;
 END;
+-- Otherwise each answer that the cascade removes would first have its section recounted.
+CREATE TRIGGER protocolGoing BEFORE DELETE ON protocol BEGIN
+  DELETE FROM sectionStanding WHERE sectionId IN (SELECT id FROM section WHERE protocolId = old.id);
+END;
 
 CREATE TRIGGER sectionAdded AFTER INSERT ON section BEGIN
   INSERT INTO sectionStanding (sectionId, tier, protocolId, category, pool)

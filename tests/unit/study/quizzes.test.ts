@@ -4,7 +4,7 @@ import type { Question } from '@/domain/generation/question';
 import { judgeSection } from '@/domain/study/weakness';
 import { recordScenarioAnswer } from '@/repositories/answers';
 import { listMissedFacts } from '@/repositories/missedFacts';
-import { getProgressOverview } from '@/repositories/overviews';
+import { getProgressOverview, getTodayOverview } from '@/repositories/overviews';
 import { deleteProtocolRow } from '@/repositories/protocols';
 import { setQuestionFlag } from '@/repositories/questions';
 import { findUnfinishedQuiz, getQuiz, leaveQuizItem, type Quiz } from '@/repositories/quizzes';
@@ -147,6 +147,16 @@ describe('an unfinished quiz', () => {
     await giveAnswer(db, id, items[1]!.question, false);
     expect(await findUnfinishedQuiz(db)).toBeNull();
     expect(await getQuiz(db, id)).toMatchObject({ total: 2, correct: 1, shownPosition: 1 });
+  });
+
+  it('is offered on a later day only if it was begun', async () => {
+    const { db } = await aLibrary();
+    const { id, items } = (await openQuiz(db, TODAY))!;
+    const offeredOn = async (today: string) =>
+      (await getTodayOverview(db, { level: 'Everything', today, dailyGoal: 10 })).unfinished?.id;
+    expect([await offeredOn('2027-03-01'), await offeredOn('2027-03-02')]).toEqual([id, undefined]);
+    await giveAnswer(db, id, items[0]!.question, true);
+    expect(await offeredOn('2027-03-02')).toBe(id);
   });
 
   it('ends with its answers kept when another starts', async () => {
