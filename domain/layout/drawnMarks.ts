@@ -1,6 +1,16 @@
 import type { Line } from './pageLayout';
 import type { RawPage, RawWord } from './rawPage';
-import { contains, heightOf, middleY, overlapY, widthOf, type Rect } from './rect';
+import {
+  boundsOf,
+  contains,
+  heightOf,
+  middleX,
+  middleY,
+  overlapX,
+  overlapY,
+  widthOf,
+  type Rect,
+} from './rect';
 import { EMPTY_BOX, TICKED_BOX } from './symbols';
 
 const LARGEST_BULLET = 7;
@@ -49,6 +59,22 @@ export function drawnMarkers({ shapes, pictures }: RawPage, words: RawWord[]): R
     });
   }
   return markers;
+}
+
+/** Drawn figures, each arrowhead taken together with the straight line that leads to it. */
+export function findConnectors({ shapes, rules }: RawPage): Rect[] {
+  const figures = shapes.filter((shape) => shape.kind === 'figure').slice(0, MOST_MARKS);
+  return figures.map((figure) => {
+    if (longestSide(figure) > LARGEST_TICK_BOX) return figure;
+    const inLine = (rule: Rect): boolean =>
+      widthOf(rule) > heightOf(rule)
+        ? Math.abs(middleY(rule) - middleY(figure)) < 1
+        : Math.abs(middleX(rule) - middleX(figure)) < 1;
+    return boundsOf([
+      figure,
+      ...rules.filter((rule) => inLine(rule) && overlapX(rule, figure) > -2 && overlapY(rule, figure) > -2),
+    ]);
+  });
 }
 
 /** Flags the line that each small picture stands beside. */

@@ -1,5 +1,5 @@
 import { groupIntoTables, nestInBoxes, type Box } from './boxes';
-import { drawnMarkers, markIcons } from './drawnMarks';
+import { drawnMarkers, findConnectors, markIcons } from './drawnMarks';
 import { findRuns, findStrips, isSpan, type Piece } from './gutters';
 import { setLine, type SetLine } from './lines';
 import { cutAtGutters } from './openTables';
@@ -118,17 +118,19 @@ function tagsHoldParagraphs(words: RawWord[]): boolean {
 }
 
 export function layOutPage(raw: RawPage): PageLayout {
-  const { pageNumber, source, width, height, turn, bookmarks, info, shapes } = raw;
+  const { pageNumber, source, width, height, turn, bookmarks, info } = raw;
   const { words, underlined, ruled } = readStrokes(raw.words, wallsOfRules(raw.rules));
+  const markers = drawnMarkers(raw, words);
+  const shapes = raw.shapes.filter((shape) => !markers.some((marker) => contains(marker, shape, 4)));
   const fills = findFills(shapes, words);
   const walls = findWalls(ruled, shapes, fills);
-  const spans = findSpans([...words, ...drawnMarkers(raw, words)], walls.upright);
+  const spans = findSpans([...words, ...markers], walls.upright);
   const page = nestInBoxes(spans, walls, fills, { left: 0, top: 0, right: width, bottom: height });
 
   const setting: Setting = {
     lines: [],
     underlined,
-    connectors: shapes.filter((shape) => shape.kind === 'figure'),
+    connectors: findConnectors(raw),
     style: { tagsHoldParagraphs: tagsHoldParagraphs(words), scanned: source === 'OCR' },
   };
   const margin = Math.min(boundsOf(page.spans).left, width / 6);

@@ -45,7 +45,7 @@ export function levelOfSentence(text: string): PageLevel | null {
   const level = label ? levelOfLabel(label[1]!) : null;
   // "(ALS)" at the end may only be spelling out an abbreviation.
   if (level && label!.index > 0 && /life support|technician|responder/i.test(text)) return null;
-  return level ?? levelOfLabel(/\b[\w-]+ only\b/i.exec(text)?.[0] ?? '');
+  return level ?? levelOfLabel(/\b[\w-]+ only\s*([.:)\]–-]|$)/i.exec(text)?.[0] ?? '');
 }
 
 /** A level's name, or its letter on a badge. */

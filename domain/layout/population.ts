@@ -10,7 +10,7 @@ const ANY_HINT =
 /** Names a population without being about it: "not to exceed the adult dose", "see Pediatric Seizure". */
 const ASIDE = new RegExp(
   `\\b(?:exceed\\w*|max(?:imum)?\\.?(?: of| is)?|up to|same as|as (?:for|in|with)|than|half(?: of)?|see|refer to|per)\\s+(?:\\w+\\s+){0,2}?(?:${ADULT}|${CHILD})\\b` +
-    `|\\b(?:child(?:ren)?|adult)(?:['’]s|[- ](?:bearing|birth|protective|abuse|care|day))|\\b(?:non|not (?:for|in))[- ](?:${ADULT}|${CHILD})`,
+    `|\\b(?:child(?:ren)?|adult)(?:['’]s|[- ](?:bearing|birth|protective|abuse|care|day))|\\b(?:non|(?:not(?: \\w+){0,2}|contraindicated|avoid\\w*|except) (?:for|in|to))[- ](?:${ADULT}|${CHILD})`,
   'gi',
 );
 const LEADING = new RegExp(
@@ -85,8 +85,7 @@ export function populationOfSentence(text: string): Stated {
   if (!ANY_HINT.test(text)) return { population: 'any', leads: false };
   const own = text.replace(ASIDE, ' ');
   const leads = LEADING.test(own);
-  if (leads || SUBJECT.test(own.split(/(?<=[a-z)\d]{2})\. (?=[A-Z])/)[0]!))
-    return { population: namedIn(own), leads };
+  if (leads || SUBJECT.test(own.split(/\. (?=[A-Z])/)[0]!)) return { population: namedIn(own), leads };
   // "Give 1 mg. For children, give half."
   if (SUBJECT.test(own) && /\d/.test(own)) return { population: 'mixed', leads };
   const opening = /^[^:,.]{0,60}(?=[:,]|$)/.exec(own)?.[0] ?? '';

@@ -25,8 +25,7 @@ function extend(span: Span, word: RawWord): void {
 export const sharesLine = (a: Rect, b: Rect): boolean =>
   overlapY(a, b) > Math.min(heightOf(a), heightOf(b)) * 0.45;
 
-function goesOn(span: Span, word: RawWord, upright: Wall[]): boolean {
-  const last = span.words[span.words.length - 1]!;
+function goesOn(last: RawWord, word: RawWord, upright: Wall[]): boolean {
   if (word.sideways || last.sideways) {
     return (
       !!word.sideways &&
@@ -48,9 +47,12 @@ function goesOn(span: Span, word: RawWord, upright: Wall[]): boolean {
 export function findSpans(words: RawWord[], upright: Wall[]): Span[] {
   const spans: Span[] = [];
   let span: Span | undefined;
+  let last: RawWord | undefined;
   for (const word of words) {
+    if (last && !goesOn(last, word, upright)) span = undefined;
+    last = word;
     if (!word.text) continue;
-    if (span && goesOn(span, word, upright)) extend(span, word);
+    if (span) extend(span, word);
     else {
       span = {
         left: word.left,
@@ -79,7 +81,9 @@ export function withMarkersAttached(spans: Span[]): Span[] {
       if (span.left > marker.left && sharesLine(marker, span) && (!next || span.left < next.left))
         next = span;
     }
-    if (!next || next.left - marker.right > next.size * WIDEST_MARKER_GAP) return true;
+    // A bullet with nothing after it says nothing, unless it is all that a cell holds.
+    if (!next || next.left - marker.right > next.size * WIDEST_MARKER_GAP)
+      return spans.length === 1 || spanText(marker) !== '•';
     next.words.unshift(...marker.words);
     next.left = marker.left;
     return false;

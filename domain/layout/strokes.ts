@@ -3,7 +3,7 @@ import { widthOf } from './rect';
 import { REACH, type Wall, type Walls } from './walls';
 
 export interface StrokedText {
-  /** Less those struck through, and with an underlined sign read as the sign it stands for. */
+  /** A word that is struck through keeps its place and loses its text. An underlined sign becomes the one it stands for. */
   words: RawWord[];
   underlined: Set<RawWord>;
   /** The lines that are left to be borders. */
@@ -41,7 +41,7 @@ function withUnderlinedSign(line: Wall, word: RawWord): RawWord {
 
 export function readStrokes(allWords: RawWord[], ruled: Walls): StrokedText {
   const underlined = new Set<RawWord>();
-  const changed = new Map<RawWord, RawWord | null>();
+  const changed = new Map<RawWord, RawWord>();
   const endsAtBorder = (line: Wall): boolean =>
     ruled.upright.some(
       ({ at, from, to }) =>
@@ -63,7 +63,8 @@ export function readStrokes(allWords: RawWord[], ruled: Walls): StrokedText {
     if (through.length > above.length && follows(line, through) && !endsAtBorder(line)) {
       for (const word of through) {
         const share = covered(line, word) / widthOf(word);
-        if (share > 0.25) changed.set(word, share > 0.75 ? null : { ...word, doubtful: true });
+        if (share > 0.25)
+          changed.set(word, share > 0.75 ? { ...word, text: '' } : { ...word, doubtful: true });
       }
       return false;
     }
@@ -77,9 +78,6 @@ export function readStrokes(allWords: RawWord[], ruled: Walls): StrokedText {
     return false;
   });
 
-  const words =
-    changed.size === 0
-      ? allWords
-      : allWords.flatMap((word) => (changed.has(word) ? (changed.get(word) ?? []) : word));
+  const words = changed.size === 0 ? allWords : allWords.map((word) => changed.get(word) ?? word);
   return { words, underlined, ruled: { level, upright: ruled.upright } };
 }

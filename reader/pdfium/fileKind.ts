@@ -30,7 +30,9 @@ export function findStart(file: Uint8Array): number | ReadFailure {
 
 /** PDFium can open the first part of a file, which would then pass for the whole protocol. */
 export function isCutShort(pdf: Uint8Array): boolean {
-  const tail = pdf.subarray(Math.max(0, pdf.length - TAIL_BYTES));
+  let end = pdf.length;
+  while (end > 0 && pdf[end - 1]! <= 0x20) end--;
+  const tail = pdf.subarray(Math.max(0, end - TAIL_BYTES), end);
   let afterLastEnd = tail;
   for (let at = find(tail, '%%EOF'); at >= 0; at = find(afterLastEnd, '%%EOF'))
     afterLastEnd = afterLastEnd.subarray(at + 5);
