@@ -23,6 +23,8 @@ import { createMemoryFiles } from '@/services/filesInMemory';
 export interface InspectOptions {
   questions: number;
   level: StudyLevel;
+  /** In place of the configured writer. */
+  generate?: GenerationDeps['client']['generate'];
 }
 
 export type Inspection = Awaited<ReturnType<typeof describeProtocol>>;
@@ -78,7 +80,7 @@ export async function inspectFile(picked: PickedFile, options: InspectOptions): 
   const shared = { db, clock: systemClock, level: () => options.level, unlocked: () => true };
   const generationDeps: GenerationDeps = {
     ...shared,
-    client: { generate: (request, signal) => generateItems(writer, request, signal) },
+    client: { generate: options.generate ?? ((request, signal) => generateItems(writer, request, signal)) },
     isOnline: () => true,
   };
   const importer = new Importer({
