@@ -88,6 +88,8 @@ module.exports = defineConfig([
   ),
   {
     files: ['*.js', '**/*.mjs', 'tests/**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', __filename: 'readonly', Buffer: 'readonly', jest: 'readonly' },
+    },
   },
 ]);
