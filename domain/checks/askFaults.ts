@@ -19,7 +19,7 @@ function asksForIt(fact: Fact, ask: string): boolean {
   if (fact.kind === 'interval') return ASKS_INTERVAL.test(ask) && !ASKS_DURATION.test(ask);
   if (fact.kind === 'duration') return ASKS_DURATION.test(ask);
   if (fact.kind !== 'max') return true;
-  return ASKS_MAXIMUM.test(ask) && extentIn(ask) === fact.extent;
+  return ASKS_MAXIMUM.test(ask) && (extentIn(ask) ?? fact.extent) === fact.extent;
 }
 
 /** Whether an item asks for the very part of an order that it answers with. */

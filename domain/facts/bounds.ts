@@ -3,7 +3,7 @@ import { remembered } from './remembered';
 import { plain } from './words';
 
 const MEASURES = {
-  systolic: /\bSBP\b|systolic(?: (?:blood pressure|B\/?P|pressure))?|\bB\/?P\b|blood pressure/gi,
+  systolic: /\bSBP\b|systolic(?: (?:blood pressure|B[/.]?P\.?|pressure))?|\bB\/?P\b|blood pressure/gi,
   diastolic: /\bDBP\b|diastolic(?: (?:blood pressure|B\/?P|pressure))?/gi,
   MAP: /\bMAP\b/g,
   pulse: /\bHR\b|heart ?rate|\bpulse(?: rate)?\b(?! ox)|ventricular rate/gi,

@@ -11,7 +11,7 @@ export const VERBS =
   withhold|hold|avoid|attempt|secure|confirm|set|increase|decrease|reduce|move|protect|support|determine|
   evaluate|identify|defibrillate|deliver|make|call|open|clamp|cut|wrap|pack|rinse|adjust|select|advance|locate|
   inflate|auscultate|connect|turn|press|limit|allow|encourage|instruct|explain|stabilize|leave|resume|pause|
-  switch|activate|rotate|minimize|transmit|clean|cleanse|prep|measure|lubricate|gently|immediately|verify|dry`.replace(
+  switch|activate|rotate|minimize|transmit|clean|cleanse|prep|measure|lubricate|gently|immediately|verify|dry|gather|dress|consult`.replace(
     /\s/g,
     '',
   );
@@ -39,7 +39,7 @@ const FILLER = new Set(
     medication medications name cont continued start here initial single repeat additional second subsequent max
     maximum total administer administration give consider iv io im ivp ivpb po sl slow rapid push bolus direction
     general guidelines policy purpose key points information action actions intervention interventions orders
-    follows following below steps technique assessment basic advanced life support therapy relative absolute field table drip recognition overview reminders level`),
+    follows following below steps technique assessment basic advanced life support therapy relative absolute field table drip recognition overview reminders level class classification mechanism pharmacology description`),
 );
 
 export function isClause(condition: string): boolean {
@@ -47,6 +47,8 @@ export function isClause(condition: string): boolean {
 }
 
 export function authorityIn(text: string): Authority | null {
+  // An order that is needed only for further doses says nothing of the first.
+  if (/\b(?:beyond|additional|further|subsequent)\b/i.test(text)) return null;
   if (STANDING_ORDER.test(text)) return 'standing';
   return BASE_ORDER.test(text) ? 'base' : null;
 }
@@ -58,7 +60,7 @@ export function imperativeAt(text: string): number {
 function tidied(text: string): string {
   return squeezed(text)
     .replace(
-      /^(?:(?:or|and|then|note|indications?|dosing|[AB]LS|adults?|pediatrics?|(?:table|figure) \d+)\b ?(?:[:,-] ?|$)|(?:or|and|then) )+/i,
+      /^(?:(?:or|and|then|note|indications?|dosing|[AB]LS|adults?|pediatrics?|(?:table|figure) \d+)\b ?(?:[:,-] ?|$)|(?:or|and|then|reminders for) )+/i,
       '',
     )
     .replace(/(?:^|[,;:] ?)(?:IV|IO)(?:\/IO)?$/, '')
@@ -85,7 +87,9 @@ export function trailingConditions(raw: string, findDrugs: FindDrugs): string[] 
   // A bracket limits the order only if it opens as a condition does; others explain it.
   const limiting = text.replace(/\((?!if|when|unless|for|only|with)[^()]*\)/gi, '');
   const found = TRAILING.exec(limiting)?.[0] ?? /\((with [^()]*access)\)/i.exec(text)?.[1] ?? '';
-  const clause = tidied(found.replace(/^([^(]*)\).*/, '$1'));
+  const clause = tidied(
+    found.replace(/^([^(]*)\).*/, '$1').replace(/(\d ?(?:kg|lbs?|years(?: old)?)) I[MVNO]\b.*/, '$1'),
+  );
   return [
     ...(clause && saysSomething(clause, findDrugs) && !authorityIn(clause) ? [clause] : []),
     ...(OPTIONAL_SCOPE.test(text) ? ['optional scope'] : []),

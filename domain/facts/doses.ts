@@ -13,8 +13,9 @@ import { isNegated, keywords, squeezed, withoutBrackets, wordCount, type Span } 
 const NOT_AN_ORDER =
   /\b(?:mix\w*|draw|withdraw|add(?:ing)?|remove|waste|expel|discard|dilut\w+|reconstitut\w+|contains?|suppl\w+|packag\w+|stock\w*|carry|yields?|provides|equals?|example|inflate)\b/i;
 const NARRATIVE = /\b(?:is|are|was|were|has|have|can|will|causes?)\b/i;
+const HOLD = /\b(?:hold|withhold|do not|avoid|discontinue|stop|d\/c)\b/i;
 const NEXT_PART = new RegExp(
-  `${REPEAT_CUE.source}|${MAX_CUE.source}|\\btitrat|\\buntil\\b|\\bto maintain`,
+  `${REPEAT_CUE.source}|${MAX_CUE.source}|\\btitrat|${HOLD.source}|\\buntil\\b|\\bto maintain`,
   'i',
 );
 const LINKING = new Set(
@@ -92,16 +93,34 @@ function piecesOf(text: string, findDrugs: FindDrugs): Piece[] {
 const ownPart = (tail: string): string => tail.split(NEXT_PART)[0] ?? '';
 
 /** False for the wordings in which a condition, a route or a figure could belong to something else. */
-function isPlainOrder({ head, tail, own }: Record<'head' | 'tail' | 'own', string>): boolean {
-  const conditionMayBeTheRepeats = /\bif\b/i.test(own) && /^repeat/i.test(tail.slice(own.length));
+function isPlainOrder(head: string, own: string, next: string): boolean {
+  const conditionMayBeTheRepeats = /\bif\b/i.test(own) && /^\W*repeat/i.test(next);
   const conditionMayBeOneRoutes = /\bor (?:I[MNVO]|PO)\S* if\b/i.test(own);
+  const conditionMayBeTheNextDrugs =
+    /\bif\b[^,;]*$/i.test(own) &&
+    /^[a-z]/i.test(next) &&
+    !/^(?:or|then|and)\b/i.test(next) &&
+    !NEXT_PART.test(next.split(' ').slice(0, 2).join(' '));
   const isDivided = /(?:per|each|\/) ?(?:nare|nostril)|^ ?\/ ?\d+ ?m(?:c)?g/i.test(own);
   const wanders =
     /\b(?:see|refer|enter|contact|warning)\b/i.test(head) ||
     (head.length > 0 &&
       imperativeAt(head) >= 0 &&
       wordCount(withoutBrackets(head.slice(imperativeAt(head)))) > 7);
-  return !conditionMayBeTheRepeats && !conditionMayBeOneRoutes && !isDivided && !wanders;
+  return (
+    !conditionMayBeTheRepeats &&
+    !conditionMayBeOneRoutes &&
+    !conditionMayBeTheNextDrugs &&
+    !isDivided &&
+    !wanders
+  );
+}
+
+/** "… titrated to breathing, if an overdose is suspected": the condition is the order's, though a goal stands between. */
+function conditionsAfterGoal(tail: string, findDrugs: FindDrugs): string[] {
+  const rest = tail.slice(ownPart(tail).length).split(REPEAT_CUE)[0] ?? '';
+  const clause = /^(?:titrat|until|to maintain).*?\b(if\b.*)/i.exec(rest.split(HOLD)[0] ?? '')?.[1];
+  return clause ? trailingConditions(clause, findDrugs) : [];
 }
 
 export interface SentenceSetting {
@@ -135,14 +154,16 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
       REPEAT_CUE.test(head + link) || (index > 0 && doses.at(-1)?.turn === 'repeat' && !mention);
     const [ownLead, ownTrail] = [
       leadingConditions(head.split(REPEAT_CUE)[0] ?? '', findDrugs),
-      [...bandsAfter(own), ...trailingConditions(own, findDrugs)],
+      [...bandsAfter(own), ...trailingConditions(own, findDrugs), ...conditionsAfterGoal(tail, findDrugs)],
     ];
     const sharedLead = index > 0 ? leadingConditions(shared.head.split(REPEAT_CUE)[0] ?? '', findDrugs) : [];
     const sharedTrail =
       ownTrail.length || pieces.at(-1)?.figure === figure ? [] : trailingConditions(shared.tail, findDrugs);
     const inherited =
       !mention && previous && !doses.length && (repeats || !ownLead.length) ? previous.scope : scope;
-    const linkIsPlain = keywords(withoutBrackets(link)).every((word) => LINKING.has(word));
+    const linkIsPlain =
+      keywords(withoutBrackets(link)).every((word) => LINKING.has(word)) &&
+      !NARRATIVE.test(link.replace(/dose is/i, ''));
     const routes = [
       findRoutes(link + own),
       findRoutes(ownPart(withoutBrackets(text.slice(figure.quantity.start, figure.quantity.end) + tail))),
@@ -174,7 +195,7 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
       turn: repeats ? 'repeat' : /\b(?:initial|first)\b/i.test(head + link) ? 'first' : undefined,
       sure:
         linkIsPlain &&
-        isPlainOrder({ head, tail, own }) &&
+        isPlainOrder(head, own, text.slice(figure.quantity.end + own.length)) &&
         populationNamed(text) !== 'both' &&
         !(sharedLead.length && ownLead.length) &&
         !/^ ?[-+x×] ?\d|^ ?(?:per|\/) ?(?![\d.]|I[VMON])/i.test(tail) &&
@@ -201,7 +222,12 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
     if (column.some((text) => /^max\w*\.?(?: single| total)?(?: dos\w+)?:?$/i.test(text)))
       Object.assign(dose, { kind: 'max', sure: false });
     const hasRouteOrNeedsNone = dose.routes.length > 0 || [...FLUIDS, ...SHOCKS].includes(subject);
-    if (!mention && !hasRouteOrNeedsNone) dose.sure = false;
+    const losesStrength =
+      dimensionOf(figure.quantity) === 'volume' &&
+      /\d ?%/.test(link + own) &&
+      !dose.forms.length &&
+      !FLUIDS.includes(subject);
+    if ((!mention && !hasRouteOrNeedsNone) || losesStrength) dose.sure = false;
     doses.push(dose);
   }
   return doses;

@@ -31,6 +31,7 @@ export const DRUG_NAMES: readonly string[] = [
   'hydrocortisone|solu-cortef',
   'hydromorphone|dilaudid',
   'hydroxocobalamin|cyanokit',
+  'hypertonic saline|3% saline|3% normal saline|3% ns|3% sodium chloride',
   'ibuprofen|motrin|advil',
   'ipratropium|ipratropium bromide|atrovent',
   'ketamine|ketalar',

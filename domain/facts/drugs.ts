@@ -30,16 +30,18 @@ function finderFor(learnt: string[]): FindDrugs {
 export const findKnownDrugs: FindDrugs = finderFor([]);
 
 const NAME_BEFORE_DOSE =
-  /(?:^|[,:.] |\b(?:give|administer|consider|then|or|of) )([a-z]{5,}):? (?:\([^()]*\) )?$/i;
+  /(?:^|[,:.] |\b(give|administer) |\b(?:consider|then|or) )([a-z]{5,}):? (?:\([^()]*\) )?$/i;
+const ENDS_LIKE_A_DRUG = /(?:[aeiou]l|ole|ine?|ide|[az]am|pam|one|ate|ium|an|mab|ase|ex|yl|en)$/i;
 const ORDINARY =
-  /^(?:admin|adult|pedi|child|infan|neona|adoles|geriat|elder|newborn|patient|initia|repeat|maxim|minim|total|single|second|third|first|dos|consid|infus|inject|bolus|start|begin|titrat|increas|decreas|reduc|follow|flush|addition|another|approx|about|under|above|below|every|after|until|exceed|subseq|give|giving|otherw|slow|rapid|nebul|intra|subling|oral|deliver|apply|dilut|draw|contain|provid|remov|withdraw|prepar|mix|usual|typical|standard|severe|moderate|using|receiv|stable|unstable|tablet|spray|maint|load|contin|cumul|concen|equal|place|push)/i;
+  /^(?:admin|adult|pedi|child|infan|neona|adoles|geriat|elder|newborn|patient|initia|repeat|maxim|minim|total|single|second|third|first|dos|consid|infus|inject|bolus|start|begin|titrat|increas|decreas|reduc|follow|flush|addition|another|approx|about|under|above|below|every|after|until|exceed|subseq|give|giving|otherw|slow|rapid|nebul|intra|subling|oral|deliver|apply|dilut|draw|contain|provid|remov|withdraw|prepar|mix|usual|typical|standard|severe|moderate|using|receiv|stable|unstable|tablet|spray|maint|load|contin|cumul|concen|equal|place|push|water|women|older|young)/i;
 
 /** A word is a drug's name when an order starts with it and goes on with a dose and a route. */
 function learnNames(context: SectionContext): string[] {
   const names = context.passages.flatMap((passage) => {
     const text = plain(passage.text);
     return findQuantities(text).flatMap((dose) => {
-      const name = NAME_BEFORE_DOSE.exec(text.slice(0, dose.start))?.[1];
+      const [, verb, word = ''] = NAME_BEFORE_DOSE.exec(text.slice(0, dose.start)) ?? [];
+      const name = verb || ENDS_LIKE_A_DRUG.test(word) ? word : '';
       const isOrder =
         isDose(dose) &&
         dimensionOf(dose) !== 'energy' &&

@@ -6,6 +6,7 @@ import { listOf, subjectOfList } from './lists';
 import { dimensionOf, findQuantities, formatAmount, isDose, type Quantity } from './quantity';
 import { withConditions, withLabel, type Outline, type Placed } from './scope';
 import { TERMS } from './terms';
+import { isCatalogue } from './title';
 import {
   isNegated,
   keywords,
@@ -20,7 +21,7 @@ import {
 
 /** Paperwork, staffing and stock change nobody's care. */
 export const CLERICAL =
-  /\b(?:document\w*|report\w*|e?PCR|forms?|certif\w+|accredit\w+|licens\w+|train\w+|course|audit\w*|review\w*|submit\w*|applica(?:tion|nt)s? (?:for|must|shall)|fees?|phone|fax|e-?mail|revis\w+|effective date|signature|employ\w+|QA|QI|inventory|expir\w+ date|restock\w*|storage|meetings?|committee|agency|agencies|designat\w+|contract\w*|policy \d|code|title \d+|investigat\w+|dispatch\w*|stud(?:y|ies)|mortality|onset|half-life|peak|business|calendar|written|records?)\b/i;
+  /\b(?:document\w*|report\w*|e?PCR|forms?|certif\w+|accredit\w+|licens\w+|train\w+|course|audit\w*|review\w*|submit\w*|applica(?:tion|nt)s? (?:for|must|shall)|fees?|\w*phone|toll-free|fax|e-?mail|revis\w+|effective date|signature|employ\w+|QA|QI|inventory|expir\w+ date|restock\w*|storage|meetings?|committee|agency|agencies|designat\w+|contract\w*|policy \d|code|title \d+|investigat\w+|dispatch\w*|stud(?:y|ies)|mortality|onset|half-life|peak|business|calendar|written|records?)\b/i;
 const CROSS_REFERENCE =
   /\b(?:see|refer|enter|go to|per|follow)\b.*\b(?:protocol|policy|procedure|table|chart|appendix|step)/i;
 const POINTS_BACK =
@@ -97,7 +98,9 @@ function linesOf(placed: Placed, outline: Outline): Line[] {
         !/[:?]\s*$|\b(?:and|or|of|to|the|with)\s*$/i.test(
           criteria ? text.replace(/ (?:or|and)\s*$/i, '') : text,
         ) &&
-        (index === 0 || (isClause(text) && !opening.endsWith('?')) || opensPlainly) &&
+        (index === 0 ||
+          opensPlainly ||
+          (isClause(text) && !conditionsOfLead(opening, outline.findDrugs).length)) &&
         (!/\b(?:repeat|dos(?:e|es|ing)|administ\w+)\b/i.test(text) || outline.findDrugs(text).length > 0) &&
         (outline.context.category !== 'Medication' || !!subject) &&
         text.split('(').length === text.split(')').length &&
@@ -139,6 +142,9 @@ function figures(line: Line, taken: Statement[], outline: Outline): Statement[] 
           !/^[<>≤≥\d]/.test(line.text))) &&
       (!isPolicy || /\bpatients?\b/i.test(line.text) || isThreshold) &&
       !/^\s?[/-]\s?\d|^ ?\+ ?\(?\d/.test(line.text.slice(amount.end)) &&
+      !/^\d+-[a-z]/i.test(textOf(line.text, amount)) &&
+      !(isCriterion && measure === 'age' && /criteria|^\W*\d/i.test(line.text)) &&
+      !/\be\.?g\b[^)]*$/i.test(line.text.slice(0, amount.start)) &&
       amount.low > 0;
     const kind = isThreshold ? 'threshold' : 'figure';
     return [{ ...line.common, kind, span, amount, measure, answer: formatAmount(amount), sure }];
@@ -156,10 +162,11 @@ function terms(line: Line): Statement[] {
     const sure =
       found.filter(({ set }) => set === term.set).length === 1 &&
       (hasCase || (term.set !== 'therapy' && keywords(line.text).length >= 4)) &&
+      keywords(line.text.replace(match[0], '')).length >= 2 &&
       wordCount(line.text.slice(imperativeAt(line.text), match.index)) <= (term.set === 'therapy' ? 3 : 10) &&
       !/\([^)]*$/.test(line.text.slice(0, match.index)) &&
       !CROSS_REFERENCE.test(line.text) &&
-      !/\bor\b|\//i.test(line.text.slice(Math.max(0, match.index - 8), match.index + match[0].length + 16));
+      !/\bor\b|\//i.test(line.text.slice(Math.max(0, match.index - 30), match.index + match[0].length + 16));
     return [{ ...line.common, kind: 'term', span, answer: term.name, sure }];
   });
 }
@@ -168,7 +175,11 @@ function terms(line: Line): Statement[] {
 function directive(line: Line, outline: Outline): Statement[] {
   const text = squeezed(withoutBrackets(line.text)).replace(/[.!]$/, '');
   if (!line.standsAlone || line.common.list || CROSS_REFERENCE.test(text)) return [];
-  if (['Policy', 'Medication'].includes(outline.context.category) || findQuantities(line.text).some(isDose))
+  if (
+    ['Policy', 'Medication'].includes(outline.context.category) ||
+    isCatalogue(outline.context.title) ||
+    findQuantities(line.text).some(isDose)
+  )
     return [];
   const ban = /\b(?:do not|never) /i.exec(text);
   const verb = ban?.index ?? imperativeAt(text);
@@ -186,7 +197,7 @@ function directive(line: Line, outline: Outline): Statement[] {
     !/\b(?:await|wait|ensure|if)\b/i.test(action) &&
     (!!ban || /,\s*(?:then )?$/i.test(text.slice(0, verb))) &&
     !isNegated(action.replace(/^(?:do not|never) /i, '')) &&
-    !/\d|[;:]|\b(?:it|them|this|these|but|may|should|consider|repeat|exceed|contact|as indicated|as needed)\b/i.test(
+    !/\d|[;:]|\b(?:it|them|this|these|but|may|should|consider|see|refer|follow|repeat|exceed|contact|as indicated|as needed)\b/i.test(
       action,
     ) &&
     (!ban || !/,| and /.test(action));

@@ -3,7 +3,7 @@ import { dosesIn, shifted } from './doses';
 import { FLUIDS, SHOCKS } from './drugNames';
 import { findForms, namesIn, sameDrug } from './drugs';
 import type { Statement } from './fact';
-import { formatAmount } from './quantity';
+import { comparable, formatAmount, inBaseUnits } from './quantity';
 import { extentIn, figuresOf, MAX_CUE, REPEAT_COUNTS, REPEAT_CUE, repeatCountIn } from './roles';
 import { findRoutes } from './routes';
 import { withConditions, withLabel, type Outline, type Placed } from './scope';
@@ -12,8 +12,26 @@ import { sentencesOf, textOf, type Span } from './words';
 const OPENS_AS_QUALIFIER = /^\W*(?:may repeat|repeat|MR\b|max|no repeat|not to exceed|do not exceed|total)/i;
 const OTHER_REPEATS = /\b(?:monitor|check|recheck|assess|reassess|vital|ECG|EKG|titrat|increas)/i;
 
+/** A maximum above a fixed dose can only be reached by repeating it. */
+function isAboveDose({ kind, amount }: Partial<Statement>, { amount: dose }: Statement): boolean {
+  return (
+    kind === 'max' &&
+    !!amount &&
+    !!dose &&
+    !dose.per &&
+    comparable(amount, dose) &&
+    inBaseUnits(amount)[0] > inBaseUnits(dose)[1]
+  );
+}
+
 /** The maximums, intervals, durations and repeat counts of a sentence, each tied to the dose before it. */
-function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outline: Outline): Statement[] {
+function qualifiersIn(
+  placed: Placed,
+  sentence: Span,
+  orders: Statement[],
+  lastDrug: string | null,
+  outline: Outline,
+): Statement[] {
   const text = textOf(placed.text, sentence);
   const qualify = (
     span: Span,
@@ -23,7 +41,7 @@ function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outli
     const before = orders.filter((dose) => dose.passage !== placed.passage || dose.span.end <= at.start);
     const order = before.at(-1);
     const named = outline.findDrugs(text.slice(0, span.start)).filter(({ name }) => !FLUIDS.includes(name));
-    const subject = named.at(-1)?.name ?? order?.subject ?? placed.drugAbove;
+    const subject = named.at(-1)?.name ?? order?.subject ?? placed.drugAbove ?? lastDrug;
     if (!subject) return [];
     const common = { passage: placed.passage, sentence, span: at, subject, ...details };
     if (!order || !sameDrug(order.subject, subject)) {
@@ -32,7 +50,7 @@ function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outli
       return [{ routes: findRoutes(text), forms: findForms(text), scope, ...common, sure: false }];
     }
     const alone = order.passage !== placed.passage || order.sentence.start !== sentence.start;
-    const rest = text.slice(span.end).split(MAX_CUE)[0] ?? '';
+    const rest = text.slice(span.end).split(MAX_CUE)[0]?.split(/[;)]/)[0] ?? '';
     const limits =
       details.kind === 'max' ? trailingConditions(rest.split(REPEAT_CUE)[0] ?? '', outline.findDrugs) : [];
     const opening = alone && isClause(text) ? conditionsOfLead(text, outline.findDrugs).slice(0, 1) : [];
@@ -45,6 +63,7 @@ function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outli
         scope: withConditions(withLabel(order.scope, alone ? text : ''), [...opening, ...limits]),
         order,
         ...common,
+        extent: details.extent ?? (isAboveDose(details, order) ? 'total' : undefined),
         // A maximum after a repeat dose may limit that dose or all of them.
         sure:
           order.sure &&
@@ -63,7 +82,10 @@ function qualifiersIn(placed: Placed, sentence: Span, orders: Statement[], outli
     if (role === 'duration') return qualify(quantity, { ...details, kind: 'duration' });
     if (role === 'max') {
       const after = /^ ?(?:total|per dose|\/ ?dose|single dose)/i.exec(text.slice(quantity.end))?.[0] ?? '';
-      const extent = extentIn(before.slice(-45) + after);
+      const isRepeatedTo = /\b(?:repeat\w*|MR)\b[^.;()]*\bto (?:a )?max\w*\.? (?:dose )?(?:of )?$/i.test(
+        lead,
+      );
+      const extent = extentIn(before.slice(-45) + after) ?? (isRepeatedTo ? 'total' : undefined);
       const sure =
         !/^ or /i.test(text.slice(quantity.end)) && !/ or $/i.test(before) && !/whichever/i.test(text);
       return qualify(quantity, {
@@ -115,6 +137,8 @@ export function findOrders(outline: Outline): Statement[] {
   const { findDrugs } = outline;
   const dosesOf = new Map<number, Statement[]>();
   let latest: Statement[] = [];
+  // A maximum that names no drug may be the last one's. It is never asked, but no sum may pass it.
+  let lastDrug: string | null = null;
   return outline.placed.flatMap((placed) => {
     const { passage } = placed;
     const nested = placed.leads
@@ -137,9 +161,10 @@ export function findOrders(outline: Outline): Statement[] {
       const text = textOf(placed.text, sentence);
       const doses = dosesIn({ placed, sentence, scope, earlier: own.at(-1) ?? above.at(-1), findDrugs });
       own.push(...doses);
+      lastDrug = doses.at(-1)?.subject ?? lastDrug;
       found.push(
         ...doses,
-        ...qualifiersIn(placed, sentence, [...above, ...own], outline),
+        ...qualifiersIn(placed, sentence, [...above, ...own], lastDrug, outline),
         ...doses.flatMap(implied),
       );
       // "If it persists, treat the pain. Fentanyl 50 mcg": the opening sentence governs the rest.

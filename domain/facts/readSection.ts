@@ -8,10 +8,11 @@ import { IMPORTANCE, type Fact, type Statement } from './fact';
 import { findInstructions } from './instructions';
 import { findListed } from './lists';
 import { findOrders } from './orders';
+import { findRoutes } from './routes';
 import { outlineOf, type Outline, type Placed } from './scope';
 import { isSpeakable } from './speakable';
 import { findSteps } from './steps';
-import { isCatalogue } from './title';
+import { isCatalogue, protocolName } from './title';
 import { keywords, plain, textOf } from './words';
 
 /** A section, read once for the writers and the checks. */
@@ -46,32 +47,19 @@ const gist = (text: string): string => [...keywords(text), ...(text.match(/[<>â‰
 
 function keyOf(fact: Statement, title: string): string {
   const { kind, scope, subject } = fact;
+  const [where, when] = [gist(protocolName(title)), gist(scope.conditions.join(' '))];
+  // Adults and children seldom differ in the drug or its route, so each is one fact for both.
+  if (kind === 'drug') return [kind, where, when].join('|');
+  if (kind === 'route') return [kind, where, subject, fact.forms].join('|');
   if (isAboutOrder(fact)) {
-    const which =
-      kind === 'drug'
-        ? []
-        : [
-            subject,
-            fact.forms,
-            kind === 'route' ? '' : fact.routes,
-            fact.turn === 'repeat',
-            fact.extent,
-            fact.amount?.per,
-          ];
-    return [
-      kind,
-      gist(title),
-      scope.population,
-      scope.level,
-      gist(scope.conditions.join(' ')),
-      ...which,
-    ].join('|');
+    const which = [subject, fact.forms, fact.routes, fact.turn === 'repeat', fact.extent, fact.amount?.per];
+    return [kind, where, scope.population, scope.level, when, ...which].join('|');
   }
   // A line that many protocols repeat is one fact, wherever it stands.
   const text = plain(fact.passage.text);
   const before = gist(text.slice(fact.sentence.start, fact.span.start));
-  const where = fact.list || kind === 'step' ? gist(subject ?? '') : '';
-  return [kind, where, gist(textOf(text, fact.sentence)), before.length].join('|');
+  const about = fact.list || kind === 'step' ? gist(subject ?? '') : '';
+  return [kind, about, gist(textOf(text, fact.sentence)), before.length].join('|');
 }
 
 /** A drug named with no level takes the lowest that it has in the section. */
@@ -93,7 +81,8 @@ function isClear(fact: Statement, { context, findDrugs }: Outline): boolean {
   if (murky || !isSpeakable(conditions, !isAboutOrder(fact) || isWrittenOut)) return false;
   if (!isAboutOrder(fact)) return true;
   // An injection into a vein at a basic level is more likely a heading that was missed.
-  const isBeyondLevel = !!level && tierOf(level) < tierOf('AEMT') && fact.routes.includes('IV');
+  const isBeyondLevel =
+    !!level && tierOf(level) < tierOf('AEMT') && findRoutes(order.passage.text).includes('IV');
   // In a table of many drugs, a dose with no indication has lost it.
   return !isBeyondLevel && (!isCatalogue(context.title) || conditions.length > 0);
 }

@@ -10,7 +10,7 @@ export interface Figure {
 }
 
 export const MAX_CUE =
-  /\bmax(?:imum)?\b|\bexceed\w*|\bup to\b|\bno more than|\btotal\b|\bcumulative|\bcap(?:ped)?\b/i;
+  /\bmax(?!ill|imi[sz])[a-z]*\b|\bNTE\b|\blimit\b|\bexceed\w*|\bup to\b|\bno more than|\btotal\b|\bcumulative|\bcap(?:ped)?\b/i;
 export const REPEAT_CUE = /\brepeat\w*|\bMR\b|\bsecond dose|\b2nd\b|\badditional|\bsubsequent|\bfollowed by/i;
 const MAX_AFTER = /^ ?\(?(?:max(?:imum)?|total)\b(?![ .:]*(?:of|dose|single|total|\d))/i;
 const CARRIER_BEFORE = /(?:\b(?:in|into|with|to(?: a volume of)?)(?: an?)? |\/ ?|volume:? (?:of )?)$/i;
@@ -22,7 +22,7 @@ function doseRole(quantity: Quantity, before: string, after: string, previous?: 
   if (CARRIER_AFTER.test(after) || /flush\b[^.,;]*$/i.test(before)) return 'other';
   const capped = MAX_CUE.test(
     before
-      .split(/[.;] |\)/)
+      .split(/(?<!max)\. |; |\)/i)
       .pop()
       ?.slice(-45) ?? '',
   );

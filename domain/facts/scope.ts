@@ -28,6 +28,9 @@ const FORBIDS_WHAT_FOLLOWS = /\b(?:do not|never|avoid|withhold)\b[^.]*:\s*$/i;
 /** A line that opens so is the end of the one before it, whose case it limits. */
 const CUT_OFF = /^(?:if|when|unless|for|prior|before|after|only|in|with|to|and|as long)\b/;
 
+/** Both halves of a line that was split so are left alone. */
+const BREAKS_OFF = /\b(?:max|maximum|exceed|every|than|of|to|if|for|with|the|a)$/;
+
 export function withConditions(scope: Scope, conditions: string[]): Scope {
   const all = [...scope.conditions, ...conditions];
   const words = all.map((condition) => [
@@ -122,6 +125,21 @@ function scopeOf(
   );
 }
 
+const AFTERTHOUGHT =
+  /(?:^|[.)] )\(?(?:(?:use |give )?only ((?:if|for|in|when) [^.)]+)|((?:for|if|in) [^.),]+?) only)(?:[.)]|$)/i;
+
+/** "Only if …" or "(for … only)", said after an order or in a bullet under it. */
+function afterthoughts(passage: ContextPassage, following: ContextPassage[]): string[] {
+  if (!findQuantities(passage.text).some(isDose)) return [];
+  const nested = following.filter(
+    ({ parent, text }) => parent === passage.ordinal && !findQuantities(text).some(isDose),
+  );
+  return [passage.text.slice(1), ...nested.map(({ text }) => text)].flatMap((text) => {
+    const [, before, after] = AFTERTHOUGHT.exec(plain(text)) ?? [];
+    return before ?? after ?? [];
+  });
+}
+
 export function outlineOf(context: SectionContext): Outline {
   const findDrugs = drugFinder(context);
   const allLeads = leadsOf(context.passages);
@@ -129,14 +147,23 @@ export function outlineOf(context: SectionContext): Outline {
     const next = context.passages[index + 1];
     const isCut =
       !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
-    const scope = scopeOf(passage, allLeads.get(passage) ?? [], protocolName(context.title), findDrugs);
+    const scope = withConditions(
+      scopeOf(passage, allLeads.get(passage) ?? [], protocolName(context.title), findDrugs),
+      afterthoughts(passage, context.passages.slice(index + 1, index + 8)),
+    );
     const leads = allLeads.get(passage) ?? [];
     const above = [context.title, ...passage.headings, ...leads.map((lead) => lead.text)];
     return {
       passage,
       text: plain(passage.text),
       leads,
-      scope: { ...scope, murky: scope.murky || isCut },
+      scope: {
+        ...scope,
+        murky:
+          scope.murky ||
+          isCut ||
+          [passage, context.passages[index - 1]].some((line) => BREAKS_OFF.test(line?.text ?? '')),
+      },
       drugAbove: drugAbove(above, findDrugs),
     };
   });

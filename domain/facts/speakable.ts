@@ -1,16 +1,16 @@
-import { findBounds, withoutReadings } from './bounds';
+import { disjoint, findBounds, withoutReadings } from './bounds';
 import { imperativeAt, isClause } from './conditions';
 import { findQuantities, isDose } from './quantity';
-import { keywords, wordCount } from './words';
+import { isNegated, keywords, withoutBrackets, wordCount } from './words';
 
 /** Something that a patient can be treated for. */
 export const AILMENT =
-  /pain|fever|febrile|nausea|vomit|seiz|epilep|shock|arrest|burn|injur|trauma|bleed|hemorrhag|reaction|anaphyla|overdose|\bOD\b|poison|ingest|exposure|distress|wheez|spasm|asthma|COPD|croup|stridor|edema|failure|cardia\b|emia\b|tension|tensive|thermia|stroke|sepsis|fracture|bite|sting|wound|agitat|delirium|eclampsia|asystole|\bPEA\b|SVT|\bV[FT]\b|fib|flutter|tach|torsade|syndrome|amputat|obstruct|pneumo|altered|dehydrat|exhaustion|envenom|toxicity|symptoms|withdrawal|rhythm|hives|inhalation|evisceration|prolapse|sedation|deliver(?:y|ies)\b|birth|labor\b|partum|pregnan|CHF|frostbite|contamination|epistaxis|tetany|ROSC|congestion|psychosis|insufficiency|perfusion|submer|drown|narcotic|opioid|blockers|tricyclic|organophosphate/i;
+  /pain|fever|febrile|nausea|vomit|seiz|epilep|shock|arrest|burn|injur|trauma|bleed|hemorrhag|reaction|anaphyla|overdose|\bOD\b|poison|ingest|exposure|distress|wheez|spasm|asthma|COPD|croup|stridor|edema|failure|cardia\b|emia\b|tension|tensive|thermia|stroke|sepsis|fracture|bite|sting|wound|agitat|delirium|eclampsia|asystole|\bPEA\b|SVT|\bV[FT]\b|\bfib|[av]-?fib|flutter|tach|torsade|syndrome|amputat|obstruct|pneumo|altered|dehydrat|exhaustion|envenom|toxicity|symptoms|withdrawal|rhythm|hives|inhalation|evisceration|prolapse|sedation|deliver(?:y|ies)\b|birth|labor\b|partum|pregnan|CHF|frostbite|contamination|epistaxis|tetany|ROSC|congestion|psychosis|insufficiency|perfusion|submer|drown|narcotic|opioid|blockers|tricyclic|organophosphate/i;
 const STATE =
   /^(?:(?:mild|moderate|severe|(?:un)?stable|a?symptomatic|(?:un)?conscious|patients?|(?:no )?(?:IV|IO|vascular)(?:\/IO)? access|optional scope|to|or|and)\b[ ,()]*)+$/i;
 /** These point at something that the stem would not have. */
 const DANGLING =
-  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[?:@=$]|\b(?:than|to|the|is|of|a|in|by|from|using)$|[<>≤≥]\s*(?:$|then)/i;
+  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[?:@=$#"]|\b(?:than|to|the|is|of|a|in|by|from|using)$|[<>≤≥]\s*(?:$|then)/i;
 const [MOST_CONDITIONS, LONGEST_CONDITION, MOST_WORDS] = [4, 20, 30];
 
 export function isOnlyFigures(condition: string): boolean {
@@ -22,16 +22,36 @@ function isWellFormed(condition: string): boolean {
   return (
     wordCount(condition) <= LONGEST_CONDITION &&
     !DANGLING.test(condition) &&
+    (isClause(condition) || !/\bif\b/i.test(withoutBrackets(condition))) &&
     condition.split('(').length === condition.split(')').length &&
     !findQuantities(condition).some(isDose)
   );
 }
 
+/** A sentence about medicine, not about this patient. */
+function isRemark(condition: string): boolean {
+  const main = condition.replace(/\b(?:that|who|which|and|if)\b.*|\(.*/i, '');
+  return (
+    /\b(?:is|are)\b/i.test(main) && !/^(?:the |pediatric )?(?:patient|rhythm|blood|systolic|SBP)/i.test(main)
+  );
+}
+
+/** Two branches of one rule, both taken to govern a line. */
+function clash(a: string, b: string): boolean {
+  const shared = keywords(a).filter(
+    (word) => keywords(b).includes(word) || keywords(b).includes(keywords(`un${word}`)[0] ?? ''),
+  );
+  const [denies, denied] = [a, b].map((text) => isNegated(text) || /\bun(?:conscious|stable)/i.test(text));
+  const opposite = isClause(a) && isClause(b) && shared.length > 0 && denies !== denied;
+  return opposite || findBounds(a).some((mine) => findBounds(b).some((theirs) => disjoint(mine, theirs)));
+}
+
 function describesPatient(condition: string): boolean {
   if (isClause(condition) || STATE.test(condition) || /^with(?:out)? /i.test(condition)) return true;
   const isStatement =
-    /\b(?:required|should|must|may|will|can)\b|^manage |^reminders|^use of/i.test(condition) ||
-    imperativeAt(condition) >= 0;
+    /\b(?:required|should|must|may|will|can)\b|^manage |^use of/i.test(condition) ||
+    imperativeAt(condition) >= 0 ||
+    isRemark(condition);
   return !isStatement && (AILMENT.test(condition) || isOnlyFigures(condition));
 }
 
@@ -44,6 +64,8 @@ export function isSpeakable(conditions: string[], allowsLabels: boolean): boolea
     allowsLabels && wordCount(text) <= 4 && imperativeAt(text) !== 0 && !/\b(?:is|are|was|be)\b/i.test(text);
   return (
     conditions.length <= MOST_CONDITIONS &&
+    conditions.filter((text) => isClause(text) && !isOnlyFigures(text)).length <= 2 &&
+    !conditions.some((a) => conditions.some((b) => a !== b && clash(a, b))) &&
     wordCount(conditions.join(' ')) <= MOST_WORDS &&
     conditions.every((text) => isWellFormed(text) && (describesPatient(text) || isLabel(text)))
   );

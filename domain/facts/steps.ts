@@ -19,7 +19,7 @@ export function stepText({ text }: Placed): string | null {
   const isPlain =
     imperativeAt(step) === 0 && wordCount(step) >= 3 && wordCount(step) <= 20 && !/[:;]/.test(step);
   const isTimeless =
-    /^(?:consider|monitor|continue|maintain|ensure|limit|repeat|use|see|refer|follow)|\b(?:if|before|prior|during|while|throughout)\b/i;
+    /^(?:consider|keep|transport|monitor|continue|maintain|ensure|limit|repeat|use|see|refer|follow)|\b(?:if|before|prior|during|while|throughout)\b/i;
   return isPlain &&
     !isTimeless.test(step) &&
     !CLERICAL.test(step) &&

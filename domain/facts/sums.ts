@@ -1,10 +1,12 @@
 import { levelsMeet, populationsMeet } from './audience';
+import type { ContextPassage } from './context';
 import { sameDrug } from './drugs';
 import type { Fact } from './fact';
 import { dimensionOf, inBaseUnits, rounded, single, type Amount } from './quantity';
 import type { SectionFacts } from './readSection';
+import { figuresOf, MAX_CUE } from './roles';
 import { routesMeet } from './routes';
-import { coverage } from './words';
+import { coverage, plain } from './words';
 
 export function isPerKilogram({ amount, kind }: Fact): boolean {
   return kind === 'dose' && amount?.per === '/kg' && amount.low === amount.high;
@@ -36,9 +38,26 @@ export function ownCap(dose: Fact, section: SectionFacts): Fact | undefined {
     .sort((a, b) => size(a) - size(b))[0];
 }
 
+/** A dose's passage, what is nested under it, and the line after it. */
+function linesOf({ passage }: Fact, { context }: SectionFacts): ContextPassage[] {
+  const isNext = (other: ContextPassage): boolean =>
+    other.ordinal === passage.ordinal + 1 && !/^[a-z]{5,}.*\d/i.test(other.text.replace(MAX_CUE, '.'));
+  return context.passages.filter(
+    (other) => other === passage || other.parent === passage.ordinal || isNext(other),
+  );
+}
+
 /** The most that a weight-based dose may come to, in its own unit, by everything in the section. */
 export function ceilingOf(dose: Fact, section: SectionFacts): number {
   const own = ownCap(dose, section);
+  // A maximum in milligrams cannot be held against a dose in millilitres.
+  const isUnlike = ({ kind, subject, amount }: Fact): boolean =>
+    kind === 'max' &&
+    sameDrug(subject, dose.subject) &&
+    !!amount &&
+    !!dose.amount &&
+    dimensionOf(amount) !== dimensionOf(dose.amount);
+  if (!own && section.facts.some(isUnlike)) return 0;
   const sameCase = (other: Fact): boolean =>
     coverage(other.scope.conditions.join(' '), dose.scope.conditions.join(' ')) === 1;
   const limits = fixedAmounts(dose, section).filter((other) => {
@@ -51,17 +70,31 @@ export function ceilingOf(dose: Fact, section: SectionFacts): number {
       levelsMeet(other.scope.level, dose.scope.level);
     return other.kind === 'max' && (isAdults || isMine);
   });
+  // Whatever a fixed amount beside the dose was taken to mean, it may be a maximum in unusual words.
+  const beside = linesOf(dose, section)
+    .flatMap(({ text }) => figuresOf(plain(text)))
+    .filter(
+      ({ quantity, role, before }) =>
+        !quantity.per &&
+        dimensionOf(quantity) === 'mass' &&
+        role !== 'aside' &&
+        !/\bmin/i.test(before) &&
+        !own &&
+        dose.amount &&
+        dimensionOf(dose.amount) === 'mass',
+    );
   return Math.min(
-    ...limits.map(({ amount }) => (amount && dose.amount ? inUnitOf(amount, dose.amount) : Infinity)),
+    ...[...limits, ...beside.map(({ quantity }) => ({ amount: quantity }))].map(({ amount }) =>
+      amount && dose.amount ? inUnitOf(amount, dose.amount) : Infinity,
+    ),
   );
 }
 
 /** The least that it may come to: "minimum dose 0.1 mg". */
 export function hasFloor(dose: Fact, section: SectionFacts): boolean {
-  const near = section.context.passages.filter(
-    (p) => p === dose.passage || p.parent === dose.passage.ordinal,
+  return linesOf(dose, section).some(({ text }) =>
+    /\bminimum\b|\bmin\.? (?:single )?dose|\(min\b|\bround/i.test(text),
   );
-  return near.some(({ text }) => /\bminimum\b|\bmin\.? (?:single )?dose|\(min\b|\bround/i.test(text));
 }
 
 export function sumOf({ perKg, weightKg, max }: { perKg: number; weightKg: number; max?: number }): number {

@@ -74,8 +74,8 @@ const SETS = {
     ['gastric decompression', 'gastric decompression'],
     ['cricothyrotomy', 'cricothyro\\w+'],
     ['CPAP', 'CPAP'],
-    ['active cooling', '(?:active |aggressive )?cooling(?: measures)?'],
-    ['active rewarming', '(?:active )?(?:re)?warming(?: measures)?'],
+    ['cooling measures', '(?:active |aggressive )?cooling(?: measures)?'],
+    ['warming measures', '(?:active )?(?:re)?warming(?: measures)?'],
   ],
 } as const;
 

@@ -101,8 +101,10 @@ export function sentencesOf(text: string): Span[] {
     if (/\w/.test(piece)) spans.push({ start: start + piece.search(/\S/), end });
     start = end;
   };
-  for (const stop of text.matchAll(/[.?!](?=\s+[^a-z\s]|\s*$)/g)) {
-    const abbreviation = /\b(?:e\.g|i\.e|vs|approx|dr|gr|st|max|n\.s)$/i.test(text.slice(start, stop.index));
+  for (const stop of text.matchAll(/[.?!](?=\s+[^a-z\s]|\s*$|If\b)/g)) {
+    const abbreviation = /\b(?:e\.g|i\.e|vs|approx|dr|gr|st|max|n\.s|b\.p)$/i.test(
+      text.slice(start, stop.index),
+    );
     if (!abbreviation) close(stop.index + 1);
   }
   close(text.length);

@@ -125,6 +125,13 @@ export const askListed: Ask = (fact, section, random) => {
   const subject = subjectName(fact, section);
   const question = LIST_QUESTIONS[list][items.indexOf(fact)]?.(subject);
   if (!question || (isRelative && question.includes('withhold'))) return [];
+  // Monitoring suits nearly any patient, so no option would be certainly wrong.
+  if (
+    list === 'indication' &&
+    /assess|monitor|oximet|E[CK]G|capno|glucose|vital|measure|access|birth/i.test(subject)
+  )
+    return [];
+  if (section.findDrugs(fact.answer).some(({ name }) => name === subject)) return [];
   const setting = settingOf(fact, section);
   const isOwnPage = fact.subject === section.context.title;
   const stem = staged(

@@ -8,6 +8,7 @@ import { isOnlyFigures } from '@/domain/facts/speakable';
 import { REPEAT_COUNTS } from '@/domain/facts/roles';
 import { findRoutes, ROUTE_NAMES, type Route } from '@/domain/facts/routes';
 import { isPerKilogram } from '@/domain/facts/sums';
+import { isCatalogue } from '@/domain/facts/title';
 import { shuffled, type Random } from '@/domain/random';
 
 import type { Ask, Draft } from './draft';
@@ -135,6 +136,9 @@ export const askRepeats: Ask = (fact, section) => {
 
 const EVERYDAY_ROUTES: Route[] = ['IV', 'IM', 'IN', 'PO', 'SL', 'nebulized', 'subcutaneous'];
 
+/** A drug given by one of these could arguably be said to go by the other. */
+const NEAR_ROUTES: Partial<Record<Route, Route>> = { IO: 'IV', PO: 'SL', SL: 'PO' };
+
 export const askRoute: Ask = (fact, section, random) => {
   const mentions = section.placed.filter(
     ({ text, drugAbove }) =>
@@ -145,7 +149,7 @@ export const askRoute: Ask = (fact, section, random) => {
     .flatMap(({ routes }) => routes);
   const stated = [...inOrders, ...mentions.flatMap(({ text }) => findRoutes(text))];
   const unused = EVERYDAY_ROUTES.filter(
-    (route) => !stated.includes(route) && (route !== 'IV' || !stated.includes('IO')),
+    (route) => !stated.includes(route) && !stated.some((one) => NEAR_ROUTES[one] === route),
   );
   // Most drugs go by vein, so asking about those would teach little.
   const [route] = shuffled(
@@ -172,7 +176,11 @@ export const askRoute: Ask = (fact, section, random) => {
 
 export const askDrug: Ask = (fact, section, random) => {
   const setting = settingOf(fact, section);
-  if (section.context.category !== 'Treatment' || section.findDrugs(fact.scope.conditions.join('. ')).length)
+  if (
+    isCatalogue(section.context.title) ||
+    section.context.category !== 'Treatment' ||
+    section.findDrugs(fact.scope.conditions.join('. ')).length
+  )
     return [];
   return [
     {

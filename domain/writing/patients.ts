@@ -23,7 +23,7 @@ const INFANTS = people('infant', [
 ]);
 const ADULTS: [string, number][] = [
   ['24-year', 60],
-  ['38-year', 70],
+  ['34-year', 70],
   ['46-year', 90],
   ['52-year', 80],
   ['58-year', 100],
@@ -58,18 +58,26 @@ export function bandsOf(fact: Fact): Reading[] {
 }
 
 export function described({ noun, age, kg }: Patient, withAge: boolean): string {
-  return withAge ? `${withArticle(`${age} ${noun}`)} who weighs ${kg} kg` : withArticle(`${kg} kg ${noun}`);
+  const grownUp = ['adult', 'patient'].includes(noun) && (kg > 70 ? 'man' : 'woman');
+  return withAge
+    ? `${withArticle(`${age} ${grownUp || noun}`)} who weighs ${kg} kg`
+    : withArticle(`${kg} kg ${noun}`);
 }
 
 /** Patients inside the fact's age and weight bands, in random order. The checks rule on everything else. */
 export function patientsFor(fact: Fact, noun: string, section: SectionFacts, random: Random): Patient[] {
   const bands = bandsOf(fact);
   const isUncapped = fact.amount?.per === '/kg' && !ownCap(fact, section) && !bands.length;
+  const isPregnant = /pregnan|partum|eclamp|obstet|birth|labor\b/i.test(
+    `${section.context.title} ${fact.scope.conditions}`,
+  );
   const isElderly = ({ age }: Patient): boolean => age.startsWith('78');
   const fitting = [...(PEOPLE[noun] ?? []), ...(noun === 'child' && bands.length ? INFANTS : [])].filter(
     (patient) => {
       const own = findReadings(described(patient, true));
-      const fits = bands.every((band) => own.some((value) => within(value, band)));
+      const fits =
+        (!isPregnant || !described(patient, true).includes(' man ')) &&
+        bands.every((band) => own.some((value) => within(value, band)));
       return (
         fits &&
         (!isElderly(patient) || bands.some(({ measure }) => measure === 'age')) &&

@@ -1,4 +1,5 @@
 import { withSafeDoses } from '@/domain/facts/quantity';
+import { AILMENT } from '@/domain/facts/speakable';
 import { squeezed } from '@/domain/facts/words';
 
 const ACRONYM =
@@ -67,11 +68,7 @@ const FULLER: [RegExp, string][] = [
   [/mmhg/gi, 'mmHg'],
   [/mg\/dl/gi, 'mg/dL'],
   [
-    /^if (?=(?:persistent|continued|symptomatic|severe|mild|moderate|significant|increased) [a-z -]+$)(?!.*\b(?:is|are|has|occurs|persists|present|suspected|noted|continues)\b)/i,
-    'if the patient has ',
-  ],
-  [
-    /(?<!\bwith (?:\w+ )?)\b(SBP|B\/?P|HR|RR|SpO2|EtCO2|GCS|B[GS]|rate|pulse|pressure|glucose|temperature|age) (?=[<>≤≥]|(?:less|greater) than)/gi,
+    /(?<!\bwith (?:\w+ )?|\([^)]*)\b(SBP|B\/?P|HR|RR|SpO2|EtCO2|GCS|B[GS]|rate|pulse|pressure|glucose|temperature|age) (?=[<>≤≥]|(?:less|greater) than)/gi,
     '$1 is ',
   ],
   [/\b(rales|pulses|symptoms) (?=not present|present|unresolved|absent)/i, '$1 are '],
@@ -81,9 +78,18 @@ const FULLER: [RegExp, string][] = [
   ],
 ];
 
+const FULL_CLAUSE =
+  /^(?:the|there|a|an|no|not|unable|still|in|on|after|you)\b|\b(?:has|have|occurs|continues|remains|lasts|stops|recurs|develops|worsens|returns|begins|began|changes|not|pregnant)\b|(?:ed|ing|ive|ic|ble)$|\w{3}ed \w+ \w+/;
+
 /** A protocol's clipped condition, with its small words put back. */
 export function spelledOut(condition: string): string {
-  return squeezed(
-    FULLER.reduce((text, [from, to]) => text.replace(from, to), withSafeDoses(inSentence(condition))),
-  );
+  const text = squeezed(
+    FULLER.reduce((all, [from, to]) => all.replace(from, to), withSafeDoses(inSentence(condition))),
+  ).replace(/ ,/g, ',');
+  const opening = /^if ([a-z/ -]+?)(?:$| (?:and|or|with|to|of|if)\b|,| \()/i.exec(text)?.[1] ?? '';
+  return AILMENT.test(opening) &&
+    !FULL_CLAUSE.test(opening) &&
+    !/\b(?:is|are|persists?|present|suspected$)\b/.test(text)
+    ? `if the patient has ${text.slice(3)}`
+    : text;
 }

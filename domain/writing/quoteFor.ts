@@ -20,11 +20,17 @@ export function quoteFor(fact: Statement, section: SectionFacts, also?: Statemen
     .filter((part): part is Statement => !!part && reaches(part.passage.ordinal))
     .sort((a, b) => a.passage.ordinal - b.passage.ordinal || a.sentence.start - b.sentence.start);
   const [first = fact, last = fact] = [parts[0], parts.at(-1)];
+  const above = passages.find(({ ordinal }) => ordinal === first.passage.ordinal - 1);
+  const headsIt =
+    above &&
+    (above.ordinal === first.passage.parent ||
+      first.passage.headings.some((heading) => above.text.startsWith(heading)));
   const isShort = parts.every((part) => part.passage.text.length < READABLE);
-  const leadIn = [
-    fact.follows?.ordinal,
-    ...(isShort ? [first.passage.parent, first.passage.ordinal - 1] : []),
-  ].find((ordinal) => typeof ordinal === 'number' && reaches(ordinal));
+  // A short line is quoted with its heading. A single word of a list needs the line before it to be found at all.
+  const needsLead = isShort && (headsIt || (!!fact.list && fact.passage.text.length < 10));
+  const leadIn = [fact.follows, needsLead ? above : undefined].find(
+    (lead) => lead && reaches(lead.ordinal),
+  )?.ordinal;
   return passages
     .filter(({ ordinal }) => ordinal >= (leadIn ?? first.passage.ordinal) && ordinal <= last.passage.ordinal)
     .map((part) => {

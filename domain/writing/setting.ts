@@ -4,10 +4,11 @@ import { FLUIDS } from '@/domain/facts/drugNames';
 import type { Fact } from '@/domain/facts/fact';
 import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
 import { AILMENT, isOnlyFigures } from '@/domain/facts/speakable';
-import { protocolName } from '@/domain/facts/title';
+import { isCatalogue, protocolName } from '@/domain/facts/title';
+import { coverage } from '@/domain/facts/words';
 import type { PageLevel } from '@/domain/protocol/level';
 
-import { asTitle, capitalised, inSentence, spelledOut, withArticle } from './prose';
+import { asTitle, capitalised, spelledOut, withArticle } from './prose';
 
 const PROVIDERS: Record<PageLevel, string> = {
   'First aid': 'a first aid provider',
@@ -18,6 +19,8 @@ const PROVIDERS: Record<PageLevel, string> = {
   Paramedic: 'a paramedic',
 };
 
+const NO_AILMENT_ITSELF =
+  /\bpatients?\b|criteria|mechanism|^\w+ed with|(?:blockers|opioids|narcotics|pesticides|organophosphates?|antidepressants)(?: \(.*)?$/;
 const HAS_VERB = /\b(?:is|are|has|have|remains|persists|cannot|becomes)\b/i;
 
 /** The case that a stem must name, in pieces that read well. */
@@ -34,9 +37,9 @@ export interface Setting {
   provisos: string[];
 }
 
-function patientNoun({ scope, passage }: Fact, title: string): string {
+function patientNoun({ scope, passage, list }: Fact, title: string): string {
   if (scope.population !== 'pediatric') return scope.population === 'adult' ? 'adult' : 'patient';
-  const around = [title, ...passage.headings, ...scope.conditions, passage.text].join(' ');
+  const around = [title, ...passage.headings, ...scope.conditions, list ? '' : passage.text].join(' ');
   if (/neonat|newborn|newly born/i.test(around)) return 'newborn';
   return /\binfants?\b/i.test(around) && !/child/i.test(around) ? 'infant' : 'child';
 }
@@ -52,7 +55,7 @@ export function settingOf(
     const text = spelledOut(condition)
       .replace(/^(?:only )?(?:for|in) /, '')
       .replace(
-        / (?:treatment|management)$|^(?:general )?(?:management|treatment) of | ?\((?:adult|pediatric)s?\)/g,
+        /(?<! to| of| after| with) (?:treatment|management)$|^(?:general )?(?:management|treatment) of | ?\((?:adult|pediatric)s?\)/g,
         '',
       )
       .replace(/^(?:adult|pediatric|peds) (?!patient|[<>≤≥(])/, '');
@@ -73,7 +76,7 @@ export function settingOf(
     )
       provisos.push(spelledOut(`if ${text}`));
     else if (/^with(?:out)? /.test(text)) described.push(text);
-    else (AILMENT.test(text) && !/\bpatients?\b/.test(text) ? ailments : labels).push(text);
+    else (AILMENT.test(text) && !NO_AILMENT_ITSELF.test(text) ? ailments : labels).push(text);
   }
   if (fact.scope.authority === 'base' && isAboutOrder(fact) && fact.kind !== 'authority')
     provisos.push('once you have a base order');
@@ -83,8 +86,13 @@ export function settingOf(
     context.category
   ];
   const notes = [...more, ...labels].join('; ').replace(/ \(([^()]*)\)/g, ', $1');
-  const source = kind ? `the ${name}${kind}` : null;
-  const presentation = [...described, ailment && `for ${ailment}`, !source && notes && `(${notes})`]
+  const isSaid = !notes && context.category === 'Treatment' && coverage(name, ailment ?? '') === 1;
+  const source = kind && !isCatalogue(name) && !isSaid ? `the ${name}${kind}` : null;
+  const presentation = [
+    ...described,
+    ailment && (described.length ? `(${ailment})` : `for ${ailment}`),
+    !source && notes && `(${notes})`,
+  ]
     .filter(Boolean)
     .join(' ');
   return {
@@ -96,16 +104,13 @@ export function settingOf(
   };
 }
 
-export function provisosOf({ provisos }: Setting): string {
+function provisosOf({ provisos }: Setting): string {
+  const continues = (index: number): boolean =>
+    !!provisos[index - 1]?.startsWith('if ') && !!provisos[index]?.startsWith('if ');
   return provisos
-    .map((text, index) =>
-      index && provisos[index - 1]?.startsWith('if ')
-        ? text.replace(/^if /, 'and ')
-        : index
-          ? `and ${text}`
-          : text,
-    )
-    .join(' ');
+    .map((text, index) => (continues(index) ? ` and ${text.slice(3)}` : `, ${text}`))
+    .join('')
+    .slice(2);
 }
 
 /** Sets the scene, then asks. `question` starts in lower case. */
@@ -130,7 +135,11 @@ export function subjectName(
   { findDrugs }: SectionFacts,
 ): string {
   if (!subject) return '';
-  if (list) return findDrugs(subject)[0]?.name ?? inSentence(protocolName(subject).replace(/^[\w ]+: /, ''));
+  if (list)
+    return (
+      findDrugs(subject)[0]?.name ??
+      `the ${asTitle(protocolName(subject).replace(/^[\w ]+: /, ''))} procedure`
+    );
   const strength = forms.find((form) => /^\d/.test(form));
   const name = FLUIDS[1] === subject ? 'IV fluid' : subject;
   const device = ['auto-injector', 'paste'].find((form) => forms.includes(form));

@@ -23,7 +23,7 @@ const PRESENTATIONS: [RegExp, (resting: Required<Vitals>, isChild: boolean) => V
   [/pain|burn|trauma|injur|agitat|seiz|allerg|nausea/i, ({ pulse }) => ({ pulse: pulse + 16 })],
   [/fever|hypertherm|heat/i, ({ pulse }) => ({ pulse: pulse + 22, temperature: 103 })],
   [
-    /wheez|broncho|asthma|respiratory|anaphyla|stridor|croup|edema/i,
+    /wheez|broncho|asthma|respiratory|anaphyla|stridor|croup|\bedema/i,
     ({ pulse, breathing }) => ({ pulse: pulse + 26, breathing: breathing + 10, saturation: 90 }),
   ],
   [
@@ -42,6 +42,8 @@ const PRESENTATIONS: [RegExp, (resting: Required<Vitals>, isChild: boolean) => V
   [/hypoglyc|dextrose|oral glucose/i, () => ({ glucose: 36 })],
   [/hyperglyc/i, () => ({ glucose: 460 })],
 ];
+export const LOWERS_PRESSURE = /nitroglycerin|morphine|fentanyl|hydromorphone|azolam|azepam|ketamine/;
+const PULSE_DRIFT = [0, 2, 4, 0, -2];
 const MARGINS: Vitals = {
   systolic: 12,
   pulse: 12,
@@ -54,7 +56,7 @@ const MARGINS: Vitals = {
 };
 
 /** Vital signs that suit the presentation and keep to every limit that the section sets on the order. */
-export function vitalsFor(fact: Fact, patient: Patient, section: SectionFacts): string {
+export function vitalsFor(fact: Fact, patient: Patient, section: SectionFacts, stage = 0): string {
   const { title, category } = section.context;
   const told = [category === 'Medication' ? '' : title, ...fact.scope.conditions, fact.subject ?? ''];
   const story = told
@@ -67,6 +69,9 @@ export function vitalsFor(fact: Fact, patient: Patient, section: SectionFacts): 
   const vitals: Vitals = { ...resting };
   for (const [pattern, change] of PRESENTATIONS)
     if (pattern.test(story)) Object.assign(vitals, change(resting, patient.kg < 50));
+  // No protocol means these for a patient in shock, whether or not it says so.
+  if (LOWERS_PRESSURE.test(fact.subject ?? '')) vitals.systolic = resting.systolic;
+  vitals.pulse = (vitals.pulse ?? resting.pulse) + (PULSE_DRIFT[stage] ?? 0);
   const wanted = [...fact.scope.conditions.flatMap(findBounds), ...requiredFor(fact, section)].filter(
     (bound) => !isBand(bound),
   );

@@ -6,21 +6,21 @@ import { isClause } from '@/domain/facts/conditions';
 import type { SectionContext } from '@/domain/facts/context';
 import type { Fact, FactKind } from '@/domain/facts/fact';
 import { findFacts } from '@/domain/facts/findFacts';
-import { formatAmount, single } from '@/domain/facts/quantity';
+import { formatAmount, overlaps, single } from '@/domain/facts/quantity';
 import { readSection, type SectionFacts } from '@/domain/facts/readSection';
-import { isOnlyFigures } from '@/domain/facts/speakable';
-import { protocolName } from '@/domain/facts/title';
+import { AILMENT, isOnlyFigures } from '@/domain/facts/speakable';
+import { isCatalogue, protocolName } from '@/domain/facts/title';
 import type { ScenarioItem, Stage } from '@/domain/generation/contract';
 import { seededRandom, type Random } from '@/domain/random';
 
 import { wordingOf } from './askOrders';
 import { arranged } from './draft';
 import { described, patientsFor, type Patient } from './patients';
-import { asTitle, capitalised } from './prose';
+import { asTitle, capitalised, inSentence } from './prose';
 import { quoteFor } from './quoteFor';
 import { settingOf } from './setting';
 import { workSum } from './sum';
-import { vitalsFor } from './vitals';
+import { LOWERS_PRESSURE, vitalsFor } from './vitals';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
 import { wrongWords } from './wrongWords';
 
@@ -32,6 +32,16 @@ const isBandOnly = (condition: string): boolean =>
 const topicsOf = (fact: Fact): string =>
   String(fact.scope.conditions.filter((text) => !isClause(text) && !isOnlyFigures(text)));
 
+/** A proviso that opens so can be told as something found. */
+const FINDING = /^(?:if|when|once) /;
+
+interface Story {
+  patient: Patient;
+  dispatch: string;
+  stages: Stage[];
+  random: Random;
+}
+
 type Choice = Pick<Stage, 'prompt' | 'feedback' | 'computed'> & {
   best: string;
   wrong: string[];
@@ -40,16 +50,22 @@ type Choice = Pick<Stage, 'prompt' | 'feedback' | 'computed'> & {
 
 function choiceFor(fact: Fact, patient: Patient, section: SectionFacts, random: Random): Choice | null {
   if (fact.kind === 'drug') {
-    if (section.context.category !== 'Treatment') return null;
+    // A sedative or a painkiller is seldom the next thing to do for another complaint.
+    const isAdjunct =
+      LOWERS_PRESSURE.test(fact.answer) && !/pain|seiz|agitat|behav/i.test(section.context.title);
+    if (section.context.category !== 'Treatment' || isCatalogue(section.context.title) || isAdjunct)
+      return null;
     const wrong = wrongWords('drug', fact, section, random).map((drug) => `Give ${drug}`);
     return {
-      prompt: 'What do you do next?',
+      prompt: 'which drug do you give?',
       best: `Give ${fact.answer}`,
       wrong,
       feedback: `The protocol calls for ${fact.answer} here.`,
     };
   }
-  if (!fact.amount || /[a-z]/i.test(fact.passage.text[fact.span.start - 1] ?? '')) return null;
+  const repeatsDose =
+    fact.kind === 'max' && !!fact.amount && !!fact.order?.amount && overlaps(fact.amount, fact.order.amount);
+  if (!fact.amount || repeatsDose || /[a-z]/i.test(fact.passage.text[fact.span.start - 1] ?? '')) return null;
   const [question, statement] = wordingOf(fact, section);
   const sum = fact.scope.population === 'any' ? null : workSum(fact, patient.kg, section);
   const stated = statedAmounts(fact, section);
@@ -58,7 +74,7 @@ function choiceFor(fact: Fact, patient: Patient, section: SectionFacts, random: 
     .map(({ low, unit }) => single(low * patient.kg, unit));
   const right = sum?.dose ?? fact.amount;
   return {
-    prompt: capitalised(question),
+    prompt: question,
     best: formatAmount(right),
     wrong: wrongAmounts(right, [...stated, ...sums], random).map(formatAmount),
     feedback: sum?.explanation ?? capitalised(statement(fact.answer)),
@@ -66,62 +82,78 @@ function choiceFor(fact: Fact, patient: Patient, section: SectionFacts, random: 
   };
 }
 
-/** The vital signs, then whatever else must be true of the patient for the order to apply. */
-function findingsFor(fact: Fact, patient: Patient, section: SectionFacts): string {
+/** Null if the checks cannot prove it right for this patient. */
+function stageFor(
+  fact: Fact,
+  { patient, dispatch, stages, random }: Story,
+  section: SectionFacts,
+): Stage | null {
+  const choice = choiceFor(fact, patient, section, random);
+  const isKnown =
+    fact.kind === 'max' && stages.some(({ choices, bestIndex }) => choices[bestIndex] === choice?.best);
+  if (!choice || choice.wrong.length < 2 || isKnown) return null;
+  const { options: choices, correctIndex: bestIndex } = arranged(choice.best, choice.wrong, random);
   const { provisos } = settingOf(fact, section, isOnlyFigures);
-  const history = provisos.map((text) =>
-    /^(?:if|when|once) /.test(text) ? text.replace(/^\w+ /, '') : `this is ${text}`,
-  );
-  return [vitalsFor(fact, patient, section), ...history].map((text) => `${capitalised(text)}.`).join(' ');
+  const history = provisos.filter((text) => FINDING.test(text)).map((text) => text.replace(FINDING, ''));
+  const stage: Stage = {
+    vitals: [vitalsFor(fact, patient, section, stages.length), ...history]
+      .map((text) => `${capitalised(text)}.`)
+      .join(' '),
+    prompt: capitalised([...provisos.filter((text) => !FINDING.test(text)), choice.prompt].join(', ')),
+    choices,
+    bestIndex,
+    feedback: choice.feedback,
+    sourcePage: fact.passage.page,
+    sourceQuote: choice.quote ?? quoteFor(fact, section),
+    ...(choice.computed && { computed: choice.computed }),
+  };
+  const ruling = checkStage(stage, dispatch, section);
+  return ruling.ok && ruling.settled && ruling.fact.key === fact.key ? stage : null;
+}
+
+/** Whether a fact carries the story on from those already played. */
+function carriesOn(fact: Fact, played: Fact[], { context }: SectionFacts): boolean {
+  const doses = played.filter(({ kind }) => kind === 'dose');
+  if (fact.kind === 'drug') return !played.length;
+  if (fact.kind !== 'dose')
+    return (
+      doses.some((dose) => dose.passage === fact.order?.passage && dose.subject === fact.subject) &&
+      !played.some((other) => other.kind === fact.kind && other.subject === fact.subject)
+    );
+  const earlier = doses.filter(({ subject }) => subject === fact.subject);
+  if (fact.turn === 'repeat') return earlier.length === 1;
+  if (!doses.length) return played.every(({ subject }) => subject === fact.subject);
+  const before = context.passages.find(({ ordinal }) => ordinal === fact.passageOrdinal - 1)?.text ?? '';
+  const isAlternative =
+    /\bor\W*$/i.test(before) ||
+    /\bor\b/i.test(fact.passage.text.slice(0, fact.span.start).replace(/^if\b[^,]*,/i, ''));
+  return !earlier.length && !isAlternative && !isCatalogue(context.title);
 }
 
 function scenarioAround(first: Fact, facts: Fact[], patient: Patient, section: SectionFacts): ScenarioItem {
-  const random = seededRandom(first.key);
   const { provider, presentation, protocol } = settingOf(first, section, isBandOnly);
+  const name = asTitle(protocolName(section.context.title));
+  const isComplaint = !presentation && AILMENT.test(name) && !protocol?.endsWith(')');
   const call = [
     provider ? `As ${provider}, you are called to` : 'You are called to',
     described(patient, true),
-    presentation,
+    isComplaint ? `for ${inSentence(name)}` : presentation,
   ];
-  const dispatch = `${call.filter(Boolean).join(' ')}.${protocol ? ` You are working under ${protocol}.` : ''}`;
-  const stages: Stage[] = [];
-  const asked = new Set<string>();
+  const dispatch = `${call.filter(Boolean).join(' ')}.${protocol && !isComplaint ? ` You are working under ${protocol}.` : ''}`;
+  const story: Story = { patient, dispatch, stages: [], random: seededRandom(first.key) };
+  const played: Fact[] = [];
   for (const fact of facts) {
-    const matter = `${fact.kind} ${fact.subject} ${fact.turn === 'repeat'}`;
-    // Later stages stay with a drug that the learner has dosed, and only the opening one asks which drug.
-    const follows =
-      fact.kind === 'drug' ? !stages.length : fact.kind === 'dose' || asked.has(`dose ${fact.subject} false`);
-    const choice =
-      follows &&
-      !asked.has(matter) &&
-      stages.length < MOST_STAGES &&
-      choiceFor(fact, patient, section, random);
-    if (!choice || choice.wrong.length < 2) continue;
-    const { options: choices, correctIndex: bestIndex } = arranged(choice.best, choice.wrong, random);
-    const { prompt, feedback, computed, quote = quoteFor(fact, section) } = choice;
-    const vitals = findingsFor(fact, patient, section);
-    const stage = {
-      vitals,
-      prompt,
-      choices,
-      bestIndex,
-      feedback,
-      sourcePage: fact.passage.page,
-      sourceQuote: quote,
-      ...(computed && { computed }),
-    };
-    const ruling = checkStage(stage, dispatch, section);
-    if (!ruling.ok || !ruling.settled || ruling.fact.key !== fact.key) continue;
-    stages.push(stage);
-    asked.add(matter);
+    const stage =
+      played.length < MOST_STAGES && carriesOn(fact, played, section) && stageFor(fact, story, section);
+    if (!stage) continue;
+    story.stages.push(stage);
+    played.push(fact);
   }
-  const about = section.context.category === 'Medication' ? presentation.replace(/^for | ?\(.*/g, '') : '';
-  return {
-    title: capitalised(about) || asTitle(protocolName(section.context.title)),
-    dispatch,
-    stages,
-    writer: 'built-in',
-  };
+  const about =
+    section.context.category === 'Treatment' && !isCatalogue(name)
+      ? ''
+      : presentation.replace(/^for | ?\(.*/g, '');
+  return { title: capitalised(about) || name, dispatch, stages: story.stages, writer: 'built-in' };
 }
 
 /** One patient taken through the orders for one presentation, in the protocol's order. Null if it has too few. */
@@ -143,7 +175,11 @@ export function writeScenario(context: SectionContext): ScenarioItem | null {
   );
   const scenarios = openings.slice(0, 8).flatMap((first) => {
     const setting = settingOf(first, section);
-    if (context.category !== 'Treatment' && !setting.presentation) return [];
+    if (
+      (context.category !== 'Treatment' || isCatalogue(context.title)) &&
+      !setting.presentation.startsWith('for ')
+    )
+      return [];
     const [patient] = patientsFor(first, setting.patient, section, seededRandom(first.key));
     return patient
       ? [

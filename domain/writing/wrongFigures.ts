@@ -1,7 +1,7 @@
 import type { Measure } from '@/domain/facts/bounds';
 import { sameDrug } from '@/domain/facts/drugs';
 import type { Fact } from '@/domain/facts/fact';
-import { dimensionOf, overlaps, rounded, type Amount } from '@/domain/facts/quantity';
+import { dimensionOf, findQuantities, overlaps, rounded, type Amount } from '@/domain/facts/quantity';
 import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
 import type { Random } from '@/domain/random';
 
@@ -16,6 +16,8 @@ const LADDERS: Record<string, number[]> = {
   years: [1, 2, 3, 4, 6, 8, 10, 12, 14, 16, 18, 21, 25, 35, 45, 50, 55, 60, 65, 70, 75, 80, 85],
   months: [1, 2, 3, 4, 6, 9, 12, 18, 24, 36],
   J: [0.5, 1, 2, 3, 4, 6, 8, 10, 25, 50, 75, 100, 150, 200, 250, 300, 360],
+  units: [0.25, 0.5, 1, 2, 3, 5, 10, 20, 30, 40, 60, 1000, 2000, 2500, 4000, 5000, 7500, 10000],
+  inches: [0.25, 0.5, 1, 1.5, 2, 3, 4, 6, 8, 12, 18, 24, 36],
   degrees: [10, 15, 20, 30, 45, 60, 75, 90],
   gauge: [10, 12, 14, 16, 18, 20, 22, 24],
   doses: [2, 3, 4, 5, 6, 8],
@@ -90,13 +92,22 @@ function neighbours(right: Amount, measure?: Measure): Amount[] {
 }
 
 /** Everything that the section gives for this drug or this measure, for anyone. None of it may be a wrong option. */
-export function statedAmounts(fact: Fact, { facts }: SectionFacts): Amount[] {
-  return facts.flatMap((other) => {
-    const isKin = isAboutOrder(fact)
+export function statedAmounts(fact: Fact, { facts, placed, findDrugs }: SectionFacts): Amount[] {
+  const isKin = (other: Fact): boolean =>
+    isAboutOrder(fact)
       ? sameDrug(other.subject, fact.subject)
       : other.measure === fact.measure && other.kind === fact.kind;
-    return isKin && other.amount ? [other.amount] : [];
-  });
+  // Figures in notes on the drug count too, whatever they were taken to mean.
+  const notes = placed.filter(
+    ({ passage, text, drugAbove }) =>
+      passage === fact.passage ||
+      (isAboutOrder(fact) &&
+        (drugAbove === fact.subject || findDrugs(text).some(({ name }) => name === fact.subject))),
+  );
+  return [
+    ...facts.filter(isKin).flatMap(({ amount }) => amount ?? []),
+    ...notes.flatMap(({ text }) => findQuantities(text).filter(({ unit }) => unit)),
+  ];
 }
 
 /** Plausible amounts that overlap nothing in `avoid`. The right one's rank among them is drawn at random. */

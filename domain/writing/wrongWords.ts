@@ -2,131 +2,7 @@ import type { Fact } from '@/domain/facts/fact';
 import type { SectionFacts } from '@/domain/facts/readSection';
 import { shuffled, type Random } from '@/domain/random';
 
-/** An option, and what must be absent from the section for it to be certainly wrong there. */
-type Pool = [option: string, unless: RegExp][];
-
-const DRUGS: Pool = [
-  ['adenosine', /tachy|SVT|arrhythm|dysrhythm/i],
-  ['amiodarone', /tachy|fib|arrest|arrhythm|dysrhythm/i],
-  ['albuterol', /wheez|broncho|respiratory distress|kalem|allerg/i],
-  ['aspirin', /chest pain|STEMI|coronary|cardiac origin/i],
-  ['atropine', /brady|organophos|nerve agent|arrhythm|dysrhythm/i],
-  ['calcium chloride', /kalem|channel|crush|dialysis|renal/i],
-  ['dextrose', /gluc|sugar|glyc|diabet/i],
-  ['diphenhydramine', /allerg|dyston|anaphyl/i],
-  ['epinephrine', /shock|arrest|anaphyl|brady|perfusion|asthma|hypoten|CPR/i],
-  ['furosemide', /edema|CHF|heart failure/i],
-  ['glucagon', /gluc|sugar|glyc|diabet|blocker/i],
-  ['ipratropium', /wheez|broncho|respiratory distress|allerg/i],
-  ['lidocaine', /tachy|fib|arrest|intraosseous|arrhythm|dysrhythm/i],
-  ['magnesium sulfate', /torsade|eclamp|asthma|pregnan/i],
-  ['midazolam', /seiz|sedat|agitat|pacing|cardiover/i],
-  ['naloxone', /opi|narcotic|overdose|altered|fentanyl|morphine/i],
-  ['nitroglycerin', /chest pain|STEMI|coronary|edema|CHF/i],
-  ['ondansetron', /nausea|vomit|pain/i],
-  ['sodium bicarbonate', /kalem|tricyclic|crush|acidosis|arrest|overdose/i],
-  ['dexamethasone', /croup|asthma|adrenal|anaphyl|allerg|wheez|steroid/i],
-  ['diltiazem', /atrial|SVT|arrhythm|dysrhythm|narrow/i],
-  ['oxytocin', /partum|birth|deliver|pregnan|obstet/i],
-  ['ketorolac', /pain|fever/i],
-  ['hydroxocobalamin', /cyan|smoke/i],
-  ['tranexamic acid', /bleed|hemorrhag|trauma/i],
-];
-
-const INDICATIONS: Pool = [
-  ['Croup', /croup|epineph|methasone|airway|stridor/i],
-  ['Eclampsia', /clamp|magnesium|seiz/i],
-  ['Heat stroke', /heat|therm|temperature|fluid|saline/i],
-  ['Hypoglycemia', /gluc|sugar|glyc|altered|dextrose/i],
-  ['Acute adrenal crisis', /adrenal|predni|cortisone|methasone|shock/i],
-  ['Cyanide poisoning after a house fire', /cyan|smoke|poison|airway|oxygen/i],
-  ['Open fracture with a contaminated wound', /fractur|wound|trauma|pain|injur/i],
-  ['Nosebleed that direct pressure does not stop', /nose|epistax|bleed|hemorrhag/i],
-  ['Chemical splash to the eye', /\beye|ocular|chemical|irrigat|pain/i],
-  ['Hyperkalemia', /kalem|potassium|crush|albuterol|calcium|bicarb/i],
-  ['Active seizure', /seiz|epilep|eclamp/i],
-  ['Dystonic reaction', /dyston|extrapyr/i],
-  ['Nausea and vomiting', /nausea|vomit/i],
-  ['Suspected stroke', /stroke|CVA|neuro|altered|any patient|all patients/i],
-  ['Opioid overdose', /opi|narcotic|overdose|airway|ventilat/i],
-  ['Symptomatic bradycardia', /brady|dysrhythm|arrhythm|cardiac|epineph|dopamine/i],
-  ['Organophosphate poisoning', /organoph|nerve agent|poison|overdose|airway|seiz/i],
-  ['Bronchospasm with wheezing', /wheez|broncho|respiratory|asthma|airway|epineph|magnesium/i],
-  ['Cardiogenic pulmonary edema', /edema|CHF|respiratory|airway|cardiac/i],
-  ['Pain from an isolated limb injury', /pain|fractur|injur|trauma/i],
-  ['Chest pain of suspected cardiac origin', /chest|cardiac|coronary|pain/i],
-  ['Stable narrow-complex tachycardia', /tachy|SVT|dysrhythm|arrhythm|cardiac/i],
-  ['Life-threatening bleeding from an extremity', /bleed|hemorrhag|trauma|shock/i],
-  ['Tricyclic overdose with a widened QRS complex', /tricyc|overdose|QRS|poison|cardiac/i],
-  ['Hives and itching after exposure to a known allergen', /allerg|anaphyl|hives|epineph|diphenhyd|predni/i],
-  [
-    'Severe agitation that endangers the patient or the crew',
-    /agitat|sedat|behav|combative|restrain|ketamine|azolam|azepam|peridol|bicarb/i,
-  ],
-  [
-    'Ventricular fibrillation that persists after defibrillation',
-    /fib|arrest|pulseless|cardiac|epineph|amiodarone|lidocaine|magnesium/i,
-  ],
-  ['Suspected tension pneumothorax with falling blood pressure', /pneumo|chest|shock|trauma|hypoten/i],
-  [
-    'Heavy vaginal bleeding that continues after delivery of the placenta',
-    /bleed|hemorrhag|partum|birth|shock/i,
-  ],
-];
-
-/** Each rules out some other treatment. `unless` also names the treatments that it does rule out. */
-const CONTRAINDICATIONS: Pool = [
-  [
-    'Glaucoma',
-    /glaucoma|atropine|ipratrop|diphenhyd|ketamine|midazolam|diazepam|lorazepam|succinyl|epineph|nitro|eye/i,
-  ],
-  ['Gout', /gout|aspirin|furosemide/i],
-  ['Hypothyroidism', /thyro|amiodarone/i],
-  ['Penicillin allergy', /cillin|cef|antibiotic/i],
-  ['Pheochromocytoma', /pheo|adrenal|glucagon|epineph|dopamine|olol|alol|ketamine|metoclop|droperidol/i],
-  ['Shellfish allergy', /shellfish|iodine|chitosan|hemostatic/i],
-  [
-    'Myasthenia gravis',
-    /myasth|magnesium|curonium|succinyl|azolam|azepam|atropine|pralidox|procainamide|neuromusc|intubat/i,
-  ],
-  [
-    'Digoxin toxicity',
-    /digoxin|digitalis|calcium|cardiover|diltiazem|verapamil|adenosine|amiodarone|magnesium/i,
-  ],
-  [
-    'Active peptic ulcer',
-    /ulcer|bleed|aspirin|ketorolac|ibuprofen|NSAID|predni|methasone|heparin|fibrinol|gastric/i,
-  ],
-  [
-    'Congenital long QT syndrome',
-    /QT|ondansetron|peridol|amiodarone|procainamide|promethazine|olanzapine|epineph|albuterol|diphenhyd/i,
-  ],
-  ['History of kidney stones', /kidney|renal|calcium|ketorolac|ibuprofen/i],
-  ['Current use of apomorphine', /apomorph|ondansetron|peridol|metoclop|promethazine/i],
-  ['History of malignant hyperthermia', /hypertherm|succinyl|intubat|paraly/i],
-  ['Sildenafil taken in the past 24 hours', /afil|erectile|nitr|phosphodi|hypotens/i],
-  [
-    'Known Wolff-Parkinson-White syndrome',
-    /wolff|WPW|adenosine|diltiazem|verapamil|olol|amiodarone|lidocaine|tachy/i,
-  ],
-  ['Current treatment with a thyroid hormone', /thyro|epineph|ketamine|amiodarone/i],
-  ['Previous mastectomy on the left side', /mastect|venous|\bIV\b.*access|intraosseous|blood pressure/i],
-  ['History of migraine with a visual aura', /migraine|headache|nitro/i],
-  ['Implanted pacemaker that is functioning normally', /pace|defib|cardiover|magnet|compress/i],
-  [
-    'Knee replacement surgery within the past twelve months',
-    /joint|prosthe|intraosseous|surgery|splint|fibrinol|tranex/i,
-  ],
-  [
-    'Patients who take an inhaled steroid every day for seasonal asthma',
-    /asthma|steroid|broncho|adenosine|aspirin|olol|alol|ketorolac|ibuprofen/i,
-  ],
-  [
-    'Patients with type 2 diabetes that is controlled by diet and exercise',
-    /diabet|gluc|dextrose|predni|methasone/i,
-  ],
-  ['Patients with a history of gallbladder surgery in the past five years', /surgery|biliary|abdom/i],
-];
+import { CONTRAINDICATIONS, DRUGS, INDICATIONS, SKILL_CONTRAINDICATIONS } from './pools';
 
 const POOLS = { drug: DRUGS, indication: INDICATIONS, contraindication: CONTRAINDICATIONS };
 
@@ -148,7 +24,10 @@ export function wrongWords(
 ): string[] {
   const named = section.findDrugs(section.text).map(({ name }) => name);
   const text = `${section.text} ${named.join(' ')}`;
-  const absent = POOLS[kind].filter(([option, unless]) => !unless.test(text) && !named.includes(option));
+  const isSkill = kind === 'contraindication' && !section.findDrugs(fact.subject ?? '').length;
+  const absent = (isSkill ? SKILL_CONTRAINDICATIONS : POOLS[kind]).filter(
+    ([option, unless]) => !unless.test(text) && !named.includes(option),
+  );
   return alikeInLength(
     fact.answer,
     absent.map(([option]) => option),
