@@ -72,7 +72,9 @@ function openProtocol({ id, isNewEdition }: ProtocolSummary): void {
 export function ImportStagesView({ protocol }: { protocol: ProtocolSummary }): ReactElement {
   const { id, name, isNewEdition } = protocol;
   const { status, reason, progress: live } = useImportStatus(protocol);
-  const progress = live ?? restingProgress(protocol);
+  // Just after Continue, the job has not yet looked at what is stored.
+  const isStarting = live?.stage === 'Reading pages' && live.pageCount === 0;
+  const progress = live && !isStarting ? live : restingProgress(protocol);
   if (status === 'Failed') return <FailureView protocol={protocol} message={reason ?? ''} />;
   if (status === 'Processing')
     return <RunningView id={id} name={name} progress={progress} counts={protocol} />;

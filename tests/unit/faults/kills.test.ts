@@ -39,6 +39,7 @@ async function expectSound(db: Database, where: string) {
 it('recovers from a kill at 100 seeded points', async () => {
   const all = await collectRemains(join(folder, 'life.db'), seededRandom(process.env.SEED ?? 'kills'));
   expect(all).toHaveLength(100);
+  let withOrphans = 0;
 
   for (const [index, remains] of all.entries()) {
     const where = `kill ${index}, in ${remains.phase}, ${remains.step}`;
@@ -54,6 +55,8 @@ it('recovers from a kill at 100 seeded points', async () => {
       db,
       `(SELECT total(pageCount) FROM protocol) - (SELECT count(*) FROM readPage) - (SELECT count(*) FROM pageText)`,
     );
+
+    if ((await strays()).length > 0) withOrphans += 1;
 
     // What the app does at start.
     await importer.resumeAll();
@@ -76,4 +79,7 @@ it('recovers from a kill at 100 seeded points', async () => {
     // Nothing above waits on the event loop, and the test runner needs it.
     await setImmediate();
   }
+  // The kills did leave something to mend.
+  expect(withOrphans).toBeGreaterThan(0);
+  expect(all.some(({ journal }) => journal !== null)).toBe(true);
 });
