@@ -9,7 +9,6 @@ import { boldAmong, sizeOfLine, steadySizes, strokeWidth } from './typeface';
 const ASCENT = 0.8;
 const DESCENT = 0.2;
 const COLUMN_GAP = 2;
-const NOISE = 50;
 
 export const inPoints = (rect: Rect, scale: number): Rect =>
   rounded({
@@ -34,16 +33,19 @@ export function splitAtGaps(line: SeenLine): SeenLine[] {
 
 /** Signatures, seals and specks come out as scraps that Tesseract itself does not believe. */
 export function isNoise({ words }: SeenLine): boolean {
-  const isLegible = words.some((word) => word.confidence >= 80 && /[A-Za-z]{3}/.test(word.text));
-  const isFigure = words.every((word) => /\d/.test(word.text)) && words.some((word) => word.confidence >= 20);
-  return (
-    !isLegible && !isFigure && words.reduce((sum, word) => sum + word.confidence, 0) / words.length < NOISE
-  );
+  if (words.some((word) => word.confidence >= 80 && /[A-Za-z]{3}/.test(word.text))) return false;
+  // An unsure figure is kept, and doubted, so that its cell does not look empty.
+  if (words.every((word) => /\d/.test(word.text) && word.confidence >= 20)) return false;
+  const hasSubstance = words.some((word) => /[A-Za-z]{3}|\d/.test(word.text));
+  const confidence = words.reduce((sum, word) => sum + word.confidence, 0) / words.length;
+  return confidence < (hasSubstance ? 50 : 75);
 }
 
 export function withMarker(picture: Picture, line: SeenLine): SeenLine {
   const [first, ...rest] = line.words;
   if (!first || rest.length === 0 || first.text.length > 3) return line;
+  // A bold "II." is nearly a box.
+  if (/^\w+[.)]$/.test(first.text)) return line;
   const text = optionBox(picture, first) ?? bulletFor(first, picture);
   return text ? { ...line, words: [{ ...first, text, confidence: 100 }, ...rest] } : line;
 }

@@ -4,7 +4,8 @@ import { readMissedPrint } from './missedPrint';
 import { busiestArea, findSlope, looksSideways } from './orientation';
 import { cropped, levelled, turned, whitenPaper, type Picture, type Turn } from './picture';
 import { inPoints, isNoise, splitAtGaps, toRawWords, toSidewaysWord, withMarker } from './rawWords';
-import type { ReadPrint, Recognition, SeenLine } from './recognition';
+import type { ReadPrint, Recogniser, Recognition, SeenLine } from './recognition';
+import { repairSpelling } from './repair';
 import { liftRuledLines } from './ruledLines';
 
 /** Across a page, a smaller slope moves a line by less than a point. */
@@ -61,7 +62,7 @@ function readUpright(page: Picture, readPrint: ReadPrint): Reading {
 }
 
 /** The words and ruled lines of a scanned page, whichever way up and however slightly askew it is. */
-export function recognisePage(page: Picture, readPrint: ReadPrint): Recognition {
+export function recognisePage(page: Picture, { readPrint, isWord }: Recogniser): Recognition {
   whitenPaper(page);
   const { turn, picture, rules, lines } = readUpright(page, readPrint);
   const { scale } = picture;
@@ -77,7 +78,7 @@ export function recognisePage(page: Picture, readPrint: ReadPrint): Recognition 
     words: [
       ...toRawWords(picture, settleFigures(picture, [...found, ...legible(missed.lines)], readPrint)),
       ...missed.sideways.map((label) => toSidewaysWord(label, scale)),
-    ],
+    ].map((word) => ({ ...word, text: repairSpelling(word.text, isWord) })),
     rules: rules.map((rule) => inPoints(rule, scale)),
     width: picture.width / scale,
     height: picture.height / scale,

@@ -15,8 +15,14 @@ export interface SeenLine extends Rect {
   baseline: number;
 }
 
-/** Tesseract, as the rules here need it. */
 export type ReadPrint = (picture: Picture, as: 'page' | 'block' | 'line') => SeenLine[];
+
+/** Tesseract, as the rules here need it. */
+export interface Recogniser {
+  readPrint: ReadPrint;
+  /** Whether its English dictionary has this word. */
+  isWord(word: string): boolean;
+}
 
 /** What OCR found on a page, in points, held upright and level. */
 export type Recognition = Pick<RawPage, 'words' | 'rules' | 'width' | 'height' | 'turn'>;

@@ -29,6 +29,7 @@ const MENDS: Mend[] = [
     (_, before, rest) => `${before}IO${rest}`,
   ],
   [/(\/ ?)(?:1I0|I0O|1O|I0)(?= ?\/|$|[\s.,;)])/g, (_, slash) => `${slash}IO`],
+  [/(\/ ?)(?:1IO|I10)(?=$|[\s.,;)/])/g, (_, slash) => `${slash}IO`],
   // Units: "10 m1", "5 rng", "6 I/min".
   [/(\d ?|\/)m[1I|](?=$|[\s.,;:)/])/g, (_, before) => `${before}ml`],
   [/(\d ?)(?:rng|mq)\b/g, (_, before) => `${before}mg`],
@@ -40,6 +41,9 @@ const MENDS: Mend[] = [
     (match, before, figure) => (isFigure(figure) ? before + digitsOf(figure) : match),
   ],
   [/\b(\d{1,3})(?:o0?f|0f)(\d{1,3})$/g, (_, page, pages) => `${page} of ${pages}`],
+  [/\b([Rr]epeat )g(?= ?\d)/g, (_, before) => `${before}q`],
+  // An underline takes the tail off a comma.
+  [/\b(?!approx)([a-z]{6,})\.(?= [a-z]{3})/g, (_, word) => `${word},`],
   // Capitals that a sans-serif face draws like a small L: "Gl", "Ml", "STEMl".
   [/\b([A-Z]{2,}|[GM])l\b(?!\/)/g, (match, start) => (/^(?:HC|KC|NaC)$/.test(start) ? match : `${start}I`)],
 ];
@@ -63,6 +67,20 @@ export function repairWords(words: string[]): string[] {
   return mended.split(' ').map((word) => word.replace(/\u00a0/g, ' '));
 }
 
+const LOOKALIKES: Record<string, string> = { f: 't', v: 'y' };
+
+/** "fransport", "anaphvlactic": mends a non-word when just one exchange of a look-alike letter makes it a word. */
+export function repairSpelling(text: string, isWord: (word: string) => boolean): string {
+  return text.replace(/\b[A-Za-z][a-z]+\b/g, (word) => {
+    if (word === 'fo') return 'to';
+    if (word.length < 4 || !/[fv]/.test(word) || isWord(word)) return word;
+    const mends = [...word.matchAll(/[fv]/g)]
+      .map(({ 0: letter, index }) => word.slice(0, index) + LOOKALIKES[letter] + word.slice(index + 1))
+      .filter(isWord);
+    return mends.length === 1 ? mends[0]! : word;
+  });
+}
+
 const UNIT = new RegExp(String.raw`^\(?(?:${UNITS})\b`, 'i');
 
 /** Whether a misreading of this word would change a dose, a limit or an interval. */
@@ -76,7 +94,7 @@ export function isMalformed(word: string, after = ''): boolean {
   const beforeUnit = UNIT.test(after);
   if (beforeUnit && /^\(?(?:0\d|\d+,\d{1,2}$|\d*[SBZOoIl|]\d*$|\d+[.:;]$)/.test(word)) return word !== 'IO';
   if (/^\(?[SBOl]\d+ ?m|\d(?:meg|mog)\b/.test(word)) return true;
-  if (/\d$/.test(word) && /^(?:meg|mog|ug|pg|yg|ng|ma|mo|rnL|mi)(?:$|[/.,)])/.test(after)) return true;
+  if (/\d$/.test(word) && /^(?:meg|mog|pg|yg|ng|ma|mo|rnL|mi)(?:$|[/.,)])/.test(after)) return true;
   // A lone "2" before a figure is how Tesseract reads a ≥ that has run together.
   if (word === '2' && /^\d/.test(after)) return true;
   return /\d[.,]?[OolI|]\d|\d\.[OolI|]|\d\.\.\d|[$£€§¥]\d|\d[?]/.test(word);

@@ -1,14 +1,14 @@
 import { recognisePage } from '@/domain/ocr/recognisePage';
-import type { ReadPrint } from '@/domain/ocr/recognition';
+import type { Recogniser } from '@/domain/ocr/recognition';
 import type { OcrEngine } from '@/reader/workers/contract';
 import { startTesseract, type TesseractFiles } from './tesseract';
 
 export function createOcrEngine(loadFiles: () => Promise<TesseractFiles>): OcrEngine {
-  let readPrint: ReadPrint;
+  let recogniser: Recogniser;
   return {
     async start() {
-      readPrint = await startTesseract(await loadFiles());
+      recogniser = await startTesseract(await loadFiles());
     },
-    recognise: (picture) => recognisePage(picture, readPrint),
+    recognise: (picture) => recognisePage(picture, recogniser),
   };
 }

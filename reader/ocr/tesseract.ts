@@ -1,6 +1,6 @@
 import type { Rect } from '@/domain/layout/rect';
 import type { Picture } from '@/domain/ocr/picture';
-import type { ReadPrint, SeenLine } from '@/domain/ocr/recognition';
+import type { ReadPrint, Recogniser, SeenLine } from '@/domain/ocr/recognition';
 
 interface BaseApi {
   Init(dataPath: null, language: string, mode: number): number;
@@ -8,6 +8,7 @@ interface BaseApi {
   SetImageFile(exifOrientation: number, angle: number): number;
   Recognize(monitor: null): number;
   GetJSONText(): string;
+  IsValidWord(word: string): number;
   Clear(): void;
 }
 
@@ -75,7 +76,7 @@ export async function startTesseract({
   createCore,
   wasm,
   gzippedLanguage,
-}: TesseractFiles): Promise<ReadPrint> {
+}: TesseractFiles): Promise<Recogniser> {
   const [module, language] = await Promise.all([
     WebAssembly.compile(wasm as BufferSource),
     gunzip(gzippedLanguage),
@@ -91,7 +92,7 @@ export async function startTesseract({
   core.FS.unlink('eng.traineddata');
   api.SetVariable('debug_file', '/dev/null');
 
-  return (picture, as) => {
+  const readPrint: ReadPrint = (picture, as) => {
     api.SetVariable('tessedit_pageseg_mode', SEGMENTATION[as]);
     api.SetVariable('user_defined_dpi', String(Math.max(70, Math.min(2400, Math.round(picture.scale * 72)))));
     core.FS.writeFile('/input', asPgm(picture));
@@ -103,4 +104,5 @@ export async function startTesseract({
       .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines.map(lineOf)))
       .filter((line) => line.words.length > 0);
   };
+  return { readPrint, isWord: (word) => api.IsValidWord(word) !== 0 };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { isFigureOrUnit, isMalformed, repairWords } from '@/domain/ocr/repair';
+import { isFigureOrUnit, isMalformed, repairSpelling, repairWords } from '@/domain/ocr/repair';
 
 const repaired = (line: string) => repairWords(line.split(' ')).join(' ');
 
@@ -89,4 +89,11 @@ describe('doubt', () => {
     ]);
     expect([isFigureOrUnit('airway', '2'), isFigureOrUnit('SpO2')]).toEqual([false, false]);
   });
+});
+
+it('mends a spelling only when the dictionary settles it', () => {
+  const isWord = (word: string) => ['transport', 'time', 'fever', 'pyrexia'].includes(word.toLowerCase());
+  expect(repairSpelling('fransport fime fo fever pvrexia famotidine', isWord)).toBe(
+    'transport time to fever pyrexia famotidine',
+  );
 });
