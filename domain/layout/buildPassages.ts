@@ -2,6 +2,7 @@ import type { PageLevel } from '@/domain/protocol/level';
 import type { Population } from '@/domain/protocol/passage';
 import { partsOf } from './blocks';
 import { levelOfLabel } from './levels';
+import { bandsOn } from './pageBand';
 import type { Item, Line, PageLayout } from './pageLayout';
 import { populationOfTitle } from './population';
 import { newFlow, readFlow } from './readFlow';
@@ -67,6 +68,7 @@ export function buildPassages(
     const margins = page.lines.filter((line) => running.has(line));
     reading.pagePopulation = populationOfMargins(margins);
     reading.pageLevel = levelOfMargins(margins);
+    reading.pageBands = bandsOn(page);
     reading.chart = chartOn(page);
     readFlow(reading, flow, partsOf(page, running), true);
   }

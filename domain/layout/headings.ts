@@ -44,7 +44,8 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
     );
   if (INSTRUCTION.test(text) && !(needsOrder(text) && (headsList || text.endsWith(':')))) return false;
   if (/[.!]$/.test(text) && !isLarge && text.length > 25 && !(block.bold && block.underlined)) return false;
-  if (headsList) return true;
+  if (headsList || (block.bold && kind === 'topic' && !marker && !/[a-z]{3} [a-z]{2}/.test(text)))
+    return true;
   if (marker && text.length < 50 && (text.endsWith(':') || (block.bold && block.underlined))) return true;
   if (marker || text.length > LONGEST_HEADING) return isLarge;
   return (

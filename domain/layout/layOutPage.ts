@@ -26,12 +26,15 @@ interface Setting {
 type Room = Pick<Measure, 'left' | 'right' | 'bordered'>;
 
 /** Spans of one strip, as lines from the top. Tall type can chain several lines into one strip. */
-function intoLines(spans: Span[]): Span[][] {
+function intoLines(spans: Span[], tables: Rect[]): Span[][] {
+  const isParted = (a: Span, b: Span): boolean => tables.length > 0 && overlapX(a, b) < -a.size * 4;
   const lines: Span[][] = [];
   for (const span of spans) {
     const line = span.words[0]!.sideways
       ? undefined
-      : lines.find(([first]) => !first!.words[0]!.sideways && sharesLine(first!, span));
+      : lines.find(
+          ([first]) => !first!.words[0]!.sideways && sharesLine(first!, span) && !isParted(first!, span),
+        );
     if (line) line.push(span);
     else lines.push([span]);
   }
@@ -57,9 +60,10 @@ function ruledTable({ boxes, ...bounds }: Ruled, setting: Setting): Table {
 function arrange(pieces: Piece<Ruled>[], room: Room, setting: Setting): Item[] {
   const items: Item[] = [];
   const set: SetLine[] = [];
-  const add = (side: Piece<Ruled>[]): void => {
-    for (const piece of side) if (!isSpan(piece)) items.push(ruledTable(piece, setting));
-    for (const spans of intoLines(side.filter(isSpan))) {
+  const add = (side: Piece<Ruled>[], floats = side.some(isSpan)): void => {
+    const tables = side.filter((piece): piece is Ruled => !isSpan(piece));
+    for (const table of tables) items.push({ ...ruledTable(table, setting), ...(floats && { floats }) });
+    for (const spans of intoLines(side.filter(isSpan), tables)) {
       const line = setLine(spans, setting.underlined);
       items.push(setting.lines.push(line.line) - 1);
       set.push(line);
@@ -78,7 +82,7 @@ function arrange(pieces: Piece<Ruled>[], room: Room, setting: Setting): Item[] {
         );
     } else if (first.pieces.every(isSpan) && others.every((cell) => !cell.pieces.some(isSpan))) {
       // A box that floats beside running text does not make that text a column.
-      for (const cell of others) add(cell.pieces);
+      for (const cell of others) add(cell.pieces, true);
       for (const strip of findStrips<Ruled>(first.pieces)) add(strip.pieces);
     } else {
       items.push({

@@ -33,7 +33,12 @@ function spell(words: RawWord[], main: RawWord): string {
   let text = '';
   for (let at = 0; at < words.length; at++) {
     const word = words[at]!;
-    if (at > 0 && !(word.sideways ? word.attached : touches(words[at - 1]!, word))) text += ' ';
+    if (
+      at > 0 &&
+      !(word.size < main.size * 0.85 && /^(st|nd|rd|th)$/.test(word.text)) &&
+      !(word.sideways ? word.attached : touches(words[at - 1]!, word))
+    )
+      text += ' ';
     const isRaised =
       word.size < main.size * 0.85 && word.baseline < main.baseline - main.size * 0.2 && !word.sideways;
     text += isRaised ? raised(word.text, words[at + 1]) : word.text;

@@ -14,6 +14,8 @@ interface Entry {
   places: Place[];
   /** How what stood directly under it was set. */
   held: 'nothing' | 'indented' | 'flush';
+  /** The first thing under it: text, or a subheading of some kind. */
+  opensWith?: 'text' | HeadKind;
 }
 
 /** Indents closer than this are the same, in ems. */
@@ -26,6 +28,12 @@ const LEAD_LABEL = /^[^:]{2,40}:/;
 
 const shift = (entry: Entry, block: Block): number => (block.indent - entry.block.indent) / block.size;
 const kindOfLabel = (text: string): HeadKind => kindOfHead(LEAD_LABEL.exec(text)?.[0] ?? text);
+
+/** A stray bullet in mid-sentence must not part a dose from its limit. */
+const isBrokenOff = (item: Block, next: Block): boolean =>
+  next.marker === item.marker &&
+  /^[A-Z].{30,}[^.;:,]$/.test(item.text) &&
+  /^(if|when|unless|until|prior|before|after|over|every|to)\b/.test(next.text);
 
 /** The headings and list items that are open at one point in a run of text, outermost first. */
 export class Outline {
@@ -49,17 +57,13 @@ export class Outline {
     return this.entries.length === 0;
   }
 
-  /** Whether this names a population or a level, after the content of a heading of its own sort. */
-  isUnderPeerOf(block: Block): boolean {
-    const kind = kindOfHead(block.text);
-    return (
-      namesAudience(kind) &&
-      this.entries.some(
-        (entry) =>
-          entry.weight !== null &&
-          entry.held !== 'nothing' &&
-          (entry.kind === kind || entry.kind === 'topic'),
-      )
+  /** A table that opens with a population or a level is not more of "Indications", nor of another population or level. */
+  closeForAudience(kind: HeadKind): void {
+    const isDone = (entry: Entry): boolean => entry.weight !== null && entry.held !== 'nothing';
+    this.closeFromLast(
+      (entry) =>
+        isDone(entry) &&
+        (entry.kind === kind || (entry.kind === 'topic' && !/^\W*dos/i.test(entry.block.text))),
     );
   }
 
@@ -104,6 +108,7 @@ export class Outline {
     for (let at = this.entries.length - 1; at > lastHeading; at--) {
       const entry = this.entries[at]!;
       if (!sameSeries(entry.places, places) || Math.abs(shift(entry, block)) > SAME_INDENT) continue;
+      if (entry.block === this.previous && isBrokenOff(entry.block, block)) return true;
       // A bullet that ends in a colon may have its list at its own indent.
       const before = this.entries[at - 1];
       const lead =
@@ -135,6 +140,7 @@ export class Outline {
       const isPeer = (entry: Entry): boolean =>
         entry.weight !== null &&
         entry.kind !== 'other' &&
+        !(namesAudience(entry.kind) && entry.opensWith === 'topic') &&
         entry.weight < weight + 0.9 &&
         shift(entry, block) < 1 &&
         (entry.held !== 'nothing' || entry.kind === 'topic');
@@ -155,8 +161,19 @@ export class Outline {
         return false;
       }
       if (isConditional(entry.block.text) && isFallback(block.text)) return false;
-      if (entry.weight > weight)
-        return !entry.block.centred && entry.weight < weight + 0.9 && shift(entry, block) < -1;
+      if (entry.weight > weight) {
+        // Of two headings in one size, the second is under the first only if the page sets it so.
+        const standsApart =
+          !deeper &&
+          entry.opensWith === 'text' &&
+          this.isAfterBlank(block) &&
+          !namesAudience(entry.kind) &&
+          !namesAudience(kind) &&
+          !isConditional(block.text);
+        return (
+          !entry.block.centred && entry.weight < weight + 0.9 && (standsApart || shift(entry, block) < -1)
+        );
+      }
       return entry.weight < weight - 0.9 || !deeper;
     });
   }
@@ -246,11 +263,13 @@ export class Outline {
 
   open(block: Block, scope: Scope, weight: number | null): void {
     const { top } = this;
+
     if (top && top.held !== 'flush') {
       const isFlush = Math.abs(shift(top, block)) <= SAME_INDENT && (!block.marker || !!top.block.marker);
       top.held = isFlush && weight === null ? 'flush' : 'indented';
     }
     const kind = weight !== null || LEAD_LABEL.test(block.text) ? kindOfLabel(block.text) : 'other';
+    if (top) top.opensWith ??= weight === null ? 'text' : kind;
     this.entries.push({
       block,
       scope,

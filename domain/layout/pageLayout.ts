@@ -43,6 +43,8 @@ export interface Table extends Rect {
   kind: 'ruled' | 'columns' | 'rows';
   /** An arrow or a connecting line touches it. */
   linked?: true;
+  /** It stands beside the text, and so has no certain place in it. */
+  floats?: true;
 }
 
 /** One page, laid out with no knowledge of the others. Plain JSON. */

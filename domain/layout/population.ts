@@ -20,7 +20,7 @@ const LEADING = new RegExp(
 /** "Asthma or pediatric wheezing" is not for children alone. */
 const ONE_OF_SEVERAL = new RegExp(`(?:\\b(?:or|and|including)|[&/])\\s*(?:${ADULT}|${CHILD})\\b`, 'i');
 const SUBJECT = new RegExp(
-  `\\b(?:(?:for|in)\\s+(?:an?\\s+|the\\s+|all\\s+)?(?:${ADULT}|${CHILD})|(?:${ADULT}|${CHILD})\\s*(?:patients?|pts?|dos(?:e|es|ing|age)|only|:))|\\((?:${ADULT}|${CHILD})\\)`,
+  `\\b(?:(?:for|in)\\s+(?:an?\\s+|the\\s+|all\\s+)?(?:${ADULT}|${CHILD})|(?:${ADULT}|${CHILD})\\s*(?:patients?|pts?|dos(?:e|es|ing|age)|only|:|[\\d.-]+ ?(?:mg|mcg|g|ml)\\b))|\\((?:${ADULT}|${CHILD})\\)`,
   'i',
 );
 

@@ -16,7 +16,7 @@ import {
   type Scope,
 } from './scope';
 import { fitted, type Head } from './tableHeads';
-import { hasDose, isConditional, kindOfHead, namesAudience } from './wording';
+import { hasDose, isConditional, kindOfHead, namesAudience, needsOrder } from './wording';
 import { isConnector, startsMidSentence } from './wrapping';
 
 /** A run of text, in a cell or down the pages of a section, and all that is open at its end. */
@@ -85,11 +85,9 @@ function readBlock(
 function scopeForTable(reading: Reading, { outline }: Flow, table: BlockTable): Scope {
   const first = firstBlockOf(table);
   const isBand = table.kind === 'ruled' && table.cells.length === 1 && table.cells[0]!.parts.length === 1;
-  if (
-    first.bold &&
-    !first.marker &&
-    (isBand || kindOfHead(first.text) === 'topic' || outline.isUnderPeerOf(first))
-  ) {
+  const kind = first.marker ? 'other' : kindOfHead(first.text);
+  if (namesAudience(kind)) outline.closeForAudience(kind);
+  if (first.bold && !first.marker && (isBand || kind === 'topic')) {
     outline.closeForHeading(
       { ...first, indent: table.left },
       weigh(reading, first, isBand && table.cells[0]!.fill !== undefined),
@@ -104,6 +102,8 @@ function openBands(reading: Reading, { outline }: Flow, table: BlockTable, heads
   for (const head of heads) {
     const cell = table.cells.find(({ top, left }) => top === head.top && left === head.left);
     if (!cell || head.hasBody || head.row.length > 1 || reading.isTitle(head.text)) continue;
+    // A bold row at the foot of a table is a note to the table.
+    if (heads.some((other) => other.hasBody) && head.kind === 'other' && !needsOrder(head.text)) continue;
     if (widthOf(cell) < reading.page.width * 0.35 && !namesAudience(head.kind) && head.kind !== 'topic')
       continue;
     const block = { ...firstBlockOf(cell.parts[0]!), text: head.text, indent: cell.left };
@@ -160,7 +160,9 @@ export function readFlow(reading: Reading, flow: Flow, parts: Part[], resumes: b
 
   const readTable = (table: BlockTable, next: Part | undefined): TableEnd<Flow> => {
     const carried = atTop && flow.table && goesOnFrom(flow.table, table) ? flow.table : null;
-    const outer = carried ? flow.outline.scope : scopeForTable(reading, flow, table);
+    const isAside = table.floats && widthOf(table) < reading.page.width / 2;
+    const placed = carried || isAside ? flow.outline.scope : scopeForTable(reading, flow, table);
+    const outer = isAside ? audienceOnly(placed) : placed;
     const isChartBox =
       !!reading.chart && table.kind === 'ruled' && widthOf(table) < reading.page.width * 0.75;
     const scope = isChartBox ? scopeInChart(reading, outer, table) : outer;
@@ -169,7 +171,7 @@ export function readFlow(reading: Reading, flow: Flow, parts: Part[], resumes: b
     enterSection(reading, flow);
     lent = headsForNext(table, end, next);
     if (lent.length === 0 && isLevelKey(table)) reading.noteLevelKey();
-    else if (!isChartBox) openBands(reading, flow, table, end.heads);
+    else if (!isChartBox && !isAside) openBands(reading, flow, table, end.heads);
     return end;
   };
 

@@ -1,7 +1,16 @@
 import { firstBlockOf, isBlock, plainTextOf, type BlockCell, type BlockTable } from './blocks';
 import type { Reading } from './reading';
 import { overlapX, widthOf, type Rect } from './rect';
-import { cellsLeftOf, colourCodedCells, flatListIn, isBadgeLetter, rowHeadText } from './rowHeads';
+import {
+  cellsLeftOf,
+  colourCodedCells,
+  colouredLevelCells,
+  flatListIn,
+  isBadgeLetter,
+  namesWholeRow,
+  rowHeadText,
+  spansRowOf,
+} from './rowHeads';
 import { atHeading, OPEN_SCOPE, underHeading, withDoubt, type Scope } from './scope';
 import { governs, headsOf, isHeadRow, rowsOf, withHeadRow, type Head } from './tableHeads';
 import { hasDose, isConditional, needsOrder } from './wording';
@@ -44,7 +53,10 @@ export class TableReader<Flow> {
   private opening = true;
   private section: number;
   private readonly rowHeads = new Map<BlockCell, string>();
+  private readonly wholeRowHeads: BlockCell[] = [];
+  private readonly badges: BlockCell[];
   private readonly colourCoded: Set<BlockCell>;
+  private readonly colouredLevels: Set<BlockCell>;
 
   constructor(
     private readonly reading: Reading,
@@ -56,7 +68,9 @@ export class TableReader<Flow> {
     this.section = reading.section;
     this.heads = from.heads;
     this.columns = from.columns;
+    this.badges = table.cells.filter(isBadgeLetter);
     this.colourCoded = colourCodedCells(table);
+    this.colouredLevels = colouredLevelCells(table);
   }
 
   read(): TableEnd<Flow> {
@@ -66,7 +80,7 @@ export class TableReader<Flow> {
       const carried = this.heads.filter((head) => head.isMain && head.hasBody);
       const mayBeHeader =
         this.opening && carried.every((head) => row.some((cell) => plainTextOf(cell) === head.text));
-      if (isHeadRow(row, table, mayBeHeader)) this.readHeadRow(row);
+      if (!this.colouredLevels.has(row[0]!) && isHeadRow(row, table, mayBeHeader)) this.readHeadRow(row);
       else this.readBodyRow(row);
     }
     return { heads: this.heads, columns: this.columns };
@@ -120,14 +134,20 @@ export class TableReader<Flow> {
     );
     let earlier = this.opening && !startsRow ? this.columns : [];
     for (const cell of row) {
+      const columns = this.heads.filter((head) => head.row.length > 1 && governs(head, cell, row));
+      const text = this.colouredLevels.has(cell) ? null : rowHeadText(cell, this.table, columns);
+      if (text) this.rowHeads.set(cell, text);
+      if (text && columns.some(namesWholeRow)) this.wholeRowHeads.push(cell);
+    }
+    for (const cell of row) {
       if (this.enterSection(cell)) earlier = [];
+      if (this.colouredLevels.has(cell)) {
+        this.reading.noteLevelKey();
+        for (const block of cell.parts.filter(isBlock)) this.reading.add(block, this.outer, true);
+        continue;
+      }
       const governing = this.heads.filter((head) => governs(head, cell, row));
-      const rowHead = rowHeadText(
-        cell,
-        this.table,
-        governing.filter((head) => head.row.length > 1),
-      );
-      if (rowHead) this.rowHeads.set(cell, rowHead);
+      const rowHead = this.rowHeads.get(cell) ?? null;
       const { left, top, right, bottom } = cell;
       const column = { left, top, right, bottom, rowHead, flow: this.readBodyCell(cell, governing, earlier) };
       this.columns = [...this.columns.filter((other) => overlapX(other, cell) < SAME_COLUMN), column].sort(
@@ -140,11 +160,12 @@ export class TableReader<Flow> {
 
   private readBodyCell(cell: BlockCell, governing: Head[], earlier: Column<Flow>[]): Flow | null {
     const left = cellsLeftOf(cell, this.table);
+    const right = this.wholeRowHeads.filter((other) => other.left > cell.left && spansRowOf(other, cell));
     const scopeFor = (item: number | null): Scope => {
       const carried = earlier
         .filter((column) => column.right < cell.left + SAME_COLUMN)
         .map((column) => column.rowHead);
-      const beside = left.map(
+      const beside = [...left, ...right].map(
         (other) =>
           this.rowHeads.has(other) &&
           ((item !== null && flatListIn(other)?.[item]?.text) || this.rowHeads.get(other)),
@@ -153,7 +174,7 @@ export class TableReader<Flow> {
         (outer, text) => (text ? underHeading(outer, text) : outer),
         this.under(governing),
       );
-      return this.withColourDoubts(scope, cell, left);
+      return this.withColourDoubts(scope, cell);
     };
 
     const rowHead = this.rowHeads.get(cell);
@@ -184,12 +205,15 @@ export class TableReader<Flow> {
     return this.readCell(cell, scope, above?.flow ?? null);
   }
 
-  private withColourDoubts(scope: Scope, cell: BlockCell, left: BlockCell[]): Scope {
+  private withColourDoubts(scope: Scope, cell: BlockCell): Scope {
     const levels = this.heads.filter(
       (head) => head.kind === 'level' && head.row.length > 1 && overlapX(head, cell) > 0,
     );
     const isUnderKey = !scope.level && new Set(levels.map((head) => head.fill)).size > 1;
-    const marked = isUnderKey || left.some(isBadgeLetter) ? withDoubt(scope, 'level') : scope;
+    const marked =
+      isUnderKey || this.badges.some((badge) => badge !== cell && spansRowOf(badge, cell))
+        ? withDoubt(scope, 'level')
+        : scope;
     const isStated = scope.population === 'adult' || scope.population === 'pediatric';
     return this.colourCoded.has(cell) && !isStated ? withDoubt(marked, 'population') : marked;
   }

@@ -4,6 +4,7 @@ import type { Block } from './blocks';
 import type { PageLayout } from './pageLayout';
 import type { Rect } from './rect';
 import type { Scope } from './scope';
+import { hasDose } from './wording';
 
 /** Where scope starts afresh: a section, or matter such as a cover that belongs to none. */
 export interface SectionStart {
@@ -52,6 +53,8 @@ export class Reading {
   /** Whom the page's running header says it is for. */
   pagePopulation: Population = 'any';
   pageLevel: PageLevel | null = null;
+  /** The weights or ages that the whole page is for. */
+  pageBands: string[] = [];
   /** Whether the page is a flowchart, and whether it branches on questions. */
   chart: 'steps' | 'decisions' | null = null;
   /** Counts sections, so that open scopes can tell that theirs has ended. */
@@ -82,7 +85,7 @@ export class Reading {
 
   /** The section's own title governs all of it, and is not repeated among the headings. */
   isTitle(text: string): boolean {
-    if (!this.start || text.length > this.start.title.length * 2 + 12) return false;
+    if (!this.start || hasDose(text) || text.length > this.start.title.length * 2 + 12) return false;
     const [printed, title] = [letters(text), letters(this.start.title)];
     const [shorter, longer] = printed.length < title.length ? [printed, title] : [title, printed];
     return shorter.length > longer.length * 0.75 && longer.includes(shorter);
@@ -116,10 +119,10 @@ export class Reading {
       box: displayedBox(block, this.page),
       isHeading,
       parent: scope.parent,
-      headings: scope.headings,
+      headings: [...this.pageBands, ...scope.headings],
       population: stated === 'both' ? 'any' : stated,
       level: scope.level ?? this.pageLevel,
-      conditions: scope.conditions,
+      conditions: [...this.pageBands, ...scope.conditions],
       doubts: [...scope.doubts],
     };
     if (block.doubtful) doubt(passage, 'number');

@@ -11,17 +11,21 @@ const LONGEST_ROW_HEAD = 110;
 const QUALIFIES =
   /\b(indications?|conditions?|ages?|weights?|patients?|population|routes?|levels?|providers?|drugs?|medications?|criteria|situation|rhythm)\b/i;
 
+/** Columns that govern their row from wherever they stand. */
+export const namesWholeRow = (column: Head): boolean =>
+  /^((provider|certification|minimum|patient) )?(level|provider|scope|who( may)?|population|age group|drug|medication)s?$/i.test(
+    column.text,
+  );
+
 export const isBadgeLetter = (cell: BlockCell): boolean =>
   /^[A-Z]{1,2}$/.test(plainTextOf(cell) ?? '') && isLevelBadge(plainTextOf(cell)!) && widthOf(cell) < 45;
 
+export const spansRowOf = (other: BlockCell, cell: BlockCell): boolean =>
+  other.top <= cell.top + REACH && other.bottom >= cell.bottom - REACH;
+
 export const cellsLeftOf = (cell: BlockCell, { cells }: BlockTable): BlockCell[] =>
   cells
-    .filter(
-      (other) =>
-        other.right <= cell.left + REACH &&
-        other.top <= cell.top + REACH &&
-        other.bottom >= cell.bottom - REACH,
-    )
+    .filter((other) => other.right <= cell.left + REACH && spansRowOf(other, cell))
     .sort((a, b) => a.left - b.left);
 
 /** The text of a cell, where it names what the cells to its right are about. */
@@ -34,6 +38,7 @@ export function rowHeadText(cell: BlockCell, table: BlockTable, columnHeads: Hea
     (qualifies && cell.parts.every(isBlock) ? cell.parts.map((block) => block.text).join('; ') : null);
   if (!text || text.length > LONGEST_ROW_HEAD || isBadgeLetter(cell) || /^\W*\d{0,2}\W*$/.test(text))
     return null;
+  if (column && namesWholeRow(column)) return text;
   if (cell.right > table.right - REACH || columnHeads.some((head) => namesAudience(head.kind))) return null;
   if (column?.row.length === 2 && column.row.every((head) => /indication/i.test(head.text))) return null;
   if (qualifies) return text;
@@ -72,6 +77,24 @@ export function colourCodedCells(table: BlockTable): Set<BlockCell> {
       );
     }),
   );
+}
+
+/** Level names down a column whose colour changes from row to row, as it does where red means "may not". */
+export function colouredLevelCells({ cells }: BlockTable): Set<BlockCell> {
+  const badges = cells.filter(
+    (cell) =>
+      cell.fill !== undefined &&
+      isVivid(cell.fill) &&
+      widthOf(cell) < 130 &&
+      isLevelBadge(plainTextOf(cell) ?? ''),
+  );
+  const isStacked = (cell: BlockCell): boolean =>
+    badges.some(
+      (other) => Math.abs(other.top - cell.bottom) < REACH * 2 && Math.abs(other.left - cell.left) < REACH,
+    );
+  const isShort = (cell: BlockCell): boolean =>
+    cells.some((other) => other.top < cell.top + REACH && other.bottom > cell.bottom + REACH);
+  return new Set(badges.some((cell) => isStacked(cell) && isShort(cell)) ? badges : []);
 }
 
 /** A strip or a stack of level names, where a colour or a tick says which of them apply. */

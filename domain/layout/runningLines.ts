@@ -1,7 +1,7 @@
 import { isLevelBadge } from './levels';
 import { printedText, type Line, type PageLayout } from './pageLayout';
 import { heightOf, middleX, middleY, overlapY } from './rect';
-import { hasDose } from './wording';
+import { hasDose, kindOfHead } from './wording';
 
 /** Shares of the page's height. */
 const HEADER_ZONE = 0.17;
@@ -16,6 +16,9 @@ const PAGE_NUMBER =
   /^(page\s*)?[-–]?\s*\d{1,3}\s*[-–]?(\s*(of|\/)\s*\d{1,3})?$|\bpage:?\s+\d+(\s+of\s+\d+)?$/i;
 const DATE_STAMP =
   /^(\w+ ){0,2}(effective|revised|revision|reviewed|approved|approval|date|supersedes)\b[^.]{0,24}(:\s*$|\d{2,4}$)/i;
+
+/** A footnote, an age or a weight, or a numbered rule. */
+const CONTENT = /^[*†‡¹²³]|\d\s*(kg|lbs?|years|months)\b|\d:$/i;
 
 const isStampText = (text: string): boolean => DATE_STAMP.test(text) || PAGE_NUMBER.test(text);
 
@@ -82,7 +85,13 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
   const running = new Set<Line>();
   pages.forEach((page, index) => {
     const repeats = ({ line, pattern, offset }: Candidate): boolean => {
-      if (line.marker || hasDose(line.text)) return false;
+      if (line.marker || hasDose(line.text) || CONTENT.test(line.text)) return false;
+      if (
+        Math.abs(offset) > page.height * MARGIN &&
+        kindOfHead(line.text) === 'topic' &&
+        (line.bold || line.text.endsWith(':'))
+      )
+        return false;
       let count = 0;
       for (const other of places.get(pattern)!) {
         if (other.page === index || Math.abs(other.offset - offset) > SAME_PLACE) continue;

@@ -20,8 +20,9 @@ export interface Head extends Rect {
 
 const LONGEST_HEAD = 90;
 const LONGEST_SHADED_HEAD = 170;
+const STRENGTH = /[\d.]+ ?m?c?g ?\/ ?[\d.]* ?ml\b/i;
 const COLUMN_NAME =
-  /^(drugs?|medications?|dos(e|es|age|ing)|routes?|indications?|age|weight|concentration|volume|notes?|comments?|max\w*|size|rate)\b[^\d]{0,16}$/i;
+  /^(\S+ )?(drugs?|medications?|dos(e|es|age|ing)|routes?|indications?|age|weight|concentration|volume|notes?|comments?|max\w*|size|rate)\b[^\d]{0,16}$/i;
 
 export function rowsOf({ cells }: BlockTable): BlockCell[][] {
   const rows: BlockCell[][] = [];
@@ -39,11 +40,12 @@ export const isBoldCell = (cell: BlockCell): boolean =>
 function headText(cell: BlockCell): string | null {
   const text = cell.parts.length <= 3 ? plainTextOf(cell) : null;
   return text &&
+    /[A-Za-z]|\d/.test(text.replace(STRENGTH, '')) &&
     text.length <=
       (cell.fill !== undefined && (isBoldCell(cell) || firstBlockOf(cell.parts[0]!).centred)
         ? LONGEST_SHADED_HEAD
         : LONGEST_HEAD) &&
-    !hasDose(text) &&
+    !hasDose(text.replace(STRENGTH, '')) &&
     !/[a-z]{3}\.$/.test(text.replace(/cont\.$/i, '')) &&
     !/^[^:]+: .*\d/.test(text)
     ? text
@@ -92,8 +94,14 @@ export function isHeadRow(row: BlockCell[], table: BlockTable, opening: boolean)
     const isAcross = widthOf(first) > widthOf(table) * 0.85;
     const isSetOff =
       isBoldCell(first) || isCapitals(texts[0]!) || kinds[0] === 'topic' || needsOrder(texts[0]!);
+    const isCaption =
+      opening &&
+      !!firstBlockOf(first.parts[0]!).centred &&
+      first.parts.length === 1 &&
+      table.cells.length > 6;
     return isAcross
       ? isSetOff ||
+          isCaption ||
           (isShaded(first) && (!!firstBlockOf(first.parts[0]!).centred || (opening && texts[0]!.length < 50)))
       : isSetOff && (opening || isShaded(first));
   }
@@ -102,6 +110,8 @@ export function isHeadRow(row: BlockCell[], table: BlockTable, opening: boolean)
       row.every((cell) => isBoldCell(cell) && isShaded(cell)) &&
       !texts.some((text) => /^[\d\W]+$/.test(text!))
     );
+  if (texts.filter((text) => COLUMN_NAME.test(text!)).length > 1 && !texts.some((text) => /^\d/.test(text!)))
+    return true;
   const isTinted = (cell: BlockCell): boolean =>
     cell.fill !== undefined &&
     !/\d/.test(plainTextOf(cell)!) &&

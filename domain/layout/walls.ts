@@ -71,7 +71,7 @@ function isHighlight(fill: Rect, words: RawWord[]): boolean {
 }
 
 const isBox = (shape: RawShape): boolean =>
-  shape.kind === 'box' && widthOf(shape) >= SMALLEST_BOX && heightOf(shape) >= SMALLEST_BOX / 2;
+  shape.kind === 'box' && Math.max(widthOf(shape), heightOf(shape)) > SMALLEST_BOX;
 
 /** Shaded areas as they look. Word shades a cell, then each line within it again. */
 export function findFills(shapes: RawShape[], words: RawWord[]): Fill[] {

@@ -4,7 +4,7 @@ import { isPopulationLabel } from './population';
 const DOSE = /\d\s*(mg|mcg|µg|gm?|grams?|ml|cc|meq|j|joules|lpm|units?)\b(?!\s*\/\s*dl)/i;
 /** Headings that every monograph has. They stand beside each other, and never under a population or a condition of equal weight. */
 const TOPIC =
-  /^\W*((special|key|clinical|additional|general|other|absolute|relative|adverse|side|expected|important) )*(notes?|pearls?|considerations?|points|(contra-?)?indications?|precautions?|cautions?|warnings?|effects?|reactions?|references?|documentation|definitions?|purpose|policy|procedure|equipment|complications?|classification|mechanism of action|actions?|routes?|dos(e|es|age|ing)|directions?|comments?|information)\s*(:|$)/i;
+  /^\W*((special|key|clinical|additional|general|other|absolute|relative|adverse|side|expected|important) )*(notes?|pearls?|considerations?|points|(contra-?)?indications?|precautions?|cautions?|warnings?|effects?|reactions?|references?|documentation|definitions?|purpose|policy|procedure|equipment|complications?|classification|mechanism of action|actions?|routes?|dos(e|es|age|ing)|directions?|comments?|recognition|presentation|history|differential|background|overview|description|signs( (and|&) |\/)symptoms|information)\s*(:|$)/i;
 const CONDITIONAL =
   /^\W*(if|when|unless|only|after|once|for (?!example)|in (patients?|cases?|the (event|presence|absence))|patients? (with|who|on|[<>≤≥]))\b|^\W*patients? ?[<>≤≥]/i;
 const ORDER =
@@ -24,7 +24,7 @@ export const needsOrder = (text: string): boolean => ORDER.test(text) && !NO_ORD
 export const isCapitals = (text: string): boolean => /[A-Z]{4}/.test(text) && !/[a-z]{2}/.test(text);
 
 export function kindOfHead(text: string): HeadKind {
-  if (isPopulationLabel(text)) return 'population';
+  if (isPopulationLabel(text) && !/^\S+ (weight|age|size|length)$/i.test(text)) return 'population';
   if (levelOfLabel(text)) return 'level';
   return TOPIC.test(text) ? 'topic' : 'other';
 }
@@ -39,7 +39,7 @@ export function conditionIn(text: string, isHeading: boolean): string | null {
     const label =
       (hasDose(whole) ? /^(.{6,}?)(?:: |\. [A-Z])/ : /^(.{6,}?)\. [A-Z]/).exec(whole)?.[1] ?? whole;
     return (
-      /^(.{8,}?)(?:[,:;]| -| –)?\s+(?:then\s+)?(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may)\b/i.exec(
+      /^(.{8,}?)(?:[,:;]| -| –)?\s+(?:then\s+)?(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may|assist|repeat|start|infuse|add)\b/i.exec(
         label,
       )?.[1] ?? label
     );

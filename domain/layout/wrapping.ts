@@ -27,6 +27,9 @@ interface Setting {
 }
 
 const ROUTES = /^(IV|IVP|IO|IM|IN|PO|SL|SQ|ODT)\b(?! (access|line|fluids?)|:)/;
+const AWAITS_FIGURE = /([<>≤≥=]|\b(of|to|than|x|by|at))$/;
+const NUMBER_WORD =
+  /\b(one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|(twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
 const LEFT_OPEN =
   /([,/(&+=<>≤≥×–-]|\b(a|an|the|of|to|in|on|at|by|for|from|with|without|and|or|than|per|via|if|is|are|be|as|not|every|over|may|should|shall|that))$/;
 const CONNECTOR = /^\W*(or|and|and\/or|then|plus)\W*$/i;
@@ -60,12 +63,8 @@ function wraps(opening: SetLine, before: SetLine, next: SetLine, room: Setting, 
     Math.abs(middleX(above) - middleX(line)) < size * 0.4 && Math.abs(above.left - line.left) > 1;
   const indent = line.left - (above.textLeft ?? above.left);
   const underLabel = indent > 0 && above === start && LABELLED.test(above.text) && line.left < above.right;
-  if (
-    !centred &&
-    !underLabel &&
-    (indent > size * 4 || line.left < start.left - size * (start.marker ? 0.5 : 4))
-  )
-    return false;
+  const isAligned =
+    indent <= size * 4 && line.left >= Math.min(start.left, above.left) - size * (start.marker ? 0.5 : 4);
 
   const needed = next.firstWordWidth + size * 0.3;
   const full =
@@ -74,19 +73,34 @@ function wraps(opening: SetLine, before: SetLine, next: SetLine, room: Setting, 
       : above.right + needed > room.edge - 1;
   const spaced = gap > room.leading + size * 0.22;
   const ended = /[.:;!?]["”)]?$/.test(above.text);
+  // A paragraph may come back to the margin after a deep first indent.
+  if (!centred && !underLabel && !isAligned)
+    return indent < 0 && full && !spaced && !ended && startsMidSentence(line.text);
   if (isConnector(line.text) && !(full && startsMidSentence(line.text))) return false;
   if (startsMidSentence(line.text)) return ended ? full && !spaced : full || !spaced;
   if (spaced) return false;
   const sameTag = measure.tagsHoldParagraphs && before.last.tag === next.first.tag;
   if (isLeftOpen(above.text) && (full || sameTag || centred || !/\b(or|and)$/.test(above.text)))
     return !LABELLED.test(line.text) || full;
+  // A heading that names several things, one to a line.
+  if (
+    start.bold &&
+    line.bold &&
+    LABELLED.test(start.text) &&
+    !start.text.endsWith(':') &&
+    !start.marker &&
+    line.left > start.left + size * 2 &&
+    !centred
+  )
+    return true;
   if (ROUTES.test(line.text) && !ended && hasDose(above.text.slice(-12))) return true;
   if (sameTag && (full || (hangs && !ended && !hasDose(line.text)))) return true;
   if (hangs) return full || (!ended && (line.text.startsWith('(') || ROUTES.test(line.text)));
   const isNarrow = room.edge - measure.left < size * 16;
   // In a narrow column every line is nearly full. A drawn cell is read as one thing, and a bare column as a list.
   if (isNarrow && !start.marker && !!above.bold === !!line.bold && !LABELLED.test(line.text)) {
-    if (!measure.bordered) return line.text.startsWith('(');
+    if (!measure.bordered || (/^\d/.test(above.text) && /^\d/.test(line.text)))
+      return line.text.startsWith('(');
     return (
       !ended && !(hasDose(above.text) && hasDose(line.text) && !line.text.startsWith('(')) && !room.isList
     );
@@ -153,9 +167,10 @@ export function markWrapping(lines: SetLine[], measure: Measure): void {
     const isFigure =
       !!line.marker &&
       isNumbering(line.marker) &&
-      !/^\(?[1aAiI]\W/.test(line.marker) &&
       Math.abs(line.left - (opening.line.textLeft ?? opening.line.left)) < 1 &&
-      /([<>≤≥=]|\b(of|to|than|x|by|at))$/.test(before.line.text);
+      (/^\(\d/.test(line.marker)
+        ? NUMBER_WORD.test(before.line.text)
+        : !/^\(?[1aAiI]\W/.test(line.marker) && AWAITS_FIGURE.test(before.line.text));
     if (isFigure) {
       line.text = printedText(line);
       delete line.marker;

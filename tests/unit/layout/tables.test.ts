@@ -93,6 +93,14 @@ describe('columns and bands', () => {
     ]);
   });
 
+  it('does not put level bands under the topic above them', async () => {
+    const { find } = await read((sheet) => {
+      sheet.lines(60, 160, ['# Recognition', '• A tight chest']);
+      sheet.row(WHOLE, sheet.row(WHOLE, 200, [['# EMT']], 0xddeeff), [['• Aspirin 243 mg']]);
+    });
+    expect(find('Aspirin').headings).toEqual(['EMT']);
+  });
+
   it('makes a band that asks for an order a condition', async () => {
     const { find } = await read((sheet) => {
       const y = sheet.row(WHOLE, 200, [['# Base Physician Order Required']], 0xff6666);
@@ -150,6 +158,33 @@ describe('row heads', () => {
       headings: ['Compressions', 'Depth', 'Infant'],
     });
     expect(find('105').population).toBe('adult');
+  });
+
+  it('gives a row the level in its last column', async () => {
+    const { find } = await read((sheet) => {
+      const y = sheet.row(EDGES, 200, [['# Drug'], ['# Dose'], ['# Level']]);
+      sheet.row(EDGES, sheet.row(EDGES, y, [['Aspirin'], ['243 mg PO'], ['EMT']]), [
+        ['Atropine'],
+        ['1 mg IV'],
+        ['Paramedic'],
+      ]);
+    });
+    expect([find('243 mg').level, find('1 mg').level]).toEqual(['EMT', 'Paramedic']);
+  });
+
+  it('gives a dose its weight band, from its row or from the top of a dosing card', async () => {
+    const { find } = await read([
+      (sheet) => {
+        const y = sheet.row(EDGES, 200, [['Child weight'], ['Child age'], ['Ibuprofen 20 mg/mL']]);
+        sheet.row(EDGES, y, [['6-7 kg'], ['6 months'], ['3 mL']]);
+      },
+      (sheet) => {
+        sheet.lines(60, 150, ['# Weight range:        9-11 kg']);
+        sheet.row(HALVES, sheet.row(HALVES, 300, [['# Drug'], ['# Dose']]), [['Adenosine'], ['1 mg']]);
+      },
+    ]);
+    expect(find('3 mL').headings).toEqual(['Ibuprofen 20 mg/mL', '6-7 kg', '6 months']);
+    expect(find('1 mg').conditions).toEqual(['Weight range: 9-11 kg']);
   });
 
   it('reads labels and values across when no lines are drawn', async () => {
