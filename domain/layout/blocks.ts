@@ -2,7 +2,7 @@ import type { Cell, Item, Line, PageLayout, Table } from './pageLayout';
 import type { Rect } from './rect';
 
 /** A line with its wrapped lines: the makings of one passage. */
-export interface Block extends Omit<Line, 'wraps'> {
+export interface Block extends Omit<Line, 'wraps' | 'textLeft'> {
   /** Of its first line, in the page's lines. */
   index: number;
   /** Where its first line starts. */
@@ -30,6 +30,48 @@ export function plainTextOf({ parts }: BlockCell): string | null {
   const blocks = parts.filter(isBlock);
   if (blocks.length < parts.length || blocks.some((block) => block.marker)) return null;
   return blocks.map((block) => block.text).join(' ');
+}
+
+/** Spelled out so that every block has one shape, which keeps the engine's property look-ups fast. */
+function blockOf(line: Line, index: number): Block {
+  const {
+    left,
+    top,
+    right,
+    bottom,
+    text,
+    size,
+    marker,
+    bold,
+    boldLead,
+    underlined,
+    centred,
+    coloured,
+    icon,
+    sideways,
+    doubtful,
+    garbled,
+  } = line;
+  return {
+    index,
+    indent: left,
+    left,
+    top,
+    right,
+    bottom,
+    text,
+    size,
+    marker,
+    bold,
+    boldLead,
+    underlined,
+    centred,
+    coloured,
+    icon,
+    sideways,
+    doubtful,
+    garbled,
+  };
 }
 
 function grow(block: Rect, line: Rect): void {
@@ -61,7 +103,14 @@ export function partsOf(page: PageLayout, running: Set<Line>, items: Item[] = pa
   for (const item of items) {
     if (typeof item !== 'number') {
       const cells = item.cells
-        .map(({ items: inner, ...cell }) => ({ ...cell, parts: partsOf(page, running, inner) }))
+        .map(({ left, top, right, bottom, fill, items: inner }) => ({
+          left,
+          top,
+          right,
+          bottom,
+          fill,
+          parts: partsOf(page, running, inner),
+        }))
         .filter((cell) => cell.parts.length > 0);
       if (cells.length === 1 && item.kind !== 'ruled') parts.push(...cells[0]!.parts);
       else if (cells.length > 0) parts.push({ ...item, cells });
@@ -70,7 +119,7 @@ export function partsOf(page: PageLayout, running: Set<Line>, items: Item[] = pa
     const line = page.lines[item]!;
     if (running.has(line)) open = undefined;
     else if (line.wraps && open) append(open, line);
-    else parts.push((open = { ...line, index: item, indent: line.left }));
+    else parts.push((open = blockOf(line, item)));
   }
   return parts;
 }

@@ -17,6 +17,17 @@ const WALLS_TRIED = 4;
 const CELL_SPACING = 4.5;
 const TALLEST_EMPTY_ROW = 60;
 
+const boxAt = ({ left, top, right, bottom }: Rect, sides: Wall[]): Box => ({
+  left,
+  top,
+  right,
+  bottom,
+  sides,
+  spans: [],
+  boxes: [],
+  fill: undefined,
+});
+
 function enclosure(span: Span, { level, upright }: Walls): Omit<Box, 'spans' | 'boxes'> | null {
   const x = middleX(span);
   const y = middleY(span);
@@ -54,7 +65,7 @@ function enclosure(span: Span, { level, upright }: Walls): Omit<Box, 'spans' | '
 
 /** Puts each span in the smallest box around it, and each box in the smallest box around that. */
 export function nestInBoxes(spans: Span[], walls: Walls, fills: Fill[], sheet: Rect): Box {
-  const page: Box = { ...sheet, sides: [], spans: [], boxes: [] };
+  const page: Box = boxAt(sheet, []);
   const found = new Map<string, Box>();
   for (const span of spans) {
     const around = walls.upright.length > 1 ? enclosure(span, walls) : null;
@@ -63,19 +74,22 @@ export function nestInBoxes(spans: Span[], walls: Walls, fills: Fill[], sheet: R
       continue;
     }
     const key = `${around.left | 0} ${around.top | 0} ${around.right | 0} ${around.bottom | 0}`;
-    const box = found.get(key) ?? { ...around, spans: [], boxes: [] };
+    const box = found.get(key) ?? boxAt(around, around.sides);
     box.spans.push(span);
     found.set(key, box);
   }
   const boxes = [...found.values()].sort((a, b) => areaOf(a) - areaOf(b));
   const topmostFirst = [...fills].reverse();
-  boxes.forEach((box, index) => {
-    const parent = boxes.find((other, at) => at > index && contains(other, box, REACH / 2)) ?? page;
+  for (const box of boxes) {
+    let parent = page;
+    for (let at = boxes.length - 1; areaOf(boxes[at]!) > areaOf(box); at--) {
+      if (contains(boxes[at]!, box, REACH / 2)) parent = boxes[at]!;
+    }
     parent.boxes.push(box);
     box.fill = topmostFirst.find(
       (fill) => holdsMiddleOf(fill, box) && areaOf(fill) > areaOf(box) * 0.6,
     )?.colour;
-  });
+  }
   return page;
 }
 
@@ -89,19 +103,24 @@ function adjoin(a: Box, b: Box): boolean {
 
 /** Boxes that share borders, each group in reading order. */
 export function groupIntoTables(boxes: Box[]): Box[][] {
-  const tables: Box[][] = [];
-  const waiting = new Set(boxes);
-  for (const first of waiting) {
-    const table = [first];
-    waiting.delete(first);
-    for (const cell of table) {
-      for (const other of waiting) {
-        if (!adjoin(cell, other)) continue;
-        table.push(other);
-        waiting.delete(other);
+  const tableOf = new Map<Box, Box[]>();
+  let inReach: Box[] = [];
+  for (const box of [...boxes].sort((a, b) => a.top - b.top)) {
+    inReach = inReach.filter((above) => above.bottom > box.top - TALLEST_EMPTY_ROW);
+    let table = [box];
+    tableOf.set(box, table);
+    for (const other of inReach) {
+      const theirs = tableOf.get(other)!;
+      if (theirs === table || !adjoin(box, other)) continue;
+      for (const cell of table) {
+        theirs.push(cell);
+        tableOf.set(cell, theirs);
       }
+      table = theirs;
     }
-    tables.push(table.sort((a, b) => (Math.abs(a.top - b.top) > REACH ? a.top - b.top : a.left - b.left)));
+    inReach.push(box);
   }
-  return tables;
+  return [...new Set(tableOf.values())].map((table) =>
+    table.sort((a, b) => (Math.abs(a.top - b.top) > REACH ? a.top - b.top : a.left - b.left)),
+  );
 }

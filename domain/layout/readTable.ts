@@ -53,6 +53,8 @@ export class TableReader<Flow> {
   private opening = true;
   private section: number;
   private readonly rowHeads = new Map<BlockCell, string>();
+  /** The cells of the row being read, with those that reach down into it. */
+  private inRow: BlockCell[] = [];
   private readonly wholeRowHeads: BlockCell[] = [];
   private readonly badges: BlockCell[];
   private readonly colourCoded: Set<BlockCell>;
@@ -128,6 +130,7 @@ export class TableReader<Flow> {
   }
 
   private readBodyRow(row: BlockCell[]): void {
+    this.inRow = [...this.inRow.filter((cell) => cell.bottom > row[0]!.top), ...row];
     // The first row on a page is the rest of the last one, unless it has a row head of its own.
     const startsRow = row.some((cell) =>
       this.columns.some((column) => column.rowHead && sameColumn(column, cell)),
@@ -159,7 +162,7 @@ export class TableReader<Flow> {
   }
 
   private readBodyCell(cell: BlockCell, governing: Head[], earlier: Column<Flow>[]): Flow | null {
-    const left = cellsLeftOf(cell, this.table);
+    const left = cellsLeftOf(cell, this.inRow);
     const right = this.wholeRowHeads.filter((other) => other.left > cell.left && spansRowOf(other, cell));
     const scopeFor = (item: number | null): Scope => {
       const carried = earlier

@@ -23,7 +23,7 @@ export const isBadgeLetter = (cell: BlockCell): boolean =>
 export const spansRowOf = (other: BlockCell, cell: BlockCell): boolean =>
   other.top <= cell.top + REACH && other.bottom >= cell.bottom - REACH;
 
-export const cellsLeftOf = (cell: BlockCell, { cells }: BlockTable): BlockCell[] =>
+export const cellsLeftOf = (cell: BlockCell, cells: BlockCell[]): BlockCell[] =>
   cells
     .filter((other) => other.right <= cell.left + REACH && spansRowOf(other, cell))
     .sort((a, b) => a.left - b.left);
