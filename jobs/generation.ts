@@ -86,7 +86,10 @@ export async function generateForImport(
   if (stop === 'cancelled') return outcomeOf(stop, outcome.added);
   const isFinished = !isInterruption(stop) && target >= QUESTIONS_AT_IMPORT;
   if (isFinished) await db.write((tx) => markSpreadFinished(tx, protocolId, level));
-  return outcome;
+  // The level may have changed while the scenarios were being written.
+  if (level === deps.level()) return outcome;
+  const topUp = await generateForImport(deps, protocolId, { ...options, target, scenarios });
+  return outcomeOf(topUp.stop, outcome.added + topUp.added);
 }
 
 async function pursue(

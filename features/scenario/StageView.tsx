@@ -1,6 +1,7 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,9 +10,10 @@ import { AnswerVerdict } from '@/components/ui/AnswerVerdict';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { FillBar } from '@/components/ui/FillBar';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
+import { Row } from '@/components/ui/Row';
 import { SampleWarning } from '@/components/ui/SampleWarning';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { WriterNote } from '@/components/ui/WriterNote';
@@ -31,6 +33,20 @@ interface StageViewProps {
   stage: Stage;
   index: number;
   onNext: () => void;
+}
+
+function Briefing({ icon, title, children }: { icon: LucideIcon; title: string; children: ReactNode }) {
+  return (
+    <View style={styles.briefing}>
+      <Row>
+        <IconTile icon={icon} size={28} />
+        <AppText kind="strong" style={styles.label}>
+          {title}
+        </AppText>
+      </Row>
+      {children}
+    </View>
+  );
 }
 
 export function StageView({ run, protocol, stage, index, onNext }: StageViewProps): ReactElement {
@@ -69,16 +85,16 @@ export function StageView({ run, protocol, stage, index, onNext }: StageViewProp
     >
       <SampleWarning isSample={protocol.isSample} />
       <Panel>
-        <ListRow bare icon={RadioTower} title="Dispatch">
+        <Briefing icon={RadioTower} title="Dispatch">
           <AppText>{dispatch}</AppText>
-        </ListRow>
-        <ListRow bare icon={Activity} title="Vitals and history">
+        </Briefing>
+        <Briefing icon={Activity} title="Vitals and history">
           {[...findings].map((vitals) => (
             <AppText key={vitals} ink={vitals === stage.vitals ? 'text' : 'quiet'}>
               {vitals}
             </AppText>
           ))}
-        </ListRow>
+        </Briefing>
       </Panel>
       <Panel>
         <AppText kind="eyebrow" ink="brandText">
@@ -111,4 +127,8 @@ export function StageView({ run, protocol, stage, index, onNext }: StageViewProp
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: frame.margin, paddingTop: space.md } });
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: frame.margin, paddingTop: space.md },
+  briefing: { gap: space.xs },
+  label: { flexShrink: 1 },
+});

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
@@ -31,6 +31,8 @@ export function FeedbackScreen(): ReactElement {
       subscribe({ formState: { values: true }, callback: ({ values }) => feedbackDraft.setState(values) }),
     [subscribe],
   );
+  const scroll = useRef<ScrollView>(null);
+  const formHeight = useRef(0);
   const submit = useLocalMutation(
     (db, draft: FeedbackDraft) =>
       db.write((tx) => queueFeedback(tx, { ...draft, device: deviceInfo() }, new Date())),
@@ -38,6 +40,8 @@ export function FeedbackScreen(): ReactElement {
       onSuccess() {
         reset(EMPTY_DRAFT);
         Keyboard.dismiss();
+        // On a small screen, the report's status would be out of sight.
+        scroll.current?.scrollTo({ y: formHeight.current, animated: false });
         sendFeedback().catch(console.warn);
       },
     },
@@ -46,6 +50,7 @@ export function FeedbackScreen(): ReactElement {
   return (
     <ScreenFrame
       title="Feedback"
+      scrollRef={scroll}
       subtitle="Report a bug, or tell us what you think"
       foot={
         <ActionButton
@@ -56,7 +61,7 @@ export function FeedbackScreen(): ReactElement {
         />
       }
     >
-      <Panel>
+      <Panel onLayout={({ nativeEvent }) => (formHeight.current = nativeEvent.layout.height)}>
         <Row wrap role="radiogroup" aria-label="Type">
           {feedbackFormSchema.shape.type.options.map((option) => (
             <ToggleChip

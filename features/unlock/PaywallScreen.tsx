@@ -68,15 +68,15 @@ export function PaywallScreen({ reason }: { reason?: Limit }): ReactElement {
         <AppText kind="title" role="heading" aria-level={2}>
           What the unlock includes
         </AppText>
+        {!unlocked && !!price && (
+          <AppText kind="strong" ink="brandText">
+            {price}
+          </AppText>
+        )}
         {INCLUDED.map((benefit) => (
           <ListRow key={benefit.title} bare {...benefit} />
         ))}
       </Panel>
-      {!unlocked && !!price && (
-        <AppText kind="strong" ink="secondary" centred>
-          {price}
-        </AppText>
-      )}
     </ScreenFrame>
   );
 }

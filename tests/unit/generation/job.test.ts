@@ -177,6 +177,16 @@ describe('the provider level', () => {
     expect(await levels()).toEqual(new Set(['EMT', 'Paramedic']));
   });
 
+  it('is topped up when it changes just as the run is ending', async () => {
+    const { deps, db, id, world } = await setUpGeneration(inventedSections(3), (response, request) => {
+      if (request.body.kind === 'scenario') world.level = 'Paramedic';
+      return builtInAnswer(response, request);
+    });
+    world.level = 'EMT';
+    await generateForImport(deps, id);
+    expect(await countQuestions(db, id, 'Paramedic')).toBeGreaterThan(await countQuestions(db, id, 'EMT'));
+  });
+
   it('takes effect in the middle of a run', async () => {
     const { deps, id, server, world } = await setUpGeneration(inventedSections(6));
     server.script.push((...exchange) => {
