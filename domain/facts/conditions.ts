@@ -1,6 +1,7 @@
 import { findBounds } from './bounds';
 import type { FindDrugs } from './drugs';
 import type { Authority } from './fact';
+import { remembered } from './remembered';
 import { blanked, keywords, plain, sentencesOf, squeezed, textOf, withoutBrackets } from './words';
 
 export const VERBS =
@@ -53,9 +54,20 @@ export function authorityIn(text: string): Authority | null {
   return BASE_ORDER.test(text) ? 'base' : null;
 }
 
-export function imperativeAt(text: string): number {
-  return text.search(IMPERATIVE);
+function findImperative(text: string): number {
+  const first = text.search(IMPERATIVE);
+  // In "If the patient refuses transport, give …" the clause runs to its comma.
+  const comma =
+    CLAUSE.test(text) && first > 0 && !/[,;:] ?$/.test(text.slice(0, first))
+      ? /^\w+, /.exec(text.slice(first))
+      : null;
+  return comma && text.slice(first + comma[0].length).search(IMPERATIVE) === 0
+    ? first + comma[0].length
+    : first;
 }
+
+/** Where a line's command starts, or -1. */
+export const imperativeAt = remembered(findImperative);
 
 function tidied(text: string): string {
   return squeezed(text)
@@ -85,7 +97,9 @@ function saysSomething(text: string, findDrugs: FindDrugs): boolean {
 export function trailingConditions(raw: string, findDrugs: FindDrugs): string[] {
   const text = plain(raw);
   // A bracket limits the order only if it opens as a condition does; others explain it.
-  const limiting = text.replace(/\((?!if|when|unless|for|only|with)[^()]*\)/gi, '');
+  const limiting = text
+    .replace(/\((?!if|when|unless|for|only|with)[^()]*(?:\)|$)/gi, '')
+    .replace(/\bpre-(?=[a-z]+(?:sion|ing)\b)/gi, 'before ');
   const found = TRAILING.exec(limiting)?.[0] ?? /\((with [^()]*access)\)/i.exec(text)?.[1] ?? '';
   const clause = tidied(
     found.replace(/^([^(]*)\).*/, '$1').replace(/(\d ?(?:kg|lbs?|years(?: old)?)) I[MVNO]\b.*/, '$1'),

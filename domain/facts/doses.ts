@@ -111,6 +111,7 @@ function isPlainOrder(head: string, own: string, next: string): boolean {
     !conditionMayBeTheRepeats &&
     !conditionMayBeOneRoutes &&
     !conditionMayBeTheNextDrugs &&
+    !/; if\b/i.test(own) &&
     !isDivided &&
     !wanders
   );
@@ -151,7 +152,8 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
     const link =
       mention && mention.end <= figure.quantity.start ? text.slice(mention.end, figure.quantity.start) : '';
     const repeats =
-      REPEAT_CUE.test(head + link) || (index > 0 && doses.at(-1)?.turn === 'repeat' && !mention);
+      REPEAT_CUE.test(shared.head + head + link) ||
+      (index > 0 && doses.at(-1)?.turn === 'repeat' && !mention);
     const [ownLead, ownTrail] = [
       leadingConditions(head.split(REPEAT_CUE)[0] ?? '', findDrugs),
       [...bandsAfter(own), ...trailingConditions(own, findDrugs), ...conditionsAfterGoal(tail, findDrugs)],
@@ -167,7 +169,7 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
     const routes = [
       findRoutes(link + own),
       findRoutes(ownPart(withoutBrackets(text.slice(figure.quantity.start, figure.quantity.end) + tail))),
-      findRoutes(mention ? head.slice(-8) : head),
+      findRoutes(mention ? head.slice(-12) : head),
     ].find((found) => found.length);
     const fallback = repeats || !mention ? previous?.routes : undefined;
     const labelled = withLabel(withLabel(inherited, shared.head), head + link + own);
@@ -227,8 +229,19 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
       /\d ?%/.test(link + own) &&
       !dose.forms.length &&
       !FLUIDS.includes(subject);
-    if ((!mention && !hasRouteOrNeedsNone) || losesStrength) dose.sure = false;
+    if (
+      (!mention && !hasRouteOrNeedsNone) ||
+      losesStrength ||
+      dose.forms.filter((form) => /^\d/.test(form)).length > 1
+    )
+      dose.sure = false;
     doses.push(dose);
   }
-  return doses;
+  // A remark about one dose of a sentence is a remark about them all.
+  const isRemark =
+    /^\W*(?:warning|note|caution)/i.test(text) ||
+    NARRATIVE.test(
+      shared.tail.split(/\b(?:if|when|who|that|as long as|for|after|unless|while)\b|\(/i)[0] ?? '',
+    );
+  return isRemark ? doses.map((dose) => ({ ...dose, sure: false })) : doses;
 }

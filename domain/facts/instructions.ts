@@ -12,6 +12,7 @@ import {
   keywords,
   plain,
   sentencesOf,
+  sharesKeyword,
   squeezed,
   textOf,
   withoutBrackets,
@@ -127,7 +128,7 @@ function figures(line: Line, taken: Statement[], outline: Outline): Statement[] 
       !!line.common.list &&
       !!line.common.subject &&
       wordCount(line.text) <= 20 &&
-      (isThreshold || line.common.list === 'contraindication');
+      ((isThreshold && !line.instructs) || line.common.list === 'contraindication');
     const isCriterion =
       (isThreshold || !!amount.sign) &&
       CRITERIA.test(line.common.scope.conditions[0] ?? '') &&
@@ -138,10 +139,10 @@ function figures(line: Line, taken: Statement[], outline: Outline): Statement[] 
         isCriterion ||
         (line.instructs &&
           !line.common.list &&
-          keywords(line.text).length >= 4 &&
+          keywords(line.text).length >= 3 &&
           !/^[<>≤≥\d]/.test(line.text))) &&
       (!isPolicy || /\bpatients?\b/i.test(line.text) || isThreshold) &&
-      !/^\s?[/-]\s?\d|^ ?\+ ?\(?\d/.test(line.text.slice(amount.end)) &&
+      !/^\s?[/-]\s?[<>≤≥]?\d|^ ?\+ ?\(?\d/.test(line.text.slice(amount.end)) &&
       !/^\d+-[a-z]/i.test(textOf(line.text, amount)) &&
       !(isCriterion && measure === 'age' && /criteria|^\W*\d/i.test(line.text)) &&
       !/\be\.?g\b[^)]*$/i.test(line.text.slice(0, amount.start)) &&
@@ -163,10 +164,11 @@ function terms(line: Line): Statement[] {
       found.filter(({ set }) => set === term.set).length === 1 &&
       (hasCase || (term.set !== 'therapy' && keywords(line.text).length >= 4)) &&
       keywords(line.text.replace(match[0], '')).length >= 2 &&
+      sharesKeyword(term.name, match[0]) &&
       wordCount(line.text.slice(imperativeAt(line.text), match.index)) <= (term.set === 'therapy' ? 3 : 10) &&
       !/\([^)]*$/.test(line.text.slice(0, match.index)) &&
       !CROSS_REFERENCE.test(line.text) &&
-      !/\bor\b|\//i.test(line.text.slice(Math.max(0, match.index - 30), match.index + match[0].length + 16));
+      !/ or |\//i.test(line.text.slice(Math.max(0, match.index - 30), match.index + match[0].length + 16));
     return [{ ...line.common, kind: 'term', span, answer: term.name, sure }];
   });
 }
@@ -190,9 +192,10 @@ function directive(line: Line, outline: Outline): Statement[] {
   const hasCase = isClause(head) || /^for /i.test(head);
   if (verb < 0 || (head && !hasCase) || (!ban && !hasCase)) return [];
   const sure =
-    wordCount(action) >= 3 &&
+    wordCount(action) >= (ban ? 4 : 3) &&
     wordCount(action) <= 14 &&
     wordCount(head) <= 14 &&
+    !/, (?!.*\b(?:or|and)\b)|\bsuccess|\bstill\b/i.test(head) &&
     imperativeAt(action.replace(/^(?:do not |never )?\S+/i, '').replace(/ and \S+/g, '')) < 0 &&
     !/\b(?:await|wait|ensure|if)\b/i.test(action) &&
     (!!ban || /,\s*(?:then )?$/i.test(text.slice(0, verb))) &&

@@ -1,6 +1,7 @@
 import type { PageLevel } from '@/domain/protocol/level';
 
 import { tierOf } from './audience';
+import { findBounds, isBand } from './bounds';
 import type { ContextPassage, SectionContext } from './context';
 import { contradictionIn } from './contradictions';
 import { sameDrug } from './drugs';
@@ -8,6 +9,7 @@ import { IMPORTANCE, type Fact, type Statement } from './fact';
 import { findInstructions } from './instructions';
 import { findListed } from './lists';
 import { findOrders } from './orders';
+import { dimensionOf, inBaseUnits } from './quantity';
 import { findRoutes } from './routes';
 import { outlineOf, type Outline, type Placed } from './scope';
 import { isSpeakable } from './speakable';
@@ -87,6 +89,30 @@ function isClear(fact: Statement, { context, findDrugs }: Outline): boolean {
   return !isBeyondLevel && (!isCatalogue(context.title) || conditions.length > 0);
 }
 
+/** One injected dose for children of every size, in a reference table or far below its own maximum, may be a misprint of mg/kg. */
+function mayHaveLostItsKilogram(dose: Statement, orders: Statement[], { title }: SectionContext): boolean {
+  const { amount, scope, routes } = dose;
+  if (
+    dose.kind !== 'dose' ||
+    !amount ||
+    amount.per ||
+    dimensionOf(amount) !== 'mass' ||
+    scope.population !== 'pediatric'
+  )
+    return false;
+  if (
+    scope.conditions.flatMap(findBounds).some(isBand) ||
+    !routes.some((route) => route === 'IV' || route === 'IM')
+  )
+    return false;
+  const isFarAbove = (cap: Statement): boolean =>
+    cap.kind === 'max' &&
+    cap.order === dose &&
+    !!cap.amount &&
+    inBaseUnits(cap.amount)[0] >= 20 * inBaseUnits(amount)[1];
+  return isCatalogue(title) || orders.some(isFarAbove);
+}
+
 function read(context: SectionContext): SectionFacts {
   const outline = outlineOf(context);
   const orders = findOrders(outline);
@@ -109,7 +135,11 @@ function read(context: SectionContext): SectionFacts {
       passageOrdinal: statement.passage.ordinal,
       level: statement.scope.level ?? levelElsewhere(statement, orders, outline),
       importance: IMPORTANCE[statement.kind],
-      sure: statement.sure && !unusable.has(statement.passage) && isClear(statement, outline),
+      sure:
+        statement.sure &&
+        !unusable.has(statement.passage) &&
+        isClear(statement, outline) &&
+        !mayHaveLostItsKilogram(statement.order ?? statement, orders, context),
     }));
   const text = [
     context.title,

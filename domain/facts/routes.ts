@@ -31,7 +31,7 @@ export const ROUTE_NAMES: Record<Route, string> = {
 /** The routes by which a text gives something. "No IV access" names none. */
 export function findRoutes(raw: string): Route[] {
   const text = plain(raw).replace(
-    /\b(?:no|an|without|start|establish|obtain) (?:IV|IO)(?: ?(?:\/|or) ?IO)?\b(?! dose)|\b(?:IV|IO)(?: ?(?:\/|or) ?IO)? (?:access|line|site|is|can|cannot|not|unavailable|available)\b|oral glucose/gi,
+    /\b(?:no|an|without|start|establish|obtain|prior to|before|after|until|if|once) (?:IV|IO)(?: ?(?:\/|or) ?IO)?\b(?! dose)|\b(?:IV|IO)(?: ?(?:\/|or) ?IO)? (?:access|start|line|site|is|can|cannot|not|unavailable|available)\b|oral glucose/gi,
     '',
   );
   return (Object.keys(ROUTES) as Route[]).filter((route) => ROUTES[route].some((name) => name.test(text)));

@@ -4,8 +4,9 @@ import type { ContextPassage, SectionContext } from './context';
 import { drugFinder, namesIn, type FindDrugs } from './drugs';
 import type { Scope } from './fact';
 import { findQuantities, isDose } from './quantity';
+import { remembered } from './remembered';
 import { protocolName } from './title';
-import { coverage, keywords, plain, squeezed } from './words';
+import { coverage, keywords, plain, sentencesOf, squeezed, textOf } from './words';
 
 /** A passage with all that stands over it. */
 export interface Placed {
@@ -25,6 +26,10 @@ export interface Outline {
 }
 
 const FORBIDS_WHAT_FOLLOWS = /\b(?:do not|never|avoid|withhold)\b[^.]*:\s*$/i;
+/** What stands under "Maintain SBP > 90" applies only while the goal is missed. */
+const SETS_A_GOAL = /^(?:maintain|keep)\b.*\d/i;
+/** A footnote holds only for the line that points to it. */
+const FOOTNOTE = /^(?:[†‡§¹²³⁴-⁹]|\*[^*]*$)/;
 /** A line that opens so is the end of the one before it, whose case it limits. */
 const CUT_OFF = /^(?:if|when|unless|for|prior|before|after|only|in|with|to|and|as long)\b/;
 
@@ -32,6 +37,7 @@ const CUT_OFF = /^(?:if|when|unless|for|prior|before|after|only|in|with|to|and|a
 const BREAKS_OFF = /\b(?:max|maximum|exceed|every|than|of|to|if|for|with|the|a)$/;
 
 export function withConditions(scope: Scope, conditions: string[]): Scope {
+  if (!conditions.length) return scope;
   const all = [...scope.conditions, ...conditions];
   const words = all.map((condition) => [
     ...keywords(condition),
@@ -90,20 +96,24 @@ function drugAbove(texts: string[], findDrugs: FindDrugs): string | null {
   return nearest?.length === 1 ? (nearest[0] ?? null) : null;
 }
 
+/** "If A, do this. If B, give:" leaves it open whether A still holds below. */
+function setsTwoCases({ text }: ContextPassage): boolean {
+  return sentencesOf(text).filter((sentence) => isClause(textOf(text, sentence))).length > 1;
+}
+
 function scopeOf(
   passage: ContextPassage,
   leads: ContextPassage[],
   title: string,
   findDrugs: FindDrugs,
+  conditionsOf: (lead: string) => string[],
 ): Scope {
   const over = [...passage.headings, ...leads.map((lead) => lead.text), ...passage.conditions];
-  const stated = [...passage.headings, ...passage.conditions].flatMap((text) =>
-    conditionsOfLead(text, findDrugs),
-  );
+  const stated = [...passage.headings, ...passage.conditions].flatMap((text) => conditionsOf(text));
   const nested = leads.flatMap(({ text }) => {
     const dose = findQuantities(text).find(isDose);
     const end = dose ? Math.min(dose.start, findDrugs(text).at(-1)?.start ?? dose.start) : text.length;
-    return conditionsOfLead(text.slice(0, end), findDrugs);
+    return conditionsOf(text.slice(0, end));
   });
   // A running header holds the title among other words.
   const isTitle = (text: string): boolean =>
@@ -116,7 +126,11 @@ function scopeOf(
     level: passage.level,
     conditions: [],
     authority: over.map(authorityIn).filter(Boolean).pop() ?? null,
-    murky: (passage.parent !== null && !leads.length) || over.some((text) => FORBIDS_WHAT_FOLLOWS.test(text)),
+    murky:
+      (passage.parent !== null && !leads.length) ||
+      FOOTNOTE.test(passage.text) ||
+      leads.some(setsTwoCases) ||
+      over.some((text) => FORBIDS_WHAT_FOLLOWS.test(text) || SETS_A_GOAL.test(text)),
   };
   const labelled = leads.reduce((scope, lead) => withLabel(scope, lead.text), base);
   return withConditions(
@@ -142,13 +156,15 @@ function afterthoughts(passage: ContextPassage, following: ContextPassage[]): st
 
 export function outlineOf(context: SectionContext): Outline {
   const findDrugs = drugFinder(context);
+  const title = protocolName(context.title);
+  const conditionsOf = remembered((lead) => conditionsOfLead(lead, findDrugs));
   const allLeads = leadsOf(context.passages);
   const placed = context.passages.map((passage, index): Placed => {
     const next = context.passages[index + 1];
     const isCut =
       !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
     const scope = withConditions(
-      scopeOf(passage, allLeads.get(passage) ?? [], protocolName(context.title), findDrugs),
+      scopeOf(passage, allLeads.get(passage) ?? [], title, findDrugs, conditionsOf),
       afterthoughts(passage, context.passages.slice(index + 1, index + 8)),
     );
     const leads = allLeads.get(passage) ?? [];

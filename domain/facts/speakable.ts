@@ -14,7 +14,7 @@ const DANGLING =
 const [MOST_CONDITIONS, LONGEST_CONDITION, MOST_WORDS] = [4, 20, 30];
 
 export function isOnlyFigures(condition: string): boolean {
-  const rest = withoutReadings(condition).replace(/pediatrics?|adults?|child\w*/gi, '');
+  const rest = withoutReadings(condition).replace(/as long as|pediatrics?|adults?|child\w*/gi, '');
   return findBounds(condition).length > 0 && !keywords(rest).length;
 }
 

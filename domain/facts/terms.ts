@@ -72,7 +72,7 @@ const SETS = {
     ['vagal maneuvers', '(?:vagal|valsalva)(?: maneuvers?)?'],
     ['needle decompression', '(?:needle|chest|pleural) (?:decompression|thoracostomy)'],
     ['gastric decompression', 'gastric decompression'],
-    ['cricothyrotomy', 'cricothyro\\w+'],
+    ['cricothyrotomy', 'cricothyro(?:ido)?tomy'],
     ['CPAP', 'CPAP'],
     ['cooling measures', '(?:active |aggressive )?cooling(?: measures)?'],
     ['warming measures', '(?:active )?(?:re)?warming(?: measures)?'],

@@ -20,7 +20,7 @@ export function plain(text: string): string {
 }
 
 export function squeezed(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 export function wordCount(text: string): number {
@@ -93,7 +93,7 @@ export function isNegated(text: string): boolean {
   return NEGATION.test(plain(text).replace(/\b(?:not|never) (?:to )?exceed|\bno (?:more|less) than/gi, ''));
 }
 
-export function sentencesOf(text: string): Span[] {
+function readSentences(text: string): readonly Span[] {
   const spans: Span[] = [];
   let start = 0;
   const close = (end: number): void => {
@@ -110,6 +110,8 @@ export function sentencesOf(text: string): Span[] {
   close(text.length);
   return spans;
 }
+
+export const sentencesOf = remembered(readSentences);
 
 export function textOf(text: string, span: Span): string {
   return text.slice(span.start, span.end);

@@ -66,6 +66,7 @@ const FULLER: [RegExp, string][] = [
   [/^if no (?!.*\b(?:is|are|can|has|available|present|noted|occurs)\b(?<!patient is))/i, 'if there is no '],
   [/(\d)(kg|mmHg|bpm|mg\/dl)\b/gi, '$1 $2'],
   [/mmhg/gi, 'mmHg'],
+  [/^if (?=(?:less than|greater than|below|above|[<>≤≥]) \d+ mg\/dl)/i, 'if blood glucose is '],
   [/mg\/dl/gi, 'mg/dL'],
   [
     /(?<!\bwith (?:\w+ )?|\([^)]*)\b(SBP|B\/?P|HR|RR|SpO2|EtCO2|GCS|B[GS]|rate|pulse|pressure|glucose|temperature|age) (?=[<>≤≥]|(?:less|greater) than)/gi,

@@ -35,6 +35,11 @@ describe('orders', () => {
     ['Midazolam 3 mg IV or 7 mg IM', ['dose, midazolam, 3 mg, IV', 'dose, midazolam, 7 mg, IM']],
     ['Give 3% saline 200 mL IV', ['dose, hypertonic saline, 200 mL, IV']],
     ['Give Brontazine 14 mg IM', ['dose, brontazine, 14 mg, IM']],
+    ['Midazolam 9 mg IM prior to IV start', ['dose, midazolam, 9 mg, IM, prior to IV start']],
+    [
+      'If the patient declines transport, give naloxone 3 mg IM',
+      ['dose, naloxone, 3 mg, IM, If the patient declines transport'],
+    ],
     ['Aspirin 243 mg PO, HOLD if already taken', ['dose, aspirin, 243 mg, PO']],
     [
       'If unable to start an IV, give glucagon 2 mg IM',
@@ -54,6 +59,16 @@ describe('orders', () => {
 
   test.each<[string, Lines]>([
     ['mixing instructions', ['Add epinephrine 1 mL to 9 mL of saline']],
+    ['a remark', ['A dose of fentanyl 75 mcg IV is enough for most people.']],
+    ['a footnote', ['† Atropine 2 mg IV']],
+    [
+      'what stands under two cases',
+      ['If trapped, apply a band. If the ECG is wide:', '  Calcium chloride 2 g IV'],
+    ],
+    [
+      'a likely misprint of mg/kg',
+      under({ population: 'pediatric' }, 'Morphine 0.1 mg IV to a maximum of 4 mg'),
+    ],
     ['a prohibition', ['Do not give adenosine 18 mg IV']],
     ['a condition that may be the repeat’s', ['Give adenosine 9 mg IV if no change repeat adenosine once']],
     ['a condition that may be one route’s', ['Diphenhydramine 40 mg IV or IM if the line fails']],

@@ -117,7 +117,7 @@ describe('scenarios', () => {
     expect(checkScenario(scenario, SECTIONS.chestPain)).toMatchObject({
       ok: true,
       settled: true,
-      scenario: { level: 'EMT' },
+      scenario: { level: 'Paramedic' },
     });
   });
 
@@ -133,7 +133,7 @@ describe('scenarios', () => {
 
   test.each([
     ['a contraindicated pulse', (text: string) => text.replace(/HR \d+/g, 'HR 42')],
-    ['a pressure under the threshold', (text: string) => text.replace(/BP \d+/g, 'BP 104')],
+    ['a pressure under the threshold', (text: string) => text.replace(/BP \d+/g, 'BP 90')],
     ['a child', (text: string) => text.replace(/\d+-year-old \w+/, '7-year-old child')],
     [
       'a wrong key',
