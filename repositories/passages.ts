@@ -53,6 +53,8 @@ export async function listProtocolPassages(db: SqlReader, protocolId: string): P
 
 export interface SearchHit extends StoredPassage {
   sectionTitle: string | null;
+  /** The bullet that it is nested under, which often holds its condition. */
+  parentText: string | null;
 }
 
 /**
@@ -70,13 +72,21 @@ export async function searchPassages(
     words.map((_, index) => `(instr(lower(${text}), lower(?${index + 3})) > 0)`);
   const inText = within('text').join(' + ');
   const surroundings = `text || ' ' || coalesce(title, '') || json_extract(context, '$.headings', '$.population')`;
-  const rows = await db.all<PassageRow & { title: string | null }>(
-    `SELECT passage.*, title FROM passage LEFT JOIN section ON section.id = sectionId
+  const rows = await db.all<PassageRow & { title: string | null; parentText: string | null }>(
+    `SELECT passage.*, title, (
+       SELECT above.text FROM passage above
+       WHERE above.protocolId = ?1 AND above.ordinal = json_extract(passage.context, '$.parent')) AS parentText
+     FROM passage LEFT JOIN section ON section.id = sectionId
      WHERE passage.protocolId = ?1 AND ${inText} > 0 AND ${within(surroundings).join(' AND ')}
      ORDER BY sectionId IS NULL, ${inText} DESC, ordinal LIMIT ?2`,
     [protocolId, limit, ...words],
   );
-  return rows.map((row) => ({ ...passageFromRow(row), sectionId: row.sectionId, sectionTitle: row.title }));
+  return rows.map((row) => ({
+    ...passageFromRow(row),
+    sectionId: row.sectionId,
+    sectionTitle: row.title,
+    parentText: row.parentText,
+  }));
 }
 
 export async function listPagePassages(db: SqlReader, protocolId: string, page: number): Promise<Passage[]> {

@@ -26,8 +26,9 @@ export const IMPORT_MESSAGES = {
 
 export type ImportProblem = keyof typeof IMPORT_MESSAGES;
 
-/** How SQLite, browsers, Android and iOS each say it. */
-const DISK_FULL = /disk is full|SQLITE_FULL|quota|ENOSPC|no space left|enough space|out of space/i;
+/** How SQLite, browsers, Android and iOS each say it. In a browser, SQLite sees only a failed write. */
+const DISK_FULL =
+  /disk is full|disk I\/O error|SQLITE_FULL|quota|ENOSPC|no space left|enough space|out of space/i;
 
 export function describeTrouble(error: unknown): string {
   if (DISK_FULL.test(String(error))) return IMPORT_MESSAGES['disk-full'];

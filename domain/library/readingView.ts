@@ -42,7 +42,7 @@ export function layOutForReading(passages: readonly Passage[]): ReadingPage[] {
   const restated = new Set(
     passages.flatMap((p) => (p.isHeading ? [] : p.headings.map((h) => `${p.page} ${h}`))),
   );
-  const depths = new Map<number | null, number>();
+  const lineages = new Map<number | null, Passage[]>();
   const pages: ReadingPage[] = [];
   let lastScope = '';
   let lastWarning: string | null = null;
@@ -53,9 +53,15 @@ export function layOutForReading(passages: readonly Passage[]): ReadingPage[] {
       pages.push({ page, lines: [] });
       [lastScope, lastWarning] = ['', null];
     }
-    const depth = Math.min(MAX_DEPTH, (depths.get(passage.parent) ?? -1) + 1);
-    depths.set(ordinal, depth);
-    const scope = isHeading ? '' : scopeOf(passage);
+    const above = lineages.get(passage.parent) ?? [];
+    lineages.set(ordinal, [...above, passage]);
+    const depth = Math.min(MAX_DEPTH, above.length);
+    // A condition that the line, or a bullet above it, already states is not said twice.
+    const inView = [...above, passage].filter((line) => line.page === page);
+    const conditions = passage.conditions.filter(
+      (words) => !inView.some((line) => line.text.includes(words)),
+    );
+    const scope = isHeading ? '' : scopeOf({ ...passage, conditions });
     const opensRun = !isHeading && scope !== lastScope;
     const warning = warningOf(passage);
     const warns =

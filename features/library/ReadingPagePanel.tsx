@@ -46,7 +46,7 @@ function Line({ line, isSought, onLayout }: LineProps): ReactElement {
       <View style={[styles.line, indent, isSought && styles.sought]}>
         {!line.isHeading && (
           <AppText aria-hidden ink="quiet" style={styles.bullet}>
-            {line.depth === 0 ? '•' : '–'}
+            {line.depth === 0 ? '•' : '◦'}
           </AppText>
         )}
         <AppText selectable kind={line.isHeading ? 'strong' : 'body'} style={styles.text}>

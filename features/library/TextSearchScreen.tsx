@@ -54,6 +54,11 @@ function Hit({
           {scope}
         </AppText>
       )}
+      {!!hit.parentText && (
+        <AppText kind="detail" ink="secondary" numberOfLines={2}>
+          Under: {hit.parentText}
+        </AppText>
+      )}
       <MarkedText ink="secondary" numberOfLines={4} runs={fromFirstMark(markWords(hit.text, words))} />
       {!!warning && (
         <AppText kind="small" ink="caution">

@@ -48,7 +48,10 @@ export async function recordStop(
   const failed = problem !== null && !PASSING_PROBLEMS.includes(problem);
   try {
     const isRecorded = await db.write(async (tx) => {
-      if ((await getProtocol(tx, protocolId))?.status !== 'Processing') return false;
+      const protocol = await getProtocol(tx, protocolId);
+      // An edition is not yet in use, whatever its questions, until it has taken the old one's place.
+      const isWaitingEdition = protocol?.status === 'Ready' && protocol.replacesId !== null;
+      if (protocol?.status !== 'Processing' && !isWaitingEdition) return false;
       // So that Retry reads the file afresh.
       if (failed) await clearReadPages(tx, protocolId);
       await setProtocolStatus(tx, protocolId, failed ? 'Failed' : 'Draft', message, clock.now());

@@ -75,11 +75,11 @@ export async function replaceEdition(deps: ImportDeps, run: ImportRun): Promise<
     const isReady = (await getProtocol(db, protocolId))?.status === 'Ready';
     return isReady && replaceEdition(deps, { ...run, replacesAnyway: true });
   }
-  // Once Ready it cannot go back to Draft, so a cancel comes too late.
-  if (signal.aborted && (await getProtocol(db, protocolId))?.status !== 'Ready') return false;
 
   await generation.stop(previousId);
   const previous = await db.write(async (tx) => {
+    // Asked at the last moment: the user may be deleting the new edition, and must then keep the old.
+    if (signal.aborted) throw new ImportStop('cancelled');
     const stillThere = await getProtocol(tx, previousId);
     if (stillThere) await applyEdition(tx, plan, deps.clock.now());
     return stillThere;

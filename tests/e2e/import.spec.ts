@@ -100,6 +100,34 @@ test('a lost connection leaves a Draft to read, and Continue finishes it', async
   await expect(shown(page, /^Ready$/)).toBeVisible();
 });
 
+test('a full disk is named at the copy and after it, and loses nothing', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const browser = await context.newCDPSession(page);
+  const origin = backend.url;
+  const leaveRoom = async (bytes: number) => {
+    const { usage } = await browser.send('Storage.getUsageAndQuota', { origin });
+    await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + bytes });
+  };
+  const pdf = await pdfOfPages(120);
+  await page.goto('/import');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await leaveRoom(1000);
+  await pickFile(page, pdf);
+  await expect(shown(page, IMPORT_MESSAGES['disk-full'])).toBeVisible();
+  expect(await storedFiles(page)).toEqual([]);
+
+  await leaveRoom(pdf.length + 150_000);
+  await pickFile(page, pdf, { button: 'Choose another file' });
+  await expect(shown(page, 'Saved as a Draft')).toBeVisible({ timeout: 120_000 });
+  await expect(shown(page, IMPORT_MESSAGES['disk-full'])).toBeVisible();
+  await browser.send('Storage.overrideQuotaForOrigin', { origin });
+  await button(page, 'Continue').click();
+  await expect(shown(page, 'Ready to study')).toBeVisible({ timeout: 120_000 });
+});
+
 test('skipped chunks are reported, and Retry writes them', async ({ page, context }) => {
   await context.route('**/generate', (route) => route.fulfill({ status: 500 }), { times: 2 });
   await importPdf(page, await pdfOfPages(6));

@@ -122,6 +122,23 @@ describe('the old edition', () => {
     expect(await strays()).toEqual([]);
   });
 
+  it('survives when the new one is deleted at the instant that it becomes Ready', async () => {
+    const { db, importer, oldId, questions, strays } = await studied();
+    const { id, done } = importer.begin(scriptedFile({ sections: withDosesRaised(4) }), {
+      replacesId: oldId,
+    });
+    let removal: Promise<void> | undefined;
+    db.onWrite(async () => {
+      if (await db.first(`SELECT 1 FROM protocol WHERE id = ? AND status = 'Ready'`, [id])) {
+        removal ??= importer.remove(id);
+      }
+    });
+    await done;
+    await removal;
+    expect(await listProtocols(db)).toMatchObject([{ id: oldId, status: 'Ready' }]);
+    expect([await listQuestions(db, oldId), await strays()]).toEqual([questions, []]);
+  });
+
   it('gives way offline when enough is kept, and the changes are asked once the connection returns', async () => {
     const { db, run, importer, world, oldId } = await studied();
     world.online = false;

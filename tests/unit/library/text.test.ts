@@ -73,7 +73,7 @@ const ALLERGY: SeedSection = {
   passages: [
     { text: 'Adult', isHeading: true },
     { text: 'Epinephrine 0.5 mg IM', headings: ['Adult'], population: 'adult' },
-    { text: 'Repeat once', headings: ['Adult'], population: 'adult', parent: 1 },
+    { text: 'Repeat once', headings: ['Adult'], population: 'adult', parent: 1, conditions: ['once'] },
     { text: 'Epinephrine 0.15 mg IM', population: 'pediatric', level: 'EMT', doubts: ['number'] },
     { text: 'Keep saturation at 94%' },
   ],
@@ -100,6 +100,9 @@ it('searches text together with its headings and title, in one protocol', async 
   expect(await found('EPINEPH')).toEqual([1, 3]);
   expect(await found('pediatric epinephrine')).toEqual([3]);
   expect(await found('allergy repeat')).toEqual([2]);
+  expect(await searchPassages(db, protocol.id, ['repeat'], 1)).toMatchObject([
+    { sectionTitle: 'Allergy', parentText: 'Epinephrine 0.5 mg IM' },
+  ]);
   expect(await found('%')).toEqual([4]);
   expect(await found(`' OR 1=1 --`)).toEqual([]);
 });
