@@ -20,7 +20,7 @@ test('a quiz survives double taps, a reload, a visit to the source and leaving',
   await expect(choices(page)).toHaveText(shown, { useInnerText: true });
   await page.getByRole('button', { name: /^Source p\. \d+$/ }).click();
   await expect(page).toHaveURL(/viewer/);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Next question' }).dblclick();
   await expect(page.getByRole('heading', { name: 'Question 2 of 10' })).toBeVisible();
   const second = await currentStem(page);

@@ -159,7 +159,7 @@ test('after 30 days of study with no connection, every figure on Progress equals
   await page.goto('/');
   await page.getByRole('button', { name: 'Progress' }).click();
   await expect(page.getByText('Answer questions to see progress.')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await context.setOffline(true);
 
   const seen = await studyForAMonth(page, async (day, soFar) => {

@@ -8,6 +8,7 @@ import { answerQuestion, choices, currentStem, goOn, startTodaysQuiz } from './q
 export interface Seen {
   day: number;
   section: string;
+  /** With its right answer, since two questions on one list may share a stem. */
   stem: string;
   correct: boolean;
   flagged: boolean;
@@ -48,7 +49,7 @@ export async function studyForAMonth(page: Page, afterEachDay: (day: number, see
     );
     const section = (await page.getByRole('figure').innerText()).split(/\n| › /)[0]!;
     remembered.set(stem, { section, rightAnswer });
-    seen.push({ day, section, stem, correct, flagged: false });
+    seen.push({ day, section, stem: `${stem} ${rightAnswer}`, correct, flagged: false });
   }
 
   for (let day = 0; day < 30; day++) {
@@ -58,7 +59,7 @@ export async function studyForAMonth(page: Page, afterEachDay: (day: number, see
 
     if (day === SHORT_DAY) {
       for (let given = 0; given < 4; given++) await answer(day).then(() => goOn(page));
-      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
     } else if (!DAYS_OFF.includes(day)) {
       do {
         await answer(day);
