@@ -6,6 +6,7 @@ import { openExpoDriver } from '@/services/database/expoDriver';
 import { prepareOfflineStart } from '@/services/offline/offlineStart';
 import { claimStorage } from '@/services/storageClaim';
 import { setDatabase } from '@/stores/database';
+import { loadEntitlement } from '@/stores/entitlement';
 import { loadPreferences } from '@/stores/preferences';
 
 import { createLocalQueryClient } from './queryClient';
@@ -24,6 +25,7 @@ async function start(report: (startUp: StartUp) => void): Promise<void> {
     prepareOfflineStart(),
   ]);
   setDatabase(db);
+  await loadEntitlement();
   report({ stage: 'ready', queryClient: createLocalQueryClient(db) });
 }
 
