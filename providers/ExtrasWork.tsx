@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { isOnline, onOnlineChange } from '@/services/network';
-import { loadEntitlement, verifyEntitlement } from '@/stores/entitlement';
+import { verifyEntitlement } from '@/stores/entitlement';
 import { sendFeedback } from '@/stores/feedbackWork';
 import { resumeSpreads } from '@/stores/generationWork';
 import { useStudyLevel } from '@/stores/preferences';
@@ -15,7 +15,6 @@ async function catchUp(): Promise<void> {
 /** Catches up at start, on returning to the app, when the connection is back, and when the level changes. */
 export function ExtrasWork(): null {
   const level = useStudyLevel();
-  useEffect(() => void loadEntitlement(), []);
   useEffect(() => void catchUp(), [level]);
   useEffect(() => {
     const stopWatchingNetwork = onOnlineChange((online) => online && void catchUp());
