@@ -55,7 +55,10 @@ export function readStem(raw: string, { context, findDrugs }: SectionFacts): Ste
   const titled = cloze ? text.replace(`"${cloze}"`, '') : text;
   const title = escaped(squeezed(plain(protocolName(context.title))));
   const story = squeezed(titled.replace(new RegExp(`${title}(?= (?:protocol|procedure|policy))`, 'i'), ''));
-  const readings = findReadings(story);
+  // "Not under 13 kg" gives no figure for the patient.
+  const readings = findReadings(story).filter(
+    ({ quantity }) => !/\bnot\b[^,.;]{0,16}$/i.test(story.slice(0, quantity.start).replace(/\band\b/g, ',')),
+  );
   const ask = askOf(story);
   return {
     text,

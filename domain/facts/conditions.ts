@@ -1,4 +1,4 @@
-import { findBounds } from './bounds';
+import { findBounds, rangeOf, type Reading } from './bounds';
 import type { FindDrugs } from './drugs';
 import type { Authority } from './fact';
 import { remembered } from './remembered';
@@ -12,7 +12,7 @@ export const VERBS =
   withhold|hold|avoid|attempt|secure|confirm|set|increase|decrease|reduce|move|protect|support|determine|
   evaluate|identify|defibrillate|deliver|make|call|open|clamp|cut|wrap|pack|rinse|adjust|select|advance|locate|
   inflate|auscultate|connect|turn|press|limit|allow|encourage|instruct|explain|stabilize|leave|resume|pause|
-  switch|activate|rotate|minimize|transmit|clean|cleanse|prep|measure|lubricate|gently|immediately|verify|dry|gather|dress|consult`.replace(
+  switch|activate|rotate|minimize|transmit|clean|cleanse|prep|measure|lubricate|gently|immediately|verify|dry|correct|address|manage|anticipate|reassure|calm|restrain|sedate|intubate|decontaminate|gather|dress|consult`.replace(
     /\s/g,
     '',
   );
@@ -80,6 +80,19 @@ function tidied(text: string): string {
     .replace(/^[\s,;:.)-]+/, '');
 }
 
+/** "Pediatrics (under 14 years)" only says who is a child. "Pediatrics (over 6 years)" sets a band. */
+function withoutPopulation(text: string): string {
+  const [, who = '', limits] =
+    /^(?:for )?(adults?|pediatrics?)(?: patients?)? ?\(([^()]*)\)$/i.exec(text) ?? [];
+  if (limits === undefined) return text;
+  const isDividingAge = (bound: Reading): boolean => {
+    const [least, most] = rangeOf(bound);
+    const [edge, isOpen] = /^adult/i.test(who) ? [least, most === Infinity] : [most, least <= 0];
+    return bound.measure === 'age' && isOpen && edge > 11 && edge < 19;
+  };
+  return findBounds(limits).every(isDividingAge) ? '' : limits;
+}
+
 function saysSomething(text: string, findDrugs: FindDrugs): boolean {
   if (
     /^(?:if|when|as) (?:needed|indicated|necessary|appropriate|available|possible|required|able)$/i.test(text)
@@ -87,9 +100,7 @@ function saysSomething(text: string, findDrugs: FindDrugs): boolean {
     return false;
   if (isClause(text)) return /\s/.test(text);
   const rest = findDrugs(text).reduceRight((all, drug) => blanked(all, drug), text);
-  // An age beside "Pediatrics" defines the population, and is no further condition.
-  if (/^(?:for )?(?:adults?|pediatrics?)(?: patients?)? ?\([^()]*\)$/i.test(text) && !/kg|lb/i.test(text))
-    return false;
+  if (/^(?:on-?line )?medical (?:control|direction)$/i.test(text)) return false;
   return findBounds(rest).length > 0 || keywords(withoutBrackets(rest)).some((word) => !FILLER.has(word));
 }
 
@@ -114,7 +125,7 @@ export function trailingConditions(raw: string, findDrugs: FindDrugs): string[] 
 export function leadingConditions(raw: string, findDrugs: FindDrugs): string[] {
   const text = plain(raw);
   const verb = imperativeAt(text);
-  const head = tidied(verb < 0 ? text : text.slice(0, verb));
+  const head = withoutPopulation(tidied(verb < 0 ? text : text.slice(0, verb)));
   // What follows "hold" or "do not" is when not to act.
   const rest =
     verb < 0 || /^(?:withhold|hold|avoid|do not|discontinue|stop)/i.test(text.slice(verb))

@@ -79,7 +79,8 @@ function piecesOf(text: string, findDrugs: FindDrugs): Piece[] {
     const joint = [
       ...between.matchAll(/\b(?:or|then|and)\b(?! (?:I[VOMN]|equal|less|more|greater)\b)|[,;(]/gi),
     ].pop();
-    const cue = between.search(REPEAT_CUE);
+    // In "2 mg IM, MR OR 4 mg IN" the repeat belongs to the first.
+    const cue = /^or$/i.test(joint?.[0] ?? '') ? -1 : between.search(REPEAT_CUE);
     return from + Math.min(joint?.index ?? between.length, cue < 0 ? Infinity : cue);
   });
   return doses.map((figure, i) => ({
@@ -103,7 +104,7 @@ function isPlainOrder(head: string, own: string, next: string): boolean {
     !NEXT_PART.test(next.split(' ').slice(0, 2).join(' '));
   const isDivided = /(?:per|each|\/) ?(?:nare|nostril)|^ ?\/ ?\d+ ?m(?:c)?g/i.test(own);
   const wanders =
-    /\b(?:see|refer|enter|contact|warning)\b/i.test(head) ||
+    /\b(?:see|refer|enter|contact|warning|\d doses)\b/i.test(head) ||
     (head.length > 0 &&
       imperativeAt(head) >= 0 &&
       wordCount(withoutBrackets(head.slice(imperativeAt(head)))) > 7);

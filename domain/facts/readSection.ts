@@ -51,7 +51,12 @@ function keyOf(fact: Statement, title: string): string {
   const { kind, scope, subject } = fact;
   const [where, when] = [gist(protocolName(title)), gist(scope.conditions.join(' '))];
   // Adults and children seldom differ in the drug or its route, so each is one fact for both.
-  if (kind === 'drug') return [kind, where, when].join('|');
+  if (kind === 'drug')
+    return [
+      kind,
+      where,
+      gist(scope.conditions.filter((text) => !findBounds(text).some(isBand)).join(' ')),
+    ].join('|');
   if (kind === 'route') return [kind, where, subject, fact.forms].join('|');
   if (isAboutOrder(fact)) {
     const which = [subject, fact.forms, fact.routes, fact.turn === 'repeat', fact.extent, fact.amount?.per];

@@ -20,6 +20,9 @@ const CARRIER_AFTER =
 function doseRole(quantity: Quantity, before: string, after: string, previous?: Figure): Role {
   const isVolume = dimensionOf(quantity) === 'volume';
   if (CARRIER_AFTER.test(after) || /flush\b[^.,;]*$/i.test(before)) return 'other';
+  const isStrength =
+    before.trimEnd().endsWith('(') && /^ ?(?:\/|in|per) ?[\d.]+ ?(?:ml|cc)(?: concentration)?\)/i.test(after);
+  if (isStrength) return 'other';
   const capped = MAX_CUE.test(
     before
       .split(/(?<!max)\. |; |\)/i)

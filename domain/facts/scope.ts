@@ -6,7 +6,7 @@ import type { Scope } from './fact';
 import { findQuantities, isDose } from './quantity';
 import { remembered } from './remembered';
 import { protocolName } from './title';
-import { coverage, keywords, plain, sentencesOf, squeezed, textOf } from './words';
+import { coverage, keywords, plain, sentencesOf, squeezed, textOf, wordCount } from './words';
 
 /** A passage with all that stands over it. */
 export interface Placed {
@@ -101,6 +101,12 @@ function setsTwoCases({ text }: ContextPassage): boolean {
   return sentencesOf(text).filter((sentence) => isClause(textOf(text, sentence))).length > 1;
 }
 
+/** A bold instruction that was taken for a heading governs nothing. */
+const isWholeInstruction = (heading: string): boolean =>
+  /^(?:if|for) /i.test(heading) &&
+  imperativeAt(heading) > 0 &&
+  wordCount(heading.slice(imperativeAt(heading))) > 4;
+
 function scopeOf(
   passage: ContextPassage,
   leads: ContextPassage[],
@@ -129,6 +135,8 @@ function scopeOf(
     murky:
       (passage.parent !== null && !leads.length) ||
       FOOTNOTE.test(passage.text) ||
+      passage.headings.slice(0, -1).some(isWholeInstruction) ||
+      /^[a-z]+\./.test(passage.text) ||
       leads.some(setsTwoCases) ||
       over.some((text) => FORBIDS_WHAT_FOLLOWS.test(text) || SETS_A_GOAL.test(text)),
   };
@@ -161,6 +169,13 @@ export function outlineOf(context: SectionContext): Outline {
   const allLeads = leadsOf(context.passages);
   const placed = context.passages.map((passage, index): Placed => {
     const next = context.passages[index + 1];
+    // With no colon, it is not known how far down a lead-in reaches.
+    const lead = allLeads.get(passage)?.at(-1);
+    const isFarLed =
+      !!lead &&
+      lead.ordinal !== passage.parent &&
+      !lead.text.endsWith(':') &&
+      passage.ordinal - lead.ordinal > 1;
     const isCut =
       !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
     const scope = withConditions(
@@ -177,6 +192,7 @@ export function outlineOf(context: SectionContext): Outline {
         ...scope,
         murky:
           scope.murky ||
+          isFarLed ||
           isCut ||
           [passage, context.passages[index - 1]].some((line) => BREAKS_OFF.test(line?.text ?? '')),
       },

@@ -7,7 +7,7 @@ import { isNegated, keywords, withoutBrackets, wordCount } from './words';
 export const AILMENT =
   /pain|fever|febrile|nausea|vomit|seiz|epilep|shock|arrest|burn|injur|trauma|bleed|hemorrhag|reaction|anaphyla|overdose|\bOD\b|poison|ingest|exposure|distress|wheez|spasm|asthma|COPD|croup|stridor|edema|failure|cardia\b|emia\b|tension|tensive|thermia|stroke|sepsis|fracture|bite|sting|wound|agitat|delirium|eclampsia|asystole|\bPEA\b|SVT|\bV[FT]\b|\bfib|[av]-?fib|flutter|tach|torsade|syndrome|amputat|obstruct|pneumo|altered|dehydrat|exhaustion|envenom|toxicity|symptoms|withdrawal|rhythm|hives|inhalation|evisceration|prolapse|sedation|deliver(?:y|ies)\b|birth|labor\b|partum|pregnan|CHF|frostbite|contamination|epistaxis|tetany|ROSC|congestion|psychosis|insufficiency|perfusion|submer|drown|narcotic|opioid|blockers|tricyclic|organophosphate/i;
 const STATE =
-  /^(?:(?:mild|moderate|severe|(?:un)?stable|a?symptomatic|(?:un)?conscious|patients?|(?:no )?(?:IV|IO|vascular)(?:\/IO)? access|optional scope|to|or|and)\b[ ,()]*)+$/i;
+  /^(?:(?:medical|mild|moderate|severe|(?:un)?stable|a?symptomatic|(?:un)?conscious|patients?|(?:no )?(?:IV|IO|vascular)(?:\/IO)? access|optional scope|to|or|and)\b[ ,()]*)+$/i;
 /** These point at something that the stem would not have. */
 const DANGLING =
   /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[?:@=$#"]|\b(?:than|to|the|is|of|a|in|by|from|using)$|[<>≤≥]\s*(?:$|then)/i;

@@ -50,6 +50,7 @@ const SMALL_WORDS = new Set(
 
 const SAME_MEANING: [RegExp, string][] = [
   [/\bod\b/g, 'overdose'],
+  [/\bmedications?\b/g, 'drug'],
   [/\bseizing\b/g, 'seizure'],
   [/\bv-? ?fib\b|\bvf\b/g, 'ventricular fibrillation'],
   [/\bv-? ?tach\b|\bvt\b/g, 'ventricular tachycardia'],

@@ -202,6 +202,9 @@ export const askAuthority: Ask = (fact, section, random) => {
     return [];
   // Where nothing needs a base order, the answer would always be the same.
   if (!section.facts.some(({ kind, answer }) => kind === 'authority' && answer === 'base')) return [];
+  const differs = (other: Fact): boolean =>
+    other.kind === 'authority' && sameDrug(other.subject, fact.subject) && other.answer !== fact.answer;
+  if (!fact.scope.conditions.length && section.facts.some(differs)) return [];
   const drug = given(fact, section);
   const saying = (authority: string): string =>
     authority === 'base'

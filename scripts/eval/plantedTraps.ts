@@ -68,6 +68,7 @@ const bands = [16, 20, 25, 30].map((kg, index) =>
       ['overlapping band', { stem: seizing(`${kg + 22} kg`) }],
       ['overlapping band', { stem: seizing('under 35 kg') }],
       ['flipped sign', { stem: seizing('over 35 kg') }],
+      ['added negation', { stem: seizing('not under 35 kg') }],
       ['dropped condition', { stem: 'Medics reach a seizing child. How much midazolam goes in IM?' }],
     ],
   ),

@@ -40,6 +40,8 @@ describe('orders', () => {
       'If the patient declines transport, give naloxone 3 mg IM',
       ['dose, naloxone, 3 mg, IM, If the patient declines transport'],
     ],
+    ['Epinephrine (1 mg/10 mL) 0.02 mg/kg IV', ['dose, epinephrine, 0.02 mg/kg, IV']],
+    ['Naloxone 1 mg IM, MR OR naloxone 3 mg IN', ['dose, naloxone, 1 mg, IM', 'dose, naloxone, 3 mg, IN']],
     ['Aspirin 243 mg PO, HOLD if already taken', ['dose, aspirin, 243 mg, PO']],
     [
       'If unable to start an IV, give glucagon 2 mg IM',
@@ -50,6 +52,15 @@ describe('orders', () => {
       ['dose, naloxone, 1 mg, IV, if pupils are small'],
     ],
   ])('%s', (line, expected) => expect(ordersIn(line)).toEqual(expected));
+
+  test('an age beside "Pediatrics" is a band unless it only says who is a child', () => {
+    expect(ordersIn('Pediatrics (under 15 years):', '  Ketamine 0.4 mg/kg IN')).toEqual([
+      'dose, ketamine, 0.4 mg/kg, IN',
+    ]);
+    expect(ordersIn('Pediatrics (over 7 years):', '  Ketamine 0.4 mg/kg IN')).toEqual([
+      'dose, ketamine, 0.4 mg/kg, IN, over 7 years',
+    ]);
+  });
 
   test('a lead-in and an afterthought both limit an order', () => {
     expect(ordersIn('If pain is severe, give:', 'Fentanyl 60 mcg IV', '  (for burns only)')).toEqual([
@@ -69,6 +80,7 @@ describe('orders', () => {
       'a likely misprint of mg/kg',
       under({ population: 'pediatric' }, 'Morphine 0.1 mg IV to a maximum of 4 mg'),
     ],
+    ['several doses at once', ['Give 3 doses of atropine 2 mg IM']],
     ['a prohibition', ['Do not give adenosine 18 mg IV']],
     ['a condition that may be the repeat’s', ['Give adenosine 9 mg IV if no change repeat adenosine once']],
     ['a condition that may be one route’s', ['Diphenhydramine 40 mg IV or IM if the line fails']],
