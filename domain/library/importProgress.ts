@@ -36,6 +36,6 @@ export function importFraction({ stage, pagesRead, pageCount }: ImportProgress, 
 
 export function describeProgress({ stage, pagesRead, pageCount, secondsLeft }: ImportProgress): string {
   if (stage !== 'Reading pages') return `${stage}…`;
-  const read = `Read ${pagesRead} of ${counted(pageCount, 'page')}`;
+  const read = `${pagesRead} of ${counted(pageCount, 'page')}`;
   return secondsLeft === null ? read : `${read} · ${describeTimeLeft(secondsLeft)}`;
 }
