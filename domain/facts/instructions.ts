@@ -102,7 +102,8 @@ function linesOf(placed: Placed, outline: Outline): Line[] {
         (index === 0 ||
           opensPlainly ||
           (isClause(text) && !conditionsOfLead(opening, outline.findDrugs).length)) &&
-        (!/\b(?:repeat|dos(?:e|es|ing)|administ\w+)\b/i.test(text) || outline.findDrugs(text).length > 0) &&
+        (!/\b(?:repeat|titrate|dos(?:e|es|ing)|administ\w+)\b/i.test(text) ||
+          outline.findDrugs(text).length > 0) &&
         (outline.context.category !== 'Medication' || !!subject) &&
         text.split('(').length === text.split(')').length &&
         wordCount(text) <= 32,
@@ -195,9 +196,11 @@ function directive(line: Line, outline: Outline): Statement[] {
     wordCount(action) >= (ban ? 4 : 3) &&
     wordCount(action) <= 14 &&
     wordCount(head) <= 14 &&
+    // A short clause in a later sentence leans on the sentences before it.
+    (!head || line.sentence.start === 0 || keywords(head).length > 2) &&
     !/, (?!.*\b(?:or|and)\b)|\bsuccess|\bstill\b/i.test(head) &&
     imperativeAt(action.replace(/^(?:do not |never )?\S+/i, '').replace(/ and \S+/g, '')) < 0 &&
-    !/\b(?:await|wait|ensure|if)\b/i.test(action) &&
+    !/\b(?:await|wait|ensure|if|until|unless)\b/i.test(action) &&
     (!!ban || /,\s*(?:then )?$/i.test(text.slice(0, verb))) &&
     !isNegated(action.replace(/^(?:do not|never) /i, '')) &&
     !/\d|[;:]|\b(?:it|them|this|these|but|may|should|consider|see|refer|follow|repeat|exceed|contact|as indicated|as needed)\b/i.test(

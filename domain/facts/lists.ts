@@ -6,7 +6,7 @@ import { withSafeDoses } from './quantity';
 import { withLabel, type Outline, type Placed } from './scope';
 import { AILMENT } from './speakable';
 import { isCatalogue } from './title';
-import { sentencesOf, squeezed, textOf, wordCount } from './words';
+import { sentencesOf, sharesKeyword, squeezed, textOf, wordCount } from './words';
 
 const CONTRAINDICATIONS =
   /contra-?indications?(?: (?:to|for) [\w ]+)?(?: include| are)?:?\s*$|contraindicated[\w ]*:\s*$/i;
@@ -25,8 +25,12 @@ export function listOf({ passage, leads }: Placed): Statement['list'] {
 }
 
 export function subjectOfList(placed: Placed, { context }: Outline): string | null {
+  const isUnderSubheading = placed.scope.conditions.some((text) => !sharesKeyword(text, context.title));
   const isAboutTitle = context.category === 'Medication' || context.category === 'Procedure';
-  return placed.drugAbove ?? (isAboutTitle && !isCatalogue(context.title) ? context.title : null);
+  return (
+    placed.drugAbove ??
+    (isAboutTitle && !isCatalogue(context.title) && !isUnderSubheading ? context.title : null)
+  );
 }
 
 function listItem(placed: Placed, outline: Outline, hasChildren: boolean): Statement[] {
