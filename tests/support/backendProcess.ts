@@ -32,7 +32,7 @@ export async function startBackend(command = [process.execPath, 'dist/server.cjs
     async stop() {
       child.kill('SIGKILL');
       await exited;
-      rmSync(dataDir, { recursive: true });
+      rmSync(dataDir, { recursive: true, force: true });
     },
   };
 }
