@@ -1,6 +1,6 @@
 import { areaOf, heightOf, widthOf, type Rect } from '@/domain/layout/rect';
 import { cropped, turned, WHITE, type Picture } from './picture';
-import type { ReadPrint, SeenLine, SeenWord } from './recognition';
+import { placedIn, type ReadPrint, type SeenLine, type SeenWord } from './recognition';
 
 const INK = 128;
 // In points.
@@ -59,17 +59,6 @@ function inkPatches({ width, height, pixels, scale }: Picture): Rect[] {
   return patches;
 }
 
-function shifted<T extends Rect>(rect: T, by: Rect): T {
-  const { left, top, right, bottom } = rect;
-  return {
-    ...rect,
-    left: left + by.left,
-    right: right + by.left,
-    top: top + by.top,
-    bottom: bottom + by.top,
-  };
-}
-
 export interface MissedPrint {
   lines: SeenLine[];
   /** Labels that run up or down the page, which may say whom a table is for. */
@@ -112,8 +101,7 @@ export function readMissedPrint(picture: Picture, found: SeenLine[], readPrint: 
     if (label || !isPrintSized(heightOf(patch))) continue;
     for (const line of readPrint(part, 'block')) {
       if (!line.words.some((word) => word.confidence >= SURE && /[A-Za-z]{2}|\d/.test(word.text))) continue;
-      const words = line.words.map((word) => shifted(word, area));
-      missed.lines.push({ ...shifted(line, area), baseline: line.baseline + area.top, words });
+      missed.lines.push(placedIn(area, line));
     }
   }
   return missed;

@@ -87,3 +87,35 @@ export function cropped(picture: Picture, area: Rect, zoom = 1): Picture {
   };
   return resampled(picture, size, [1 / zoom, 0, 0, 1 / zoom, area.left, area.top]);
 }
+
+/** The picture without its empty margins, which cost Tesseract as much to analyse as print does. */
+export function trimmed(picture: Picture): { area: Rect; part: Picture } {
+  const { width, height, pixels, scale } = picture;
+  const ink = { left: width, top: height, right: 0, bottom: 0 };
+  for (let y = 0; y < height; y += 2) {
+    for (let x = 0; x < width; x += 2) {
+      if (pixels[y * width + x]! > 200) continue;
+      ink.left = Math.min(ink.left, x);
+      ink.right = Math.max(ink.right, x);
+      ink.top = Math.min(ink.top, y);
+      ink.bottom = y;
+    }
+  }
+  const margin = Math.ceil(8 * scale);
+  const [left, top] = [
+    Math.max(0, Math.min(ink.left, ink.right) - margin),
+    Math.max(0, Math.min(ink.top, ink.bottom) - margin),
+  ];
+  const area = {
+    left,
+    top,
+    right: Math.min(width, ink.right + margin),
+    bottom: Math.min(height, ink.bottom + margin),
+  };
+  const across = area.right - left;
+  const kept = new Uint8Array(across * (area.bottom - top));
+  for (let y = top; y < area.bottom; y++) {
+    kept.set(pixels.subarray(y * width + left, y * width + area.right), (y - top) * across);
+  }
+  return { area, part: { width: across, height: area.bottom - top, scale, pixels: kept } };
+}

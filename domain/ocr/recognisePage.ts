@@ -2,9 +2,9 @@ import { heightOf, widthOf, type Rect } from '@/domain/layout/rect';
 import { settleFigures } from './figures';
 import { readMissedPrint } from './missedPrint';
 import { busiestArea, findSlope, looksSideways } from './orientation';
-import { cropped, levelled, turned, whitenPaper, type Picture, type Turn } from './picture';
+import { cropped, levelled, trimmed, turned, whitenPaper, type Picture, type Turn } from './picture';
 import { inPoints, isNoise, splitAtGaps, toRawWords, toSidewaysWord, withMarker } from './rawWords';
-import type { ReadPrint, Recogniser, Recognition, SeenLine } from './recognition';
+import { placedIn, type ReadPrint, type Recogniser, type Recognition, type SeenLine } from './recognition';
 import { repairSpelling } from './repair';
 import { liftRuledLines } from './ruledLines';
 
@@ -40,7 +40,8 @@ function readTurned(page: Picture, turn: Turn, readPrint: ReadPrint): Reading {
       ? { ...upright, pixels: upright.pixels.slice() }
       : levelled(upright, slope);
   const rules = liftRuledLines(picture);
-  return { turn, picture, rules, lines: readPrint(picture, 'page') };
+  const { area, part } = trimmed(picture);
+  return { turn, picture, rules, lines: readPrint(part, 'page').map((line) => placedIn(area, line)) };
 }
 
 /** Reads a small part of the page each way up. */

@@ -26,3 +26,15 @@ export interface Recogniser {
 
 /** What OCR found on a page, in points, held upright and level. */
 export type Recognition = Pick<RawPage, 'words' | 'rules' | 'width' | 'height' | 'turn'>;
+
+/** A line that was read from a part of a picture, at its place in the whole. */
+export function placedIn(part: Rect, line: SeenLine): SeenLine {
+  const moved = <T extends Rect>(rect: T): T => ({
+    ...rect,
+    left: rect.left + part.left,
+    right: rect.right + part.left,
+    top: rect.top + part.top,
+    bottom: rect.bottom + part.top,
+  });
+  return { ...moved(line), baseline: line.baseline + part.top, words: line.words.map(moved) };
+}

@@ -45,6 +45,13 @@ interface JsonPage {
 }
 
 const LSTM_ONLY = 1;
+/** domain/ocr has already dealt with light print, tables and sideways labels, so that work is skipped. */
+const SETTINGS = {
+  debug_file: '/dev/null',
+  tessedit_do_invert: '0',
+  textord_tabfind_find_tables: '0',
+  textord_tabfind_vertical_text: '0',
+};
 const SEGMENTATION = { page: '3', block: '6', line: '7' } as const;
 
 const rectOf = (box: Box): Rect => ({ left: box.x0, top: box.y0, right: box.x1, bottom: box.y1 });
@@ -90,7 +97,7 @@ export async function startTesseract({
   const api = new core.TessBaseAPI();
   if (api.Init(null, 'eng', LSTM_ONLY) !== 0) throw new Error('Tesseract did not start.');
   core.FS.unlink('eng.traineddata');
-  api.SetVariable('debug_file', '/dev/null');
+  for (const [name, value] of Object.entries(SETTINGS)) api.SetVariable(name, value);
 
   const readPrint: ReadPrint = (picture, as) => {
     api.SetVariable('tessedit_pageseg_mode', SEGMENTATION[as]);
