@@ -3,22 +3,17 @@ import type { Population } from '@/domain/protocol/passage';
 import { partsOf } from './blocks';
 import { levelOfLabel } from './levels';
 import { bandsOn } from './pageBand';
-import type { Item, Line, PageLayout } from './pageLayout';
+import { commonestSize, type Item, type Line, type PageLayout } from './pageLayout';
 import { populationOfTitle } from './population';
 import { newFlow, readFlow } from './readFlow';
 import { Reading, type PlacedPassage, type SectionStart } from './reading';
-import { findRunningLines } from './runningLines';
+import { middleY } from './rect';
+import { findRunningLines, MARGIN } from './runningLines';
 import { OPEN_SCOPE } from './scope';
 
 export type { PlacedPassage, SectionStart };
 
 const FEWEST_CHART_BOXES = 3;
-
-function commonestSize(lines: Line[]): number {
-  const letters = new Map<number, number>();
-  for (const { size, text } of lines) letters.set(size, (letters.get(size) ?? 0) + text.length);
-  return [...letters].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 0;
-}
 
 function countLinked(items: Item[]): number {
   const tables = items.filter((item) => typeof item !== 'number');
@@ -43,12 +38,18 @@ function populationOfMargins(lines: Line[]): Population {
   return /adult|p(a?ediatric|eds)/i.test(text) ? populationOfTitle(text) : 'any';
 }
 
-/** "ALS Standing Orders" at the head of each page, where it names one level alone. */
-function levelOfMargins(lines: Line[]): PageLevel | null {
-  const levels = new Set(
-    lines.flatMap(({ text }) => (/\/|&|\band\b/.test(text) ? [] : (levelOfLabel(text) ?? []))),
+/** "ALS Standing Orders" at the head or foot of a page that names no other level. */
+function levelOfMargins({ lines, height }: PageLayout): PageLevel | null {
+  const inMargin = (line: Line): boolean => Math.min(middleY(line), height - middleY(line)) < height * MARGIN;
+  const stated = lines.find(
+    (line) =>
+      inMargin(line) &&
+      /^\w+( \w+)+$/.test(line.text) &&
+      !/\band\b/i.test(line.text) &&
+      levelOfLabel(line.text),
   );
-  return levels.size === 1 ? [...levels][0]! : null;
+  const level = stated ? levelOfLabel(stated.text) : null;
+  return level && lines.every((line) => (levelOfLabel(line.text) ?? level) === level) ? level : null;
 }
 
 /**
@@ -67,7 +68,7 @@ export function buildPassages(
     reading.bodySize = commonestSize(page.lines.filter((line) => !running.has(line)));
     const margins = page.lines.filter((line) => running.has(line));
     reading.pagePopulation = populationOfMargins(margins);
-    reading.pageLevel = levelOfMargins(margins);
+    reading.pageLevel = levelOfMargins(page);
     reading.pageBands = bandsOn(page);
     reading.chart = chartOn(page);
     readFlow(reading, flow, partsOf(page, running), true);

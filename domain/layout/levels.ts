@@ -16,7 +16,7 @@ const NAME = new RegExp(`\\b(?:${NAMES.map(([, names]) => `(${names})`).join('|'
 const HINT = /EMT|medic\b|medics|[AB]LS|life support|first.(aid|resp)|EMR|MFR|emergency medical (tech|resp)/i;
 /** What a label may say besides the level. Anything else makes it a sentence or a topic. */
 const LABEL_WORDS =
-  /\b(and|or|only|all|for|by|to|the|of|above|higher|level|levels|providers?|personnel|care|field|patients?|emergency|routine|initial|supportive|medical|steps?|instructions?|continuation|authori[sz]ed|certified|licensed|prehospital|treatments?|procedures?|protocols?|standing|orders?|interventions?|skills?|scope|practice|local|optional|expanded|cont|continued|start|stop|here|prior|before|after|base|hospital|contact|physician|medications?|management|actions?|guidelines?|adults?|pediatrics?|dose|dosing|specialist|therapy|assessment|considerations?)\b/gi;
+  /\b(and|or|only|all|for|by|to|the|of|above|higher|level|levels|providers?|personnel|care|field|patients?|emergency|routine|initial|supportive|medical|steps?|instructions?|continuation|authori[sz]ed|certified|licensed|prehospital|treatments?|procedures?|protocols?|standing|orders?|interventions?|skills?|scope|practice|local|optional|expanded|cont|continued|start|here|prior|before|after|base|hospital|contact|physician|medications?|management|actions?|guidelines?|adults?|pediatrics?|dose|dosing|specialist|therapy|assessment|considerations?)\b/gi;
 const LONGEST_LABEL = 80;
 
 function levelsIn(text: string): PageLevel[] {

@@ -58,3 +58,10 @@ export interface PageLayout extends Pick<
 }
 
 export const printedText = (line: Line): string => (line.marker ? `${line.marker} ${line.text}` : line.text);
+
+/** The size in which most of the characters are set. */
+export function commonestSize(lines: Line[]): number {
+  const characters = new Map<number, number>();
+  for (const { size, text } of lines) characters.set(size, (characters.get(size) ?? 0) + text.length);
+  return [...characters].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 10;
+}

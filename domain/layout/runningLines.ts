@@ -6,7 +6,7 @@ import { hasDose, kindOfHead } from './wording';
 /** Shares of the page's height. */
 const HEADER_ZONE = 0.17;
 const FOOTER_ZONE = 0.86;
-const MARGIN = 0.075;
+export const MARGIN = 0.075;
 /** How many pages away to look for the same line. A header can change with each protocol. */
 const NEARBY = 2;
 const SAME_PLACE = 4;
@@ -86,12 +86,8 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
   pages.forEach((page, index) => {
     const repeats = ({ line, pattern, offset }: Candidate): boolean => {
       if (line.marker || hasDose(line.text) || CONTENT.test(line.text)) return false;
-      if (
-        Math.abs(offset) > page.height * MARGIN &&
-        kindOfHead(line.text) === 'topic' &&
-        (line.bold || line.text.endsWith(':'))
-      )
-        return false;
+      const kind = Math.abs(offset) > page.height * MARGIN ? kindOfHead(line.text) : 'other';
+      if (kind === 'level' || (kind === 'topic' && (line.bold || line.text.endsWith(':')))) return false;
       let count = 0;
       for (const other of places.get(pattern)!) {
         if (other.page === index || Math.abs(other.offset - offset) > SAME_PLACE) continue;

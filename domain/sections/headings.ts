@@ -1,4 +1,4 @@
-import { printedText, type Line, type PageLayout } from '@/domain/layout/pageLayout';
+import { commonestSize, printedText, type Line, type PageLayout } from '@/domain/layout/pageLayout';
 import { boundsOf, overlapX, type Rect } from '@/domain/layout/rect';
 
 import { countPresence } from './presence';
@@ -38,14 +38,8 @@ const MOST_LINES = 3;
 const HEAD_SHARE = 0.35;
 const FOOT_SHARE = 0.86;
 
-/** The size in which most of the characters are set. */
-export function findBodySize(layouts: PageLayout[]): number {
-  const characters = new Map<number, number>();
-  for (const { lines } of layouts) {
-    for (const { size, text } of lines) characters.set(size, (characters.get(size) ?? 0) + text.length);
-  }
-  return [...characters].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 10;
-}
+export const findBodySize = (layouts: PageLayout[]): number =>
+  commonestSize(layouts.flatMap(({ lines }) => lines));
 
 const isBulleted = (line: Line): boolean => !!line.marker && !/\d|^[IVX]+\./.test(line.marker);
 

@@ -10,6 +10,7 @@ import { renderPage, type PixelFormat, type RenderedPage } from './renderPage';
 
 export interface PdfDocument {
   pageCount: number;
+  hasAttachments: boolean;
   /** A page that cannot be loaded comes back empty, so that one bad page does not lose the rest. */
   extractPage(pageNumber: number): RawPage;
   /** In points, as displayed. */
@@ -23,8 +24,15 @@ const PIECE_BYTES = 1024 * 1024;
 const LETTER = { width: 612, height: 792 };
 const LONGEST_COVER = 2;
 
-function documentAt(engine: Engine, handle: number, release: () => void): PdfDocument {
+/** PDFium keeps a copy of every stream that it reads, until the document is closed. */
+const MOST_BYTES_KEPT = 16 * 1024 * 1024;
+
+function documentAt(engine: Engine, address: number, size: number, release: () => void): PdfDocument {
   const { call, scratch } = engine;
+  let handle = call.FPDF_LoadMemDocument(address, size, 0);
+  if (!handle) throw new ReadError(causeOfRefusal(call.FPDF_GetLastError()));
+  const pageCount = call.FPDF_GetPageCount(handle);
+  let bytesKept = 0;
   let outline: Map<number, OutlineEntry[]> | undefined;
   let open = true;
 
@@ -33,6 +41,12 @@ function documentAt(engine: Engine, handle: number, release: () => void): PdfDoc
   };
   const withPage = <T>(pageNumber: number, borrow: (page: number) => T): T | null => {
     assertOpen();
+    if (size > MOST_BYTES_KEPT && bytesKept > MOST_BYTES_KEPT) {
+      call.FPDF_CloseDocument(handle);
+      handle = call.FPDF_LoadMemDocument(address, size, 0);
+      bytesKept = 0;
+    }
+    bytesKept += size / pageCount;
     const page = call.FPDF_LoadPage(handle, pageNumber - 1);
     if (!page) return null;
     try {
@@ -43,7 +57,8 @@ function documentAt(engine: Engine, handle: number, release: () => void): PdfDoc
   };
 
   return {
-    pageCount: call.FPDF_GetPageCount(handle),
+    pageCount,
+    hasAttachments: call.FPDFDoc_GetAttachmentCount(handle) > 0,
     extractPage(pageNumber) {
       const page: RawPage = withPage(pageNumber, (loaded) => {
         outline ??= readOutline(engine, handle);
@@ -103,13 +118,10 @@ export async function openPdf(module: WrappedPdfiumModule, file: ByteSource): Pr
     const start = findStart(bytesFrom(0));
     if (typeof start !== 'number') throw new ReadError(start);
     if (isCutShort(bytesFrom(start))) throw new ReadError('truncated');
-    const handle = call.FPDF_LoadMemDocument(address + start, file.size - start, 0);
-    if (!handle) throw new ReadError(causeOfRefusal(call.FPDF_GetLastError()));
-
-    const opened = (document = documentAt(engine, handle, release));
+    const opened = (document = documentAt(engine, address + start, file.size - start, release));
     if (opened.pageCount < 1) throw new ReadError('damaged');
     if (opened.pageCount > MAX_PAGES) throw new ReadError('too-many-pages');
-    if (opened.pageCount <= LONGEST_COVER && call.FPDFDoc_GetAttachmentCount(handle) > 0) {
+    if (opened.pageCount <= LONGEST_COVER && opened.hasAttachments) {
       const coverText = (): string =>
         opened
           .extractPage(1)

@@ -40,6 +40,7 @@ describe('level', () => {
     ['EMT / AEMT / Paramedic', 'EMT'],
     ['ALS care: Paramedics only', 'Paramedic'],
     ['ALS Intercept', null],
+    ['EMT STOP', null],
     ['Paramedic Training Programs', null],
   ])('of the label "%s" is %s', (label, level) => {
     expect(levelOfLabel(label)).toBe(level);

@@ -2,7 +2,7 @@ import { PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { openBytes } from '@/tests/support/openBytes';
 import { encryptedPdf, passwordPdf } from '@/tests/support/samplePdfs';
-import { documentOf } from './sheets';
+import { documentOf, type Sheet } from './sheets';
 
 const latin = (text: string) => new Uint8Array(Buffer.from(text, 'latin1'));
 const onePage = () => documentOf((sheet) => sheet.text(72, 200, 'Check the pulse.'));
@@ -62,6 +62,21 @@ describe('a file that opens', () => {
   it('may be encrypted, or have 500 pages', async () => {
     expect((await openBytes(await encryptedPdf())).extractPage(1).words.length).toBeGreaterThan(3);
     expect((await openBytes(await blankPages(500))).pageCount).toBe(500);
+  });
+
+  it('may be so large that PDFium is reopened along the way', async () => {
+    const pages = [1, 2, 3, 4].map((page) => (sheet: Sheet) => sheet.text(72, 200, `Page${page}`));
+    const document = await documentOf(...pages);
+    document.context.register(document.context.stream(new Uint8Array(40_000_000)));
+    const pdf = await openBytes(await document.save());
+    expect([1, 2, 3, 4, 1].map((page) => pdf.extractPage(page).words[0]?.text)).toEqual([
+      'Page1',
+      'Page2',
+      'Page3',
+      'Page4',
+      'Page1',
+    ]);
+    pdf.close();
   });
 
   it('gives its title, and its bookmarks even when they loop', async () => {

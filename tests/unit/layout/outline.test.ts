@@ -155,6 +155,18 @@ describe('running lines', () => {
     expect(texts).toEqual(['Indications:', 'Chest pain', 'Indications:', 'Children: fever']);
   });
 
+  it('keeps a level band that pages start with, and takes a level only from the margin', async () => {
+    const banded = (step: string) => (sheet: Sheet) =>
+      sheet.lines(72, 100, ['# BLS Treatment', '', `Start ${step}.`, '', '# Notes', `Chart ${step}.`]);
+    const { find } = await read([banded('oxygen'), banded('cooling')]);
+    expect([find('Start cooling').level, find('Chart cooling').level]).toEqual(['BLS', null]);
+    const ordered = await read((sheet) => {
+      sheet.text(72, 40, 'ALS Standing Orders');
+      sheet.lines(72, 200, ['# Notes', 'Start a line.']);
+    });
+    expect(ordered.find('line').level).toBe('ALS');
+  });
+
   it('ranks the page above the section title, and the title above the running header', async () => {
     const plain = await read(pages);
     expect([plain.find('Chest').population, plain.find('fever').population]).toEqual(['adult', 'pediatric']);
