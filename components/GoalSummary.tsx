@@ -1,6 +1,6 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeGoal } from '@/domain/study/wording';
 import type { DayStatus } from '@/repositories/streak';
@@ -15,6 +15,7 @@ import { Row } from './ui/Row';
 export function GoalSummary({ status, size }: { status: DayStatus; size?: number }): ReactElement {
   const { answered, streakDays, qualified } = status;
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const dailyGoal = usePreferences((preferences) => preferences.dailyGoal);
   return (
     <Row wrap gap={space.lg}>
@@ -26,8 +27,8 @@ export function GoalSummary({ status, size }: { status: DayStatus; size?: number
         caption={`of ${dailyGoal}`}
         label={`Today’s goal: ${answered} of ${dailyGoal} answers`}
       />
-      <View style={styles.words}>
-        <Row gap={6}>
+      <View style={[styles.words, { flexBasis: 128 * fontScale }]}>
+        <Row wrap gap={6}>
           <View>
             <Flame
               size={22}
@@ -44,6 +45,6 @@ export function GoalSummary({ status, size }: { status: DayStatus; size?: number
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexBasis: 128, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   streak: { flexShrink: 1 },
 });

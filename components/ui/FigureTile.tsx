@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space, type Tone } from '@/theme';
 
@@ -17,8 +17,14 @@ interface FigureTileProps {
 
 /** Put two or three in a wrapping `Row`. */
 export function FigureTile({ icon, value, label, tone }: FigureTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Panel style={styles.tile} accessible role="group" aria-label={`${label}: ${value}`}>
+    <Panel
+      style={[styles.tile, { flexBasis: 96 * fontScale }]}
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+    >
       <IconTile icon={icon} tone={tone} size={32} />
       <View>
         <AppText kind="title">{value}</AppText>
@@ -31,5 +37,5 @@ export function FigureTile({ icon, value, label, tone }: FigureTileProps): React
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 96, alignSelf: 'stretch', gap: space.sm, padding: 14 },
+  tile: { flexGrow: 1, alignSelf: 'stretch', gap: space.sm, padding: 14 },
 });

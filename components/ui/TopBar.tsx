@@ -8,6 +8,9 @@ import { frame, space, themedStyles } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** As with the system's own bars: any larger, and the bar leaves no room for the screen. */
+const LARGEST_TEXT = 1.5;
+
 export interface TopBarProps {
   title: string;
   subtitle?: string;
@@ -22,11 +25,11 @@ export function TopBar({ title, subtitle, onBack = goBack, trailing }: TopBarPro
     <View style={styles.bar}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
       <View style={styles.titles}>
-        <AppText kind="heading" role="heading" numberOfLines={2}>
+        <AppText kind="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={LARGEST_TEXT}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText kind="detail" ink="quiet" numberOfLines={2}>
+          <AppText kind="detail" ink="quiet" numberOfLines={2} maxFontSizeMultiplier={LARGEST_TEXT}>
             {subtitle}
           </AppText>
         )}

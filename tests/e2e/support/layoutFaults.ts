@@ -16,7 +16,7 @@ export async function doubleText(page: Page) {
   return () => sheet.evaluate((style) => style.remove());
 }
 
-/** Text that is cut off or off screen, and targets under 44 points. An ellipsis is deliberate, and passes. */
+/** Text that is cut off, off screen or outside its card, and targets under 44 points. An ellipsis is deliberate, and passes. */
 export function layoutFaults(page: Page) {
   return page.evaluate(() => {
     const shown = (selector) =>
@@ -29,14 +29,15 @@ export function layoutFaults(page: Page) {
       const ink = range.getBoundingClientRect();
       let scrollsDown = false;
       for (let frame: HTMLElement | null = text; frame; frame = frame.parentElement) {
-        const { overflowX, overflowY } = getComputedStyle(frame);
+        const { overflowX, overflowY, borderRightWidth } = getComputedStyle(frame);
         if (overflowX === 'auto') return false;
         scrollsDown ||= overflowY === 'auto';
         const box =
           frame === document.body
             ? new DOMRect(0, 0, innerWidth, innerHeight)
             : frame.getBoundingClientRect();
-        if (overflowX === 'hidden' && (ink.left < box.left - 1 || ink.right > box.right + 1)) return true;
+        const bounds = overflowX === 'hidden' || borderRightWidth !== '0px';
+        if (bounds && (ink.left < box.left - 1 || ink.right > box.right + 1)) return true;
         if (overflowY === 'hidden' && !scrollsDown && ink.bottom > box.bottom + 2) return true;
       }
       return false;
