@@ -6,11 +6,13 @@ import { join, resolve } from 'node:path';
 
 import { buildWeb, filesUnder } from './support/buildWeb.mjs';
 import { installIfMissing } from './support/install.mjs';
+import { writeEngineLicences } from './support/licences.mjs';
 import { root, run } from './support/run.mjs';
 
 installIfMissing();
 run('tsx', ['scripts/sample/write.ts']);
 run('tsx', ['scripts/buildEngines.ts']);
+writeEngineLicences();
 
 if (!process.argv.includes('--assets')) {
   const web = resolve(root, process.env.WEB_DIR ?? 'dist/web');
