@@ -87,7 +87,7 @@ export async function writeWithPlainPrompt(
         temperature: 0.3,
         max_tokens: 900,
       });
-      const questions = (await stream.finalMessage()).parsed?.questions ?? [];
+      const questions = (await stream.finalChatCompletion()).choices[0]?.message.parsed?.questions ?? [];
       options.onQuestions(questions.map((question) => ({ ...source, ...question })));
     } catch (error) {
       console.error(`${source.file} p. ${source.sourcePage}: ${(error as Error).message}`);

@@ -70,6 +70,8 @@ async function main(given: string[]): Promise<void> {
       ...['--parallel', String(slots), '--ctx-size', String(slots * CONTEXT_TOKENS_PER_SLOT)],
       // It notices that a client has left only between batches.
       ...['--batch-size', '256', '--cache-ram', '512', '--log-verbosity', '2'],
+      // Or the chat template's shared first lines would let one kind of prompt evict another.
+      ...['--slot-prompt-similarity', '0.5'],
       ...given.slice(source ? 1 : 0),
     ],
     { stdio: ['ignore', 'inherit', 'inherit'], env: { ...process.env, LLAMA_API_KEY: model.apiKey } },
