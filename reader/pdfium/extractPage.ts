@@ -25,11 +25,19 @@ export function extractPage(
   outline: OutlineEntry[],
 ): RawPage {
   const { call, scratch } = engine;
-  const textPage = call.FPDFText_LoadPage(handle);
+  const displayed = call.FPDFPage_GetRotation(handle) as Turn;
+  let textPage = call.FPDFText_LoadPage(handle);
   try {
-    const runs = readTextRuns(engine, textPage);
-    const displayed = call.FPDFPage_GetRotation(handle) as Turn;
+    let runs = readTextRuns(engine, textPage);
     const reading = readingTurn(runs, displayed);
+    if (reading !== displayed) {
+      // PDFium orders the pieces of a line as they are displayed, which on a turned page is backward.
+      call.FPDFText_ClosePage(textPage);
+      call.FPDFPage_SetRotation(handle, reading);
+      textPage = call.FPDFText_LoadPage(handle);
+      call.FPDFPage_SetRotation(handle, displayed);
+      runs = readTextRuns(engine, textPage);
+    }
     call.FPDF_GetPageBoundingBox(handle, scratch);
     const box = {
       left: engine.float(0),
