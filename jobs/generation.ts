@@ -1,16 +1,20 @@
 import {
   QUESTIONS_AT_IMPORT,
+  QUESTIONS_FOR_WIDER_LEVEL,
   QUESTIONS_PER_TOP_UP,
   SCENARIOS_AT_IMPORT,
   WELL_STOCKED,
 } from '@/domain/generation/budget';
 import { type GenerationOutcome, isInterruption, outcomeOf } from '@/domain/generation/outcome';
 import { counted } from '@/domain/plural';
+import type { StudyLevel } from '@/domain/protocol/level';
 import { QUESTIONS_FOR_READY } from '@/domain/protocol/model';
 import {
+  findOutgrownLevel,
   forgetFruitlessOffers,
   forgetSkippedChunks,
   listSkippedChunks,
+  markSpreadBegun,
   markSpreadFinished,
 } from '@/repositories/generation';
 import { getProtocol, setProtocolStatus } from '@/repositories/protocols';
@@ -51,6 +55,31 @@ async function settleStatus(tx: Transaction, protocolId: string, outcome: Genera
   await setProtocolStatus(tx, protocolId, 'Draft', reason, now);
 }
 
+/** An EMT's questions all suit a paramedic, so a full bank can still hold nothing that only a paramedic does. */
+async function fillForLevel(
+  deps: GenerationDeps,
+  protocolId: string,
+  target: number,
+  options: RunOptions,
+): Promise<GenerationOutcome & { level: StudyLevel }> {
+  const { db } = deps;
+  await db.write((tx) => markSpreadBegun(tx, protocolId, deps.level()));
+  const filled = await new QuestionRun(deps, protocolId, { target, counting: 'stored' }, options).finish();
+  const { level } = filled;
+  const above = await findOutgrownLevel(db, protocolId, level);
+  if (!above || filled.stop !== 'done' || target < QUESTIONS_AT_IMPORT) return filled;
+
+  const held = (await countQuestions(db, protocolId, level)) - (await countQuestions(db, protocolId, above));
+  if (held >= QUESTIONS_FOR_WIDER_LEVEL) return filled;
+  const { stop, added } = await pursue(
+    deps,
+    protocolId,
+    { target: QUESTIONS_FOR_WIDER_LEVEL - held, above },
+    options,
+  );
+  return { ...outcomeOf(stop, filled.added + added), level };
+}
+
 /**
  * Spreads an import's questions over the protocol, and stores a few scenarios. It carries on from whatever is
  * stored, so it also resumes an import and tops up for a new level. The protocol becomes Ready at 10
@@ -63,14 +92,15 @@ export async function generateForImport(
 ): Promise<GenerationOutcome> {
   const { db, clock } = deps;
   const skipped = await listSkippedChunks(db, protocolId);
-  const isShort = (await countQuestions(db, protocolId)) < target;
+  const isShort =
+    (await countQuestions(db, protocolId)) < target ||
+    !!(await findOutgrownLevel(db, protocolId, deps.level()));
   // Whatever made these fail has had time to pass.
   if (isShort && skipped.length > 0 && (await deps.isOnline())) {
     await db.write((tx) => forgetSkippedChunks(tx, protocolId));
   }
 
-  const run = new QuestionRun(deps, protocolId, { target, counting: 'stored' }, options);
-  const { level, ...outcome } = await run.finish();
+  const { level, ...outcome } = await fillForLevel(deps, protocolId, target, options);
   if (outcome.stop === 'cancelled') return outcome;
   await db.write(async (tx) => {
     await settleStatus(tx, protocolId, outcome, clock.now());

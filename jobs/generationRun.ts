@@ -39,6 +39,8 @@ export interface Goal {
   passageOrdinals?: readonly number[];
   /** A section that holds this many gets no more. */
   sectionCap?: number;
+  /** Only material that this narrower level leaves out. */
+  above?: StudyLevel;
 }
 
 /** The server cuts a model short at about 25 seconds, so a reply this slow may be only part of one. */
@@ -144,7 +146,12 @@ export class QuestionRun {
       if (section.excluded || this.goal.sectionIds?.includes(section.id) === false) continue;
       let survey = this.surveys.get(section.id);
       if (!survey) {
-        survey = surveySection(section, await listSectionPassages(db, section.id), this.level);
+        survey = surveySection(
+          section,
+          await listSectionPassages(db, section.id),
+          this.level,
+          this.goal.above,
+        );
         this.surveys.set(section.id, survey);
         for (const fact of survey.candidates.flatMap(({ facts }) => facts))
           this.factsByKey.set(fact.key, fact);

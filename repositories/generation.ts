@@ -1,5 +1,6 @@
 import type { StudyLevel } from '@/domain/protocol/level';
 import type { Passage } from '@/domain/protocol/passage';
+import { tierOfLearner } from '@/domain/study/tier';
 import type { SqlReader, Transaction } from '@/services/database/database';
 
 import { newId } from './newId';
@@ -90,6 +91,29 @@ export async function addFruitlessOffers(
       [sectionId, ordinal, level, times],
     );
   }
+}
+
+export async function markSpreadBegun(tx: Transaction, protocolId: string, level: StudyLevel): Promise<void> {
+  await tx.run('INSERT OR IGNORE INTO begunSpread SELECT id, ? FROM protocol WHERE id = ?', [
+    level,
+    protocolId,
+  ]);
+}
+
+/** The widest of the narrower levels that the protocol's questions have been written for. */
+export async function findOutgrownLevel(
+  db: SqlReader,
+  protocolId: string,
+  level: StudyLevel,
+): Promise<StudyLevel | undefined> {
+  const rows = await db.all<{ studyLevel: StudyLevel }>(
+    'SELECT studyLevel FROM begunSpread WHERE protocolId = ?',
+    [protocolId],
+  );
+  return rows
+    .map((row) => row.studyLevel)
+    .filter((earlier) => tierOfLearner(earlier) < tierOfLearner(level))
+    .sort((a, b) => tierOfLearner(b) - tierOfLearner(a))[0];
 }
 
 export async function markSpreadFinished(

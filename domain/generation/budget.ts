@@ -2,6 +2,8 @@ import type { Category } from '@/domain/protocol/model';
 
 /** An import leaves the rest of the free allowance to the sections that the user picks or practises. */
 export const QUESTIONS_AT_IMPORT = 120;
+/** On what a wider level opens up. With an import's, they still fit the free allowance. */
+export const QUESTIONS_FOR_WIDER_LEVEL = 60;
 export const QUESTIONS_PER_TOP_UP = 10;
 /** A section with fewer questions than one quiz holds is thin. */
 export const WELL_STOCKED = 10;

@@ -1,6 +1,6 @@
 import type { SectionContext } from '@/domain/facts/context';
 import { type Fact, findFacts } from '@/domain/facts/findFacts';
-import { type StudyLevel, suitsLevel } from '@/domain/protocol/level';
+import { type PageLevel, type StudyLevel, suitsLevel } from '@/domain/protocol/level';
 import type { Section } from '@/domain/protocol/model';
 import type { Passage } from '@/domain/protocol/passage';
 
@@ -49,15 +49,24 @@ export function passagesForLevel(passages: readonly Passage[], level: StudyLevel
 const isPlainProse = (passage: Passage) =>
   !passage.isHeading && passage.doubts.length === 0 && passage.text.split(' ').length >= MIN_PROSE_WORDS;
 
-export function surveySection(section: Section, passages: Passage[], level: StudyLevel): Survey {
+/** With `above`, it offers only what that narrower level leaves out. */
+export function surveySection(
+  section: Section,
+  passages: Passage[],
+  level: StudyLevel,
+  above?: StudyLevel,
+): Survey {
+  const isWanted = (material: { level: PageLevel | null }) =>
+    suitsLevel(material.level, level) && !(above && suitsLevel(material.level, above));
   const context = sectionContext(section, passages);
   const allFacts = findFacts(context);
   const candidates = passages
     .filter((passage) => suitsLevel(passage.level, level))
     .flatMap((passage) => {
       const found = allFacts.filter((fact) => fact.passageOrdinal === passage.ordinal);
-      const facts = found.filter((fact) => suitsLevel(fact.level, level));
-      return facts.length > 0 || (found.length === 0 && isPlainProse(passage)) ? { passage, facts } : [];
+      const facts = found.filter(isWanted);
+      const isOffered = found.length > 0 ? facts.length > 0 : isWanted(passage) && isPlainProse(passage);
+      return isOffered ? { passage, facts } : [];
     });
   return {
     sectionId: section.id,

@@ -39,6 +39,11 @@ CREATE TABLE skippedChunk (
   lastPage INTEGER NOT NULL,
   reason TEXT NOT NULL
 );
+CREATE TABLE begunSpread (
+  protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
+  studyLevel TEXT NOT NULL,
+  PRIMARY KEY (protocolId, studyLevel)
+);
 CREATE TABLE finishedSpread (
   protocolId TEXT NOT NULL REFERENCES protocol ON DELETE CASCADE,
   studyLevel TEXT NOT NULL,
