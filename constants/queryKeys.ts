@@ -12,7 +12,7 @@ export const queryKeys = {
   viewerSource: (request: object) => ['viewerSource', request],
   products: ['products'],
   scenarioRun: (id: string) => ['scenarioRun', id],
-  unfinishedScenario: ['unfinishedScenario'],
+  unfinishedScenario: (level: string) => ['unfinishedScenario', level],
   today: (date: string, level: string, dailyGoal: number) => ['today', date, level, dailyGoal],
   quiz: (id: string) => ['quiz', id],
   quizSetup: (protocolId: string, level: string) => ['quizSetup', protocolId, level],

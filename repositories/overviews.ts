@@ -35,7 +35,7 @@ export async function getTodayOverview(
 ): Promise<TodayOverview> {
   const status = await getDayStatus(db, today);
   const count = dailyQuizLength(status.answered, dailyGoal);
-  const open = await findUnfinishedQuiz(db);
+  const open = await findUnfinishedQuiz(db, level);
   return {
     ...status,
     runs: await listStreakRuns(db, addDays(today, -6), today),

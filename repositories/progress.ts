@@ -33,6 +33,9 @@ export interface DayTotal {
   wrong: number;
 }
 
+const SAMPLE_POOL = 1;
+const REAL_POOL = 2;
+
 const SUMS = ['sections', 'sectionsWithQuestions', 'answered', 'correct', 'unseen', 'learning', 'known']
   .map((column) => `total(${column}) AS ${column}`)
   .join();
@@ -97,16 +100,26 @@ export async function hasAnswers(db: SqlReader, protocolId: string | null): Prom
   return !!(await db.first('SELECT 1 FROM dayTotal WHERE scope = ? LIMIT 1', [protocolId ?? '']));
 }
 
-/** Today, with all that is overdue, and the six days after it. */
+/** What today's quiz draws on. The sample's invented doses are never mixed in with a real protocol's. */
+export async function findDailyPool(db: SqlReader, level: StudyLevel): Promise<number> {
+  const real = await db.first(
+    `SELECT 1 FROM categoryTotal WHERE scope = '' AND tier = ? AND pool = ? AND sectionsWithQuestions > 0`,
+    [tierOfLearner(level), REAL_POOL],
+  );
+  return real ? REAL_POOL : SAMPLE_POOL;
+}
+
+/** Today, with all that is overdue, and the six days after it. Over all protocols, what today's quiz will ask. */
 export async function listDueThisWeek(
   db: SqlReader,
   scope: StudyScope,
   today: LocalDate,
 ): Promise<{ date: LocalDate; due: number }[]> {
+  const pool = scope.protocolId ? null : await findDailyPool(db, scope.level);
   const rows = await db.all<{ date: LocalDate; due: number }>(
     `SELECT max(due, ?) AS date, sum(cards) AS due FROM dueTotal
-     WHERE scope = ? AND tier <= ? AND dueTotal.due <= ? GROUP BY 1`,
-    [today, ...keyOf(scope), addDays(today, 6)],
+     WHERE scope = ? AND tier <= ? AND dueTotal.due <= ? AND pool = coalesce(?, pool) GROUP BY 1`,
+    [today, ...keyOf(scope), addDays(today, 6), pool],
   );
   return daysFrom(today, 7).map((date) => rows.find((row) => row.date === date) ?? { date, due: 0 });
 }

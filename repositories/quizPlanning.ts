@@ -7,6 +7,7 @@ import { tierOfLearner } from '@/domain/study/tier';
 import { WEAK_BELOW_PERCENT } from '@/domain/study/weakness';
 import type { SqlReader, SqlValue } from '@/services/database/database';
 
+import { findDailyPool } from './progress';
 import { questionFromRow, type QuestionRow } from './questions';
 
 export type QuizSelection =
@@ -30,8 +31,6 @@ interface Source {
   share?: number;
 }
 
-const SAMPLE_POOL = 1;
-const REAL_POOL = 2;
 /** Candidates read beyond the room left, in case some give each other away. */
 const SPARE = 12;
 const LONGEST_AGO = '(SELECT max(seq) FROM answer WHERE answer.questionId = card.questionId)';
@@ -94,12 +93,7 @@ async function sourcesFor(
       within(`+pool > 0 AND card.sectionId IN (${slots(sectionIds)})`, sectionIds),
     );
   }
-  // The sample's invented doses are never mixed in with a real protocol's.
-  const real = await db.first(
-    `SELECT 1 FROM categoryTotal WHERE scope = '' AND tier = ? AND pool = ? AND sectionsWithQuestions > 0`,
-    [tier, REAL_POOL],
-  );
-  const pool = real ? REAL_POOL : SAMPLE_POOL;
+  const pool = await findDailyPool(db, settings.level);
   const inPool = within('pool = ?', [pool]);
   const weak = weakSource(pool, tier, settings.today);
   return [

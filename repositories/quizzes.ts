@@ -143,9 +143,16 @@ export async function leaveQuizItem(tx: Transaction, id: string, position: numbe
   ]);
 }
 
-export function findUnfinishedQuiz(db: SqlReader): Promise<(QuizSession & { answered: number }) | null> {
+/** Null, too, when a question still to come is above the level. */
+export function findUnfinishedQuiz(
+  db: SqlReader,
+  level: StudyLevel,
+): Promise<(QuizSession & { answered: number }) | null> {
   return db.first(
     `SELECT *, (SELECT count(chosenIndex) FROM quizItem WHERE sessionId = id) AS answered
-     FROM quizSession WHERE finishedAt IS NULL`,
+     FROM quizSession WHERE finishedAt IS NULL AND NOT EXISTS (
+       SELECT 1 FROM quizItem CROSS JOIN card USING (questionId)
+       WHERE sessionId = id AND chosenIndex IS NULL AND tier > ?)`,
+    [tierOfLearner(level)],
   );
 }

@@ -1,4 +1,4 @@
-import type { StudyLevel } from '@/domain/protocol/level';
+import { type StudyLevel, suitsLevel } from '@/domain/protocol/level';
 import { type Scenario, scenarioScore } from '@/domain/scenario';
 import type { SqlReader, Transaction } from '@/services/database/database';
 
@@ -73,12 +73,13 @@ export async function getScenarioRun(db: SqlReader, id: string): Promise<Scenari
   return { id, scenario: { ...scenario, stages: JSON.parse(stages) }, choices, finishedAt, score };
 }
 
-/** The latest run, if it was left before its end. */
-export async function findUnfinishedRun(db: SqlReader): Promise<ScenarioRun | null> {
+/** The latest run, if it was left before its end and is within the level. */
+export async function findUnfinishedRun(db: SqlReader, level: StudyLevel): Promise<ScenarioRun | null> {
   const latest = await db.first<{ id: string; finishedAt: string | null }>(
     'SELECT id, finishedAt FROM scenarioRun ORDER BY rowid DESC LIMIT 1',
   );
-  return latest && !latest.finishedAt ? getScenarioRun(db, latest.id) : null;
+  const run = latest && !latest.finishedAt ? await getScenarioRun(db, latest.id) : null;
+  return run && suitsLevel(run.scenario.level, level) ? run : null;
 }
 
 export interface StageAnswer {

@@ -6,10 +6,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { queryKeys } from '@/constants/queryKeys';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { findUnfinishedRun } from '@/repositories/scenarios';
+import { useStudyLevel } from '@/stores/preferences';
 
 /** A crash does not refund the free scenario, but the one that was started can still be finished. */
 export function UnfinishedScenario(): ReactElement | null {
-  const { data: run } = useLocalQuery(queryKeys.unfinishedScenario, findUnfinishedRun);
+  const level = useStudyLevel();
+  const { data: run } = useLocalQuery(queryKeys.unfinishedScenario(level), (db) =>
+    findUnfinishedRun(db, level),
+  );
   if (!run) return null;
   return (
     <ListRow

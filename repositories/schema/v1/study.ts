@@ -138,7 +138,8 @@ CREATE TABLE dueTotal (
   scope TEXT NOT NULL,
   due TEXT NOT NULL,
   tier INTEGER NOT NULL,
+  pool INTEGER NOT NULL,
   cards INTEGER NOT NULL,
-  PRIMARY KEY (scope, due, tier)
+  PRIMARY KEY (scope, due, tier, pool)
 ) WITHOUT ROWID;
 ${studyTriggers}`;

@@ -122,7 +122,7 @@ export const studyTriggers = [
   rollupTriggers({
     totals: 'dueTotal',
     source: 'card',
-    keys: ['due', 'tier'],
+    keys: ['due', 'tier', 'pool'],
     sums: { cards: '1' },
     when: '$.pool > 0 AND $.due IS NOT NULL',
     watches: ['due', 'tier', 'pool'],

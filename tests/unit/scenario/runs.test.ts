@@ -30,11 +30,19 @@ describe('a scenario run', () => {
     const { db, runId, answer } = await setUp();
     await answer(0, 0);
     await answer(1, 2);
-    expect(await findUnfinishedRun(db)).toMatchObject({ id: runId, choices: [0, 2] });
+    expect(await findUnfinishedRun(db, 'Everything')).toMatchObject({ id: runId, choices: [0, 2] });
     await answer(2, 0);
     expect(await getScenarioRun(db, runId)).toMatchObject({ score: 67, finishedAt: now.toISOString() });
-    expect(await findUnfinishedRun(db)).toBeNull();
+    expect(await findUnfinishedRun(db, 'Everything')).toBeNull();
     expect(await getStreak(db)).toMatchObject({ currentDays: 1 });
+  });
+
+  it('is not offered to be finished above the provider’s level', async () => {
+    const { db, sections } = await setUp();
+    const advanced = await seedScenario(db, sections[0], { level: 'Paramedic' });
+    const id = await db.write((tx) => startScenarioRun(tx, advanced, true, now));
+    expect(await findUnfinishedRun(db, 'Paramedic')).toMatchObject({ id });
+    expect(await findUnfinishedRun(db, 'EMT')).toBeNull();
   });
 
   it('takes one answer for each stage, in order', async () => {

@@ -57,6 +57,22 @@ describe('today’s quiz', () => {
     expect(asked(await openQuiz(db, TODAY, { now: noonOn(1) }), 'changed')).toEqual(ids(late));
   });
 
+  it('agrees with Progress on what is due, once a real protocol has put the sample aside', async () => {
+    const db = await openTestDatabase();
+    const sample = await seedProtocol(db, { isSample: true });
+    for (const question of await seedQuestions(db, sample.sections[0]!, 2))
+      await answerOnce(db, question, false);
+    const dueIn = async (protocolId: string | null) =>
+      (await getProgressOverview(db, { ...ALL, protocolId }, '2027-03-02')).dueThisWeek[0]?.due;
+    expect(await dueIn(null)).toBe(2);
+
+    const real = await seedProtocol(db);
+    const [missed] = await seedQuestions(db, real.sections[0]!, 3);
+    await answerOnce(db, missed!, false);
+    expect(asked(await openQuiz(db, TODAY, { now: noonOn(1) }), 'due')).toHaveLength(1);
+    expect([await dueIn(null), await dueIn(sample.protocol.id)]).toEqual([1, 2]);
+  });
+
   it('spreads new material over the sections', async () => {
     const { db } = await aLibrary();
     const quiz = await openQuiz(db, TODAY, { count: 6 });
@@ -142,10 +158,15 @@ describe('an unfinished quiz', () => {
     const { db } = await aLibrary();
     const { id, items } = (await openQuiz(db, TODAY, { count: 2 }))!;
     await giveAnswer(db, id, items[0]!.question, true);
-    expect(await findUnfinishedQuiz(db)).toMatchObject({ id, answered: 1, total: 2, shownPosition: 0 });
+    expect(await findUnfinishedQuiz(db, 'Everything')).toMatchObject({
+      id,
+      answered: 1,
+      total: 2,
+      shownPosition: 0,
+    });
     await Promise.all([0, 0].map((position) => db.write((tx) => leaveQuizItem(tx, id, position))));
     await giveAnswer(db, id, items[1]!.question, false);
-    expect(await findUnfinishedQuiz(db)).toBeNull();
+    expect(await findUnfinishedQuiz(db, 'Everything')).toBeNull();
     expect(await getQuiz(db, id)).toMatchObject({ total: 2, correct: 1, shownPosition: 1 });
   });
 
@@ -159,12 +180,21 @@ describe('an unfinished quiz', () => {
     expect(await offeredOn('2027-03-02')).toBe(id);
   });
 
+  it('is not offered once the level is lowered beneath a question that is still to come', async () => {
+    const { db, sections } = await aLibrary(1);
+    await seedQuestions(db, sections[0]!, 1, { level: 'ALS' });
+    const { id } = (await openQuiz(db, TODAY))!;
+    const offeredTo = async (level: 'EMT' | 'Paramedic') =>
+      (await getTodayOverview(db, { level, today: '2027-03-01', dailyGoal: 10 })).unfinished?.id;
+    expect([await offeredTo('Paramedic'), await offeredTo('EMT')]).toEqual([id, undefined]);
+  });
+
   it('ends with its answers kept when another starts', async () => {
     const { db } = await aLibrary();
     const first = (await openQuiz(db, TODAY))!;
     await giveAnswer(db, first.id, first.items[0]!.question, true);
     const second = await openQuiz(db, TODAY);
-    expect((await findUnfinishedQuiz(db))?.id).toBe(second?.id);
+    expect((await findUnfinishedQuiz(db, 'Everything'))?.id).toBe(second?.id);
     expect(await getQuiz(db, first.id)).toMatchObject({
       total: 1,
       correct: 1,
