@@ -21,9 +21,16 @@ export async function loadEntitlement(): Promise<void> {
   useEntitlement.setState({ entitlement: await getEntitlement(getDatabase(), UNLOCK_PRODUCT_ID) });
 }
 
+let checksBegun = 0;
+let latestAnswered = 0;
+
 /** Asks the store. If that fails, the last verified state stands for the days of grace. */
 export async function verifyEntitlement(): Promise<void> {
+  const check = ++checksBegun;
   const active = (await billing.getActiveEntitlements()).includes(UNLOCK_PRODUCT_ID);
+  // Closing the store's payment sheet starts a check of its own, which may answer late and from before the purchase.
+  if (check < latestAnswered) return;
+  latestAnswered = check;
   const entitlement = { productId: UNLOCK_PRODUCT_ID, active, verifiedAt: new Date().toISOString() };
   await getDatabase().write((tx) => saveEntitlement(tx, entitlement));
   useEntitlement.setState({ entitlement });

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { storageKeys } from '@/constants/storageKeys';
+import { billing } from '@/services/billing';
 import { createLocalBilling } from '@/services/billingLocal';
 import { setDatabase } from '@/stores/database';
 import {
@@ -38,6 +39,19 @@ describe('the entitlement', () => {
     await verifyEntitlement();
     expect(isUnlocked()).toBe(false);
     await buyUnlock();
+    expect(isUnlocked()).toBe(true);
+  });
+
+  it('outlasts a slow answer to a check that began before the purchase', async () => {
+    let answer!: (owned: string[]) => void;
+    vi.spyOn(billing, 'getActiveEntitlements').mockReturnValueOnce(
+      new Promise((resolve) => (answer = resolve)),
+    );
+    const check = verifyEntitlement();
+    await buyUnlock();
+    answer([]);
+    await check;
+    await loadEntitlement();
     expect(isUnlocked()).toBe(true);
   });
 
