@@ -14,6 +14,7 @@ import { StatePill } from '@/components/ui/StatePill';
 import { counted } from '@/domain/plural';
 import { useScenarioAllowance } from '@/hooks/useScenarioAllowance';
 import type { TodayOverview } from '@/repositories/overviews';
+import { usePreferences } from '@/stores/preferences';
 import { space } from '@/theme';
 
 interface NextUpProps {
@@ -24,11 +25,13 @@ interface NextUpProps {
 }
 
 export function NextUp({
-  overview: { reasons, unfinished },
+  overview: { reasons, unfinished, answered },
   protocolId,
   onStartToday,
 }: NextUpProps): ReactElement {
   const allowance = useScenarioAllowance();
+  const leftOfGoal = usePreferences((preferences) => preferences.dailyGoal) - answered;
+  const finishesGoal = answered > 0 && leftOfGoal > 0 && reasons.length >= leftOfGoal;
   return (
     <Panel style={styles.panel}>
       {unfinished && (
@@ -50,6 +53,7 @@ export function NextUp({
             bare
             icon={ListChecks}
             title={`${unfinished ? 'A fresh quiz' : 'Up next'}: ${counted(reasons.length, 'question')}`}
+            detail={finishesGoal ? 'Enough to reach your goal' : undefined}
             onPress={onStartToday}
           >
             <Row wrap gap={6} style={styles.pills}>

@@ -90,7 +90,7 @@ export function TodayScreen(): ReactElement {
           }
         />
       )}
-      {!action && (
+      {!action && studied && (
         <Notice message="There are no questions for your level yet. Open a protocol to write some." />
       )}
       {protocols.map((protocol, index) => (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flame from 'lucide-react-native/icons/flame';
 import Play from 'lucide-react-native/icons/play';
@@ -18,12 +17,14 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { queryKeys } from '@/constants/queryKeys';
 import { counted } from '@/domain/plural';
 import { percentOf } from '@/domain/study/weakness';
+import { openStudy } from '@/features/library/links';
 import { goHome } from '@/hooks/goBack';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useStartQuiz } from '@/hooks/useStartQuiz';
 import { useToday } from '@/hooks/useToday';
 import { getProgressOverview } from '@/repositories/overviews';
 import { questionCountOf } from '@/repositories/progress';
+import type { Standing } from '@/repositories/standings';
 import { useStudyLevel } from '@/stores/preferences';
 import { frame } from '@/theme';
 
@@ -57,7 +58,12 @@ export function ProgressScreen({ firstProtocolId }: { firstProtocolId: string | 
   const questions = questionCountOf(totals);
   const bare = totals.sections - totals.sectionsWithQuestions;
   const begin = (): void =>
-    protocolId ? router.navigate(`/quiz/setup?protocolId=${protocolId}`) : start.mutate({ kind: 'today' });
+    protocolId ? openStudy('/quiz/setup', protocolId, []) : start.mutate({ kind: 'today' });
+  // Scenarios alone can make a section weak. Quiz Setup then offers to write its first questions.
+  const practise = (standing: Standing): void =>
+    questionCountOf(standing) > 0
+      ? start.mutate({ kind: 'practice', protocolId: standing.protocolId, sectionIds: [standing.sectionId] })
+      : openStudy('/quiz/setup', standing.protocolId, [standing.sectionId]);
 
   return (
     <ScreenFrame
@@ -99,13 +105,7 @@ export function ProgressScreen({ firstProtocolId }: { firstProtocolId: string | 
           </Rise>
           {totals.sections > 0 && (
             <Rise order={1}>
-              <WeakestSections
-                weakest={weakest}
-                namesProtocols={namesProtocols}
-                onPractice={({ protocolId, sectionId }) =>
-                  start.mutate({ kind: 'practice', protocolId, sectionIds: [sectionId] })
-                }
-              />
+              <WeakestSections weakest={weakest} namesProtocols={namesProtocols} onPractice={practise} />
             </Rise>
           )}
           {questions > 0 && (

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useLocalMutation } from '@/hooks/useLocalMutation';
+import { useMoreQuestions } from '@/features/library/useMoreQuestions';
 import { writeMoreQuestions } from '@/stores/generationWork';
 
 interface WaysForwardProps {
@@ -17,12 +16,10 @@ interface WaysForwardProps {
 
 /** What to do when too few questions match. */
 export function WaysForward({ protocolId, sectionIds, onWiden }: WaysForwardProps): ReactElement {
-  const write = useLocalMutation(() => writeMoreQuestions(protocolId, sectionIds), {
-    onSuccess: ({ stop }) => stop === 'limit' && router.navigate('/paywall?reason=questions'),
-  });
+  const more = useMoreQuestions(() => writeMoreQuestions(protocolId, sectionIds));
   return (
     <>
-      <Notice tone="caution" message={write.error?.message ?? write.data?.message} />
+      <Notice {...more.notice} />
       <Row wrap>
         {onWiden && (
           <ActionButton
@@ -39,8 +36,8 @@ export function WaysForward({ protocolId, sectionIds, onWiden }: WaysForwardProp
             spokenLabel="Write more questions"
             look="soft"
             size="compact"
-            busy={write.isPending}
-            onPress={write.mutate}
+            busy={more.busy}
+            onPress={more.start}
             style={styles.way}
           />
         )}

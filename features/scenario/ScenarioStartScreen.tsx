@@ -60,7 +60,7 @@ export function ScenarioStartScreen({ protocolId, sectionIds }: ScenarioStartPro
           {problem !== NONE_TO_WRITE && (
             <ActionButton label="Try again" look="outlined" onPress={() => searchAgain({ ...search })} />
           )}
-          <ActionButton label="Back to the protocol" look="plain" onPress={goBack} />
+          <ActionButton label="Not now" look="plain" onPress={goBack} />
         </BlankSlate>
       )}
     </ScreenFrame>

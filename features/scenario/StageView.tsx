@@ -60,6 +60,7 @@ export function StageView({ run, protocol, stage, index, onNext }: StageViewProp
     ),
   );
   const chosenIndex = run.choices[index] ?? null;
+  const answered = chosenIndex !== null;
   const place = `Stage ${index + 1} of ${stages.length}`;
   const findings = new Set(stages.slice(0, index + 1).map(({ vitals }) => vitals));
 
@@ -74,13 +75,14 @@ export function StageView({ run, protocol, stage, index, onNext }: StageViewProp
         </View>
       }
       foot={
-        chosenIndex !== null && (
-          <ActionButton
-            size="foot"
-            label={index + 1 < stages.length ? 'Next stage' : 'See debrief'}
-            onPress={onNext}
-          />
-        )
+        // Always there, or the second tap of a double tap on Next would answer the next stage.
+        <ActionButton
+          size="foot"
+          label={!answered ? 'Choose an action' : index + 1 < stages.length ? 'Next stage' : 'See debrief'}
+          look={answered ? 'filled' : 'soft'}
+          disabled={!answered}
+          onPress={onNext}
+        />
       }
     >
       <SampleWarning isSample={protocol.isSample} />
@@ -113,7 +115,7 @@ export function StageView({ run, protocol, stage, index, onNext }: StageViewProp
         />
         <Notice tone="bad" message={answer.error && 'Your answer could not be saved. Choose it again.'} />
       </Panel>
-      {chosenIndex !== null && (
+      {answered && (
         <Panel onLayout={() => scroll.current?.scrollToEnd({ animated })}>
           <AnswerVerdict
             correct={chosenIndex === stage.bestIndex}
