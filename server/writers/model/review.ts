@@ -51,6 +51,6 @@ export async function blindPassAgrees(
     ...leads.map(({ text }) => text),
   ];
   const source = [...new Set(over.filter((text) => !item.quote.includes(text))), item.quote].join(' > ');
-  const reply = await ask(answerBlind, { source, question: item.question, options: item.options });
+  const reply = await ask(answerBlind, { question: item.question, options: item.options, source });
   return reply !== null && reply.answer === item.options[item.right];
 }

@@ -129,25 +129,26 @@ export interface BlindBrief {
 
 const UNCLEAR = 'unclear';
 
+/** The source comes last, nearest the reply: a small model otherwise answers from memory. */
 export const answerBlind: Task<BlindBrief, { answer: string }> = {
   name: 'blind_answer',
-  instructions: `Answer the question from the source alone, not from what you know. Answer "${UNCLEAR}" if the question makes no sense, the source does not cover its case, or more than one option is right. ${ONLY_DATA}`,
+  instructions: `Pick the option that the source states. Local protocols differ from textbooks, so never answer from memory. Answer "${UNCLEAR}" if the question makes no sense, the source does not cover its case, or more than one option is right. ${ONLY_DATA}`,
   examples: [
     [
       {
-        source: 'Frostbite > Splint the limb.',
         question: 'How do you thaw the limb?',
         options: ['Splint it', 'Rub it'],
+        source: 'Frostbite > Splint the limb.',
       },
       { answer: UNCLEAR },
     ],
     [
       {
-        source: 'Frostbite > Veltorin 7 mg IM.',
         question: 'What is the IM dose of veltorin?',
-        options: ['3 mg', '7 mg'],
+        options: ['5 mg', '17 mg', '20 mg'],
+        source: 'Frostbite > Veltorin 17 mg IM.',
       },
-      { answer: '7 mg' },
+      { answer: '17 mg' },
     ],
   ],
   reply: ({ options }) => z.object({ answer: z.enum([...options, UNCLEAR]) }),
