@@ -53,6 +53,12 @@ describe('POST /generate', () => {
     ['too many chunks', withText('x', 9), 400, 'chunks:'],
     ['a chunk that is too long', withText('x'.repeat(6001)), 400, 'chunks.0.text:'],
     ['too many lines', withText('x\n'.repeat(3000), 8), 400, 'lines'],
+    [
+      'too many facts',
+      withText(Array.from({ length: 150 }, (_, n) => `If HR > ${n}, give morphine 2 mg IV.`).join('\n')),
+      400,
+      'facts',
+    ],
     ['a body that is too large', withText('x'.repeat(300_000)), 413, 'too large'],
   ])('refuses %s, with the reason', async (_name, body, status, reason) => {
     const response = await (await startBackend()).post('/generate', body);
