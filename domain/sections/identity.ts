@@ -105,5 +105,6 @@ export function suggestIdentity(layouts: PageLayout[], stretches: Stretch[]): Id
     onlyTitle ?? front.map(coverTitle).find(Boolean) ?? runningTitle(pages) ?? propertyTitle(pages[0]!);
   const tidy = (text: string | null): string | null =>
     (text && readableCase(bareTitle(text)).slice(0, MAX_NAME_LENGTH).trim()) || null;
-  return { suggestedName: tidy(name), suggestedAgency: tidy(findAgency(pages)) };
+  const agency = tidy(findAgency(pages));
+  return { suggestedName: tidy(name ?? (agency && `${agency} Protocols`)), suggestedAgency: agency };
 }
