@@ -17,7 +17,7 @@ export const VERBS =
     '',
   );
 const IMPERATIVE = new RegExp(
-  `(?<!\\b(?:to|not|cannot|can|the|a|of|no|pain|bleeding|medical|base|hospital|glucose|cardiac|prolonged|during|before|after|for|is|are)[ -])` +
+  `(?<!\\b(?:to|not|cannot|can|the|a|of|no|pain|bleeding|medical|base|hospital|glucose|cardiac|prolonged|during|before|after|for|in|is|are)[ -])` +
     `\\b(?:(?:you |paramedics? |EMTs? )?(?:may|should|shall) (?:be )?)?(?:do not |${VERBS})\\b(?![-/]| (?:is|of|time)\\b)`,
   'i',
 );

@@ -113,6 +113,7 @@ function isPlainOrder(head: string, own: string, next: string): boolean {
     !conditionMayBeOneRoutes &&
     !conditionMayBeTheNextDrugs &&
     !/; if\b/i.test(own) &&
+    !/\bfollowing\b/i.test(own) &&
     !isDivided &&
     !wanders
   );
@@ -168,7 +169,7 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
       keywords(withoutBrackets(link)).every((word) => LINKING.has(word)) &&
       !NARRATIVE.test(link.replace(/dose is/i, ''));
     const routes = [
-      findRoutes(link + own),
+      findRoutes(link + (own.split(/\b(?:if|when|unless)\b/i)[0] ?? '')),
       findRoutes(ownPart(withoutBrackets(text.slice(figure.quantity.start, figure.quantity.end) + tail))),
       findRoutes(mention ? head.slice(-12) : head),
     ].find((found) => found.length);

@@ -147,6 +147,7 @@ function figures(line: Line, taken: Statement[], outline: Outline): Statement[] 
       !/^\d+-[a-z]/i.test(textOf(line.text, amount)) &&
       !(isCriterion && measure === 'age' && /criteria|^\W*\d/i.test(line.text)) &&
       !/\be\.?g\b[^)]*$/i.test(line.text.slice(0, amount.start)) &&
+      !/& ?$/.test(line.text.slice(0, amount.start)) &&
       amount.low > 0;
     const kind = isThreshold ? 'threshold' : 'figure';
     return [{ ...line.common, kind, span, amount, measure, answer: formatAmount(amount), sure }];
@@ -174,7 +175,7 @@ function terms(line: Line): Statement[] {
   });
 }
 
-/** "Do not remove the object", or "If the cord is visible, lift the hips". */
+/** "Do not remove the object", or "If the cord is visible, lift the hips". Too easily guessed to be asked, but a model's statement is held to it. */
 function directive(line: Line, outline: Outline): Statement[] {
   const text = squeezed(withoutBrackets(line.text)).replace(/[.!]$/, '');
   if (!line.standsAlone || line.common.list || CROSS_REFERENCE.test(text)) return [];
@@ -192,23 +193,8 @@ function directive(line: Line, outline: Outline): Statement[] {
   ];
   const hasCase = isClause(head) || /^for /i.test(head);
   if (verb < 0 || (head && !hasCase) || (!ban && !hasCase)) return [];
-  const sure =
-    wordCount(action) >= (ban ? 4 : 3) &&
-    wordCount(action) <= 14 &&
-    wordCount(head) <= 14 &&
-    // A short clause in a later sentence leans on the sentences before it.
-    (!head || line.sentence.start === 0 || keywords(head).length > 2) &&
-    !/, (?!.*\b(?:or|and)\b)|\bsuccess|\bstill\b/i.test(head) &&
-    imperativeAt(action.replace(/^(?:do not |never )?\S+/i, '').replace(/ and \S+/g, '')) < 0 &&
-    !/\b(?:await|wait|ensure|if|until|unless)\b/i.test(action) &&
-    (!!ban || /,\s*(?:then )?$/i.test(text.slice(0, verb))) &&
-    !isNegated(action.replace(/^(?:do not|never) /i, '')) &&
-    !/\d|[;:]|\b(?:it|them|this|these|but|may|should|consider|see|refer|follow|repeat|exceed|contact|as indicated|as needed)\b/i.test(
-      action,
-    ) &&
-    (!ban || !/,| and /.test(action));
   const scope = withConditions(line.common.scope, head ? [head] : []);
-  return [{ ...line.common, scope, kind: 'directive', span: line.sentence, answer: action, sure }];
+  return [{ ...line.common, scope, kind: 'directive', span: line.sentence, answer: action, sure: false }];
 }
 
 export function findInstructions(outline: Outline, orders: Statement[]): Statement[] {

@@ -72,6 +72,7 @@ function listItem(placed: Placed, outline: Outline, hasChildren: boolean): State
         isPlain &&
         !hasChildren &&
         answer.length > 4 &&
+        !/\b(?:to|of) \(/.test(answer) &&
         (list === 'contraindication' || AILMENT.test(answer)) &&
         answer.split('(').length === answer.split(')').length &&
         imperativeAt(answer) !== 0 &&

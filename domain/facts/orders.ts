@@ -7,7 +7,7 @@ import { comparable, formatAmount, inBaseUnits } from './quantity';
 import { extentIn, figuresOf, MAX_CUE, REPEAT_COUNTS, REPEAT_CUE, repeatCountIn } from './roles';
 import { findRoutes } from './routes';
 import { withConditions, withLabel, type Outline, type Placed } from './scope';
-import { sentencesOf, textOf, type Span } from './words';
+import { sentencesOf, textOf, withoutBrackets, type Span } from './words';
 
 const OPENS_AS_QUALIFIER = /^\W*(?:may repeat|repeat|MR\b|max|no repeat|not to exceed|do not exceed|total)/i;
 const OTHER_REPEATS = /\b(?:monitor|check|recheck|assess|reassess|vital|ECG|EKG|titrat|increas)/i;
@@ -54,7 +54,7 @@ function qualifiersIn(
     const limits =
       details.kind === 'max' ? trailingConditions(rest.split(REPEAT_CUE)[0] ?? '', outline.findDrugs) : [];
     const opening = alone && isClause(text) ? conditionsOfLead(text, outline.findDrugs).slice(0, 1) : [];
-    const routes = alone ? findRoutes(text) : [];
+    const routes = alone ? findRoutes(withoutBrackets(text).split(/\bif\b/i)[0] ?? '') : [];
     return [
       {
         routes: routes.length ? routes : order.routes,
@@ -68,6 +68,7 @@ function qualifiersIn(
         sure:
           order.sure &&
           namesIn(named).length < 2 &&
+          !/\binclud/i.test(text) &&
           details.sure !== false &&
           !(details.kind === 'max' && order.turn === 'repeat' && !details.extent),
       },

@@ -4,6 +4,7 @@ import { tierOf } from './audience';
 import { findBounds, isBand } from './bounds';
 import type { ContextPassage, SectionContext } from './context';
 import { contradictionIn } from './contradictions';
+import { FLUIDS } from './drugNames';
 import { sameDrug } from './drugs';
 import { IMPORTANCE, type Fact, type Statement } from './fact';
 import { findInstructions } from './instructions';
@@ -90,6 +91,15 @@ function isClear(fact: Statement, { context, findDrugs }: Outline): boolean {
   // An injection into a vein at a basic level is more likely a heading that was missed.
   const isBeyondLevel =
     !!level && tierOf(level) < tierOf('AEMT') && findRoutes(order.passage.text).includes('IV');
+  const lacksItsAccess =
+    fact.routes.includes('IV') &&
+    conditions.some((text) => /\b(?:no|unable to \w+) (?:an? )?(?:IV\/IO|vascular)/i.test(text));
+  // A volume of a drug means nothing without its strength.
+  const lacksStrength =
+    fact.amount?.unit === 'mL' &&
+    ![...FLUIDS, 'hypertonic saline'].includes(fact.subject ?? '') &&
+    !fact.forms.some((form) => /^\d/.test(form));
+  if (lacksItsAccess || lacksStrength) return false;
   // In a table of many drugs, a dose with no indication has lost it.
   return !isBeyondLevel && (!isCatalogue(context.title) || conditions.length > 0);
 }

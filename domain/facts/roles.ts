@@ -64,12 +64,12 @@ export function extentIn(text: string): 'single' | 'total' | undefined {
   return /\bsingle\b|(?:\bper |\/ ?|\beach |\bany |\bone )dose/i.test(text) ? 'single' : undefined;
 }
 
-export const REPEAT_COUNTS = ['No repeat', 'Once only', 'Up to twice', 'Up to three times'] as const;
+export const REPEAT_COUNTS = ['No repeat', 'One repeat', 'Two repeats', 'Three repeats'] as const;
 const COUNT_WORDS = [
   /\bno repeats?\b|\b(?:do|may|can) ?not (?:be )?repeat|single dose only/i,
-  /\bonce\b|\bone time|\bx ?1\b|\b1 ?(?:x|time)\b/i,
-  /\btwice\b|\btwo times|\bx ?2\b|\b2 ?(?:x|times)\b/i,
-  /\bthree times|\bx ?3\b|\b3 ?(?:x|times)\b/i,
+  /\bonce\b|\bone (?:time|repeat)|\bx ?1\b|\b1 ?(?:x|time)\b/i,
+  /\btwice\b|\btwo (?:times|repeats)|\bx ?2\b|\b2 ?(?:x|times)\b/i,
+  /\bthree (?:times|repeats)|\bx ?3\b|\b3 ?(?:x|times)\b/i,
 ];
 
 /** How many repeats a text allows, or -1. */

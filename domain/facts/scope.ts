@@ -97,7 +97,7 @@ function drugAbove(texts: string[], findDrugs: FindDrugs): string | null {
 }
 
 /** "If A, do this. If B, give:" leaves it open whether A still holds below. */
-function setsTwoCases({ text }: ContextPassage): boolean {
+function setsTwoCases(text: string): boolean {
   return sentencesOf(text).filter((sentence) => isClause(textOf(text, sentence))).length > 1;
 }
 
@@ -137,7 +137,8 @@ function scopeOf(
       FOOTNOTE.test(passage.text) ||
       passage.headings.slice(0, -1).some(isWholeInstruction) ||
       /^[a-z]+\./.test(passage.text) ||
-      leads.some(setsTwoCases) ||
+      [...leads.map(({ text }) => text), ...passage.conditions].some(setsTwoCases) ||
+      setsTwoCases(passage.text.slice(0, findQuantities(passage.text).find(isDose)?.start ?? 0)) ||
       over.some((text) => FORBIDS_WHAT_FOLLOWS.test(text) || SETS_A_GOAL.test(text)),
   };
   const labelled = leads.reduce((scope, lead) => withLabel(scope, lead.text), base);
@@ -148,7 +149,7 @@ function scopeOf(
 }
 
 const AFTERTHOUGHT =
-  /(?:^|[.)] )\(?(?:(?:use |give )?only ((?:if|for|in|when) [^.)]+)|((?:for|if|in) [^.),]+?) only)(?:[.)]|$)/i;
+  /(?:^|[.)] )\(?(?:(?:(?:use |give )?only|[\w ]*reserved) ((?:if|for|in|when) [^.)]+)|((?:for|if|in) [^.),]+?) only)(?:[.)]|$)/i;
 
 /** "Only if …" or "(for … only)", said after an order or in a bullet under it. */
 function afterthoughts(passage: ContextPassage, following: ContextPassage[]): string[] {
@@ -176,6 +177,14 @@ export function outlineOf(context: SectionContext): Outline {
       lead.ordinal !== passage.parent &&
       !lead.text.endsWith(':') &&
       passage.ordinal - lead.ordinal > 1;
+    const indication = context.passages
+      .slice(Math.max(0, index - 8), index)
+      .filter(
+        ({ text, headings }) =>
+          /^indications?: ?\S/i.test(text) && String(headings) === String(passage.headings),
+      )
+      .at(-1);
+    const hasLostIndication = !!indication && !allLeads.get(passage)?.includes(indication);
     const isCut =
       !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
     const scope = withConditions(
@@ -192,6 +201,7 @@ export function outlineOf(context: SectionContext): Outline {
         ...scope,
         murky:
           scope.murky ||
+          hasLostIndication ||
           isFarLed ||
           isCut ||
           [passage, context.passages[index - 1]].some((line) => BREAKS_OFF.test(line?.text ?? '')),

@@ -10,7 +10,7 @@ const STATE =
   /^(?:(?:medical|mild|moderate|severe|(?:un)?stable|a?symptomatic|(?:un)?conscious|patients?|(?:no )?(?:IV|IO|vascular)(?:\/IO)? access|optional scope|to|or|and)\b[ ,()]*)+$/i;
 /** These point at something that the stem would not have. */
 const DANGLING =
-  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[?:@=$#"]|\b(?:than|to|the|is|of|a|in|by|from|using)$|[<>≤≥]\s*(?:$|then)/i;
+  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[_»«?:@=$#"]|\b(?:than|to|the|is|of|a|in|by|from|using)$|[<>≤≥]\s*(?:$|then)/i;
 const [MOST_CONDITIONS, LONGEST_CONDITION, MOST_WORDS] = [4, 20, 30];
 
 export function isOnlyFigures(condition: string): boolean {
@@ -43,7 +43,13 @@ function clash(a: string, b: string): boolean {
   );
   const [denies, denied] = [a, b].map((text) => isNegated(text) || /\bun(?:conscious|stable)/i.test(text));
   const opposite = isClause(a) && isClause(b) && shared.length > 0 && denies !== denied;
-  return opposite || findBounds(a).some((mine) => findBounds(b).some((theirs) => disjoint(mine, theirs)));
+  const areGrades =
+    [a, b].every((text) => /^(?:mild|moderate|severe)\b/i.test(text)) && keywords(a)[0] !== keywords(b)[0];
+  return (
+    opposite ||
+    areGrades ||
+    findBounds(a).some((mine) => findBounds(b).some((theirs) => disjoint(mine, theirs)))
+  );
 }
 
 function describesPatient(condition: string): boolean {

@@ -45,7 +45,6 @@ const SETS = {
     ['occlusive', 'occlusive(?= dressing)'],
     ['pressure', 'pressure(?= dressing)'],
     ['hemostatic', 'hemostatic(?= dressing)'],
-    ['petrolatum', 'petrolatum(?= dressing)'],
   ],
   maneuver: [
     ['jaw thrust', 'jaw[- ]thrust'],

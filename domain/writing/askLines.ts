@@ -2,18 +2,28 @@ import { clozeOf } from '@/domain/checks/cloze';
 import type { Measure } from '@/domain/facts/bounds';
 import { imperativeAt } from '@/domain/facts/conditions';
 import type { Fact } from '@/domain/facts/fact';
-import { formatAmount, withSafeDoses, type Sign } from '@/domain/facts/quantity';
+import { formatAmount, type Sign } from '@/domain/facts/quantity';
 import type { SectionFacts } from '@/domain/facts/readSection';
 import { isOnlyFigures } from '@/domain/facts/speakable';
 import { labelOfSteps, stepText } from '@/domain/facts/steps';
 import { TERMS } from '@/domain/facts/terms';
-import { coverage, isNegated, squeezed, withoutBrackets, wordCount } from '@/domain/facts/words';
+import {
+  coverage,
+  isNegated,
+  sharesKeyword,
+  squeezed,
+  withoutBrackets,
+  wordCount,
+} from '@/domain/facts/words';
 
 import type { Ask } from './draft';
-import { capitalised, inSentence } from './prose';
+import { capitalised, inSentence, withArticle } from './prose';
 import { settingOf, staged, subjectName } from './setting';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
 import { alikeInLength, wrongWords } from './wrongWords';
+
+const ruleOf = (fact: Fact): string =>
+  `The protocol says: “${capitalised(clozeOf(fact).replace('a(n) ____', withArticle(fact.answer)).replace('____', fact.answer))}”`;
 
 function withBlank(fact: Fact, section: SectionFacts): string {
   const line = `“${capitalised(clozeOf(fact))}”`;
@@ -71,7 +81,7 @@ export const askFigure: Ask = (fact, section, random) => {
   const wrong = wrongAmounts(fact.amount, statedAmounts(fact, section), random, fact.measure).map(
     formatAmount,
   );
-  const options = { answer: fact.answer, wrong, explanation: `The protocol sets this at ${fact.answer}.` };
+  const options = { answer: fact.answer, wrong, explanation: ruleOf(fact) };
   const question = asPlainQuestion(fact);
   return [...(question ? [staged(settingOf(fact, section), question)] : []), withBlank(fact, section)].map(
     (stem) => ({ stem, ...options }),
@@ -80,7 +90,9 @@ export const askFigure: Ask = (fact, section, random) => {
 
 export const askTerm: Ask = (fact, section, random) => {
   const { set, mention } = TERMS.find(({ name }) => name === fact.answer) ?? {};
-  if (mention?.test(section.context.title)) return [];
+  const { title } = section.context;
+  const initials = title.match(/\b[A-Z]/g)?.join('') ?? '';
+  if (mention?.test(title) || sharesKeyword(fact.answer, title) || initials.includes(fact.answer)) return [];
   const absent = TERMS.filter((term) => term.set === set && !term.mention.test(section.text)).map(
     ({ name }) => name,
   );
@@ -90,7 +102,7 @@ export const askTerm: Ask = (fact, section, random) => {
       stem: withBlank(fact, section),
       answer: capitalised(fact.answer),
       wrong,
-      explanation: `The protocol's answer is ${fact.answer}.`,
+      explanation: ruleOf(fact),
     },
   ];
 };
@@ -131,7 +143,9 @@ export const askListed: Ask = (fact, section, random) => {
     /assess|monitor|oximet|E[CK]G|capno|glucose|vital|measure|access|birth/i.test(subject)
   )
     return [];
-  if (section.findDrugs(fact.answer).some(({ name }) => name === subject)) return [];
+  // The only option that repeats the subject, or that has two parts, stands out.
+  if (sharesKeyword(fact.answer, subject) || (list === 'indication' && /\w+ \w+.* and /.test(fact.answer)))
+    return [];
   const setting = settingOf(fact, section);
   const isOwnPage = fact.subject === section.context.title;
   const stem = staged(
@@ -141,13 +155,6 @@ export const askListed: Ask = (fact, section, random) => {
   const answer = capitalised(inSentence(fact.answer));
   const explanation = `The protocol lists this as ${list === 'indication' ? 'an indication for' : 'a contraindication to'} ${subject}.`;
   return [{ stem, answer, wrong: wrongWords(list, fact, section, random), explanation }];
-};
-
-export const askDirective: Ask = (fact, section) => {
-  const action = inSentence(withSafeDoses(fact.answer)).replace(/^(?:do not|never) /, '');
-  const truth = !isNegated(fact.answer);
-  const explanation = `The protocol says ${truth ? 'to' : 'not to'} ${action}.`;
-  return [{ stem: staged(settingOf(fact, section), `you should ${action}.`), truth, explanation }];
 };
 
 export const askStep: Ask = (fact, section, random) => {

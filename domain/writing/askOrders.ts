@@ -6,7 +6,7 @@ import { formatAmount, single } from '@/domain/facts/quantity';
 import type { SectionFacts } from '@/domain/facts/readSection';
 import { isOnlyFigures } from '@/domain/facts/speakable';
 import { REPEAT_COUNTS } from '@/domain/facts/roles';
-import { findRoutes, ROUTE_NAMES, type Route } from '@/domain/facts/routes';
+import { findRoutes, ROUTE_NAMES, routesMeet, type Route } from '@/domain/facts/routes';
 import { isPerKilogram } from '@/domain/facts/sums';
 import { isCatalogue } from '@/domain/facts/title';
 import { shuffled, type Random } from '@/domain/random';
@@ -16,6 +16,7 @@ import { bandsOf, described, patientsFor } from './patients';
 import { capitalised } from './prose';
 import { settingOf, staged, subjectName } from './setting';
 import { workSum } from './sum';
+import { LOWERS_PRESSURE } from './vitals';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
 import { wrongWords } from './wrongWords';
 
@@ -33,8 +34,20 @@ export function nameOfAmount(fact: Fact, section: SectionFacts): string {
   const hasRepeatDose = section.facts.some(
     (other) => other.turn === 'repeat' && sameDrug(other.subject, subject),
   );
-  const turn =
-    fact.turn === 'repeat' ? 'repeat' : (fact.turn || hasRepeatDose) && fact.kind === 'dose' ? 'initial' : '';
+  const order = fact.order ?? fact;
+  // "If it persists, give more" on the next line makes this the first dose.
+  const escalates = section.facts.some(
+    (next) =>
+      next.kind === 'dose' &&
+      next.subject === subject &&
+      next.passageOrdinal === order.passage.ordinal + 1 &&
+      next.scope.population === fact.scope.population &&
+      /^if\b.*\b(?:no|not|persists?|remains?|continues?)\b/i.test(next.passage.text) &&
+      routesMeet(next.routes, order.routes),
+  );
+  const isInitial =
+    fact.kind === 'dose' ? fact.turn || hasRepeatDose || escalates : escalates && fact.extent !== 'total';
+  const turn = fact.turn === 'repeat' ? 'repeat' : isInitial ? 'initial' : '';
   const size = fact.kind === 'max' ? `maximum ${fact.extent ?? ''} ${turn}` : turn;
   const isRate = /min|hr/.test(fact.amount?.per ?? '');
   let thing = `${routeWords(fact)} ${isRate ? 'infusion rate' : 'dose'} of ${subjectName(fact, section)}`;
@@ -119,10 +132,7 @@ export const askAmount: Ask = (fact, section, random) => {
 
 export const askRepeats: Ask = (fact, section) => {
   const drug = given(fact, section);
-  const explanation =
-    fact.answer === REPEAT_COUNTS[0]
-      ? `The protocol allows no repeat of ${drug}.`
-      : `The protocol allows ${drug} to be repeated ${fact.answer.toLowerCase()}.`;
+  const explanation = `The protocol allows ${fact.answer.toLowerCase()} of ${drug}.`;
   const wrong = REPEAT_COUNTS.filter((count) => count !== fact.answer);
   return [
     {
@@ -174,9 +184,19 @@ export const askRoute: Ask = (fact, section, random) => {
   ];
 };
 
+/** A sedative or a painkiller given beside the real treatment is not "the drug" for the complaint. */
+export function isAdjunct({ subject, scope }: Fact, { context }: SectionFacts): boolean {
+  return (
+    LOWERS_PRESSURE.test(subject ?? '') &&
+    !/pain|seiz|epilep|agitat|behav|sedat|CHF|edema/i.test(`${context.title} ${scope.conditions}`)
+  );
+}
+
 export const askDrug: Ask = (fact, section, random) => {
   const setting = settingOf(fact, section);
   if (
+    !fact.scope.conditions.length ||
+    isAdjunct(fact, section) ||
     isCatalogue(section.context.title) ||
     section.context.category !== 'Treatment' ||
     section.findDrugs(fact.scope.conditions.join('. ')).length

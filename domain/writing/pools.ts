@@ -72,56 +72,61 @@ export const INDICATIONS: Pool = [
 
 /** Each rules out some other treatment. `unless` also names the treatments that it does rule out. */
 export const CONTRAINDICATIONS: Pool = [
+  ['Glaucoma', /glaucoma|atropine|ipratrop|diphenhyd|ketamine|azolam|azepam|succinyl|epineph|nitro|eye/i],
+  ['Hyperkalemia', /kalem|potassium|succinyl|ringer|ketorolac|ibuprofen/i],
+  ['Hypoglycemia', /glyc|gluc|sugar|olol|alol|mental|conscious/i],
   [
-    'Glaucoma',
-    /glaucoma|atropine|ipratrop|diphenhyd|ketamine|midazolam|diazepam|lorazepam|succinyl|epineph|nitro|eye/i,
+    'Active wheezing',
+    /wheez|asthma|broncho|adenosine|aspirin|olol|alol|ketorolac|ibuprofen|diphenhyd|morphine/i,
   ],
-  ['Gout', /gout|aspirin|furosemide/i],
-  ['Hypothyroidism', /thyro|amiodarone/i],
-  ['Penicillin allergy', /cillin|cef|antibiotic/i],
   ['Pheochromocytoma', /pheo|adrenal|glucagon|epineph|dopamine|olol|alol|ketamine|metoclop|droperidol/i],
-  ['Shellfish allergy', /shellfish|iodine|chitosan|hemostatic/i],
   [
     'Myasthenia gravis',
-    /myasth|magnesium|curonium|succinyl|azolam|azepam|atropine|pralidox|procainamide|neuromusc|intubat/i,
+    /myasth|magnesium|curonium|succinyl|azolam|azepam|atropine|pralidox|procainamide|neuromusc/i,
   ],
+  ['Digoxin toxicity', /digoxin|digitalis|calcium|diltiazem|verapamil|adenosine|amiodarone|magnesium/i],
+  ['Active peptic ulcer', /ulcer|bleed|aspirin|ketorolac|ibuprofen|NSAID|predni|methasone|heparin|charcoal/i],
   [
-    'Digoxin toxicity',
-    /digoxin|digitalis|calcium|cardiover|diltiazem|verapamil|adenosine|amiodarone|magnesium/i,
+    'Severe liver disease',
+    /liver|hepat|acetamin|amiodarone|lidocaine|ketorolac|ibuprofen|aspirin|ketamine|morphine|azepam|ondansetron/i,
   ],
-  [
-    'Active peptic ulcer',
-    /ulcer|bleed|aspirin|ketorolac|ibuprofen|NSAID|predni|methasone|heparin|fibrinol|gastric/i,
-  ],
+  ['Known seizure disorder', /seiz|epilep|tranex|lidocaine|ketamine|peridol|metoclop|olanzapine/i],
   [
     'Congenital long QT syndrome',
-    /QT|ondansetron|peridol|amiodarone|procainamide|promethazine|olanzapine|epineph|albuterol|diphenhyd/i,
+    /QT|ondansetron|peridol|amiodarone|procainamide|promethazine|olanzapine|epineph|albuterol|diphenhyd|buprenorphine/i,
   ],
-  ['History of kidney stones', /kidney|renal|calcium|ketorolac|ibuprofen/i],
-  ['Current use of apomorphine', /apomorph|ondansetron|peridol|metoclop|promethazine/i],
+  [
+    'Second-degree heart block',
+    /block|adenosine|amiodarone|lidocaine|diltiazem|verapamil|olol|alol|magnesium|atropine|procainamide/i,
+  ],
+  ['Current use of anticoagulants', /coagul|bleed|thinner|aspirin|ketorolac|ibuprofen|heparin|tranex/i],
   ['History of malignant hyperthermia', /hypertherm|succinyl|intubat|paraly/i],
   ['Sildenafil taken in the past 24 hours', /afil|erectile|nitr|phosphodi|hypotens/i],
   [
     'Known Wolff-Parkinson-White syndrome',
     /wolff|WPW|adenosine|diltiazem|verapamil|olol|amiodarone|lidocaine|tachy/i,
   ],
-  ['Current treatment with a thyroid hormone', /thyro|epineph|ketamine|amiodarone/i],
-  ['Previous mastectomy on the left side', /mastect|venous|\bIV\b.*access|intraosseous|blood pressure/i],
-  ['History of migraine with a visual aura', /migraine|headache|nitro/i],
-  ['Implanted pacemaker that is functioning normally', /pace|defib|cardiover|magnet|compress/i],
   [
-    'Knee replacement surgery within the past twelve months',
-    /joint|prosthe|intraosseous|surgery|splint|fibrinol|tranex/i,
+    'Stimulant use within the past few hours',
+    /stimulant|cocaine|intox|olol|alol|ketamine|epineph|olanzapine/i,
+  ],
+  ['Deep vein thrombosis within the past month', /thromb|clot|tranex|DVT/i],
+  [
+    'Kidney failure that is being treated with dialysis',
+    /renal|kidney|dialys|ketorolac|ibuprofen|aspirin|magnesium|morphine|succinyl|tranex|furosemide/i,
   ],
   [
-    'Patients who take an inhaled steroid every day for seasonal asthma',
-    /asthma|steroid|broncho|adenosine|aspirin|olol|alol|ketorolac|ibuprofen/i,
+    'Use of a monoamine oxidase inhibitor in the past two weeks',
+    /MAO|monoamine|fentanyl|morphine|epineph|dopamine|albuterol|diphenhyd|buprenorphine/i,
   ],
   [
-    'Patients with type 2 diabetes that is controlled by diet and exercise',
-    /diabet|gluc|dextrose|predni|methasone/i,
+    'Known or suspected aortic dissection with unequal pulses in the arms',
+    /aort|aspirin|heparin|ketamine|epineph|ketorolac|bleed|nitro/i,
   ],
-  ['Patients with a history of gallbladder surgery in the past five years', /surgery|biliary|abdom/i],
+  [
+    'Suspected bowel obstruction with a distended and tender abdomen',
+    /bowel|ileus|abdom|charcoal|metoclop|morphine|fentanyl|atropine|oral|\bPO\b/i,
+  ],
 ];
 
 /** The same, for skills. */

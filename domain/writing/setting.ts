@@ -37,9 +37,18 @@ export interface Setting {
   provisos: string[];
 }
 
-function patientNoun({ scope, passage, list }: Fact, title: string): string {
+function patientNoun(fact: Fact, title: string): string {
+  const { scope, passage } = fact;
+  // An unmarked dose must not be taken for a child's.
+  if (scope.population === 'any' && isAboutOrder(fact) && !scope.conditions.flatMap(findBounds).some(isBand))
+    return 'adult';
   if (scope.population !== 'pediatric') return scope.population === 'adult' ? 'adult' : 'patient';
-  const around = [title, ...passage.headings, ...scope.conditions, list ? '' : passage.text].join(' ');
+  const around = [
+    title,
+    ...passage.headings,
+    ...scope.conditions,
+    isAboutOrder(fact) ? passage.text : '',
+  ].join(' ');
   if (/neonat|newborn|newly born/i.test(around)) return 'newborn';
   return /\binfants?\b/i.test(around) && !/child/i.test(around) ? 'infant' : 'child';
 }
@@ -80,7 +89,9 @@ export function settingOf(
   }
   if (fact.scope.authority === 'base' && isAboutOrder(fact) && fact.kind !== 'authority')
     provisos.push('once you have a base order');
-  const [ailment, ...more] = ailments;
+  const [ailment, ...more] = ailments.filter(
+    (text, index) => !ailments.slice(index + 1).some((later) => coverage(text, later) === 1),
+  );
   const name = asTitle(protocolName(context.title));
   const kind = { Treatment: ' protocol', Procedure: ' procedure', Policy: ' policy', Medication: '' }[
     context.category

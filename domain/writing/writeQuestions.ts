@@ -6,7 +6,7 @@ import { readSection, type SectionFacts } from '@/domain/facts/readSection';
 import type { QuestionItem } from '@/domain/generation/contract';
 import { seededRandom } from '@/domain/random';
 
-import { askDirective, askFigure, askListed, askStep, askTerm } from './askLines';
+import { askFigure, askListed, askStep, askTerm } from './askLines';
 import { askAmount, askAuthority, askDrug, askRepeats, askRoute } from './askOrders';
 import { arranged, type Ask } from './draft';
 import { quoteFor } from './quoteFor';
@@ -25,7 +25,7 @@ const ASK: Record<FactKind, Ask> = {
   term: askTerm,
   contraindication: askListed,
   indication: askListed,
-  directive: askDirective,
+  directive: () => [],
   step: askStep,
 };
 

@@ -13,14 +13,14 @@ import { isCatalogue, protocolName } from '@/domain/facts/title';
 import type { ScenarioItem, Stage } from '@/domain/generation/contract';
 import { seededRandom, type Random } from '@/domain/random';
 
-import { wordingOf } from './askOrders';
+import { isAdjunct, wordingOf } from './askOrders';
 import { arranged } from './draft';
 import { described, patientsFor, type Patient } from './patients';
 import { asTitle, capitalised, inSentence } from './prose';
 import { quoteFor } from './quoteFor';
 import { settingOf } from './setting';
 import { workSum } from './sum';
-import { LOWERS_PRESSURE, vitalsFor } from './vitals';
+import { vitalsFor } from './vitals';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
 import { wrongWords } from './wrongWords';
 
@@ -50,10 +50,11 @@ type Choice = Pick<Stage, 'prompt' | 'feedback' | 'computed'> & {
 
 function choiceFor(fact: Fact, patient: Patient, section: SectionFacts, random: Random): Choice | null {
   if (fact.kind === 'drug') {
-    // A sedative or a painkiller is seldom the next thing to do for another complaint.
-    const isAdjunct =
-      LOWERS_PRESSURE.test(fact.answer) && !/pain|seiz|agitat|behav/i.test(section.context.title);
-    if (section.context.category !== 'Treatment' || isCatalogue(section.context.title) || isAdjunct)
+    if (
+      section.context.category !== 'Treatment' ||
+      isCatalogue(section.context.title) ||
+      isAdjunct(fact, section)
+    )
       return null;
     const wrong = wrongWords('drug', fact, section, random).map((drug) => `Give ${drug}`);
     return {

@@ -21,7 +21,7 @@ describe('orders', () => {
       'duration, amiodarone, 8 minutes, IV',
       'interval, amiodarone, 12 minutes, IV',
       'total, max, amiodarone, 240 mg, IV',
-      'repeats, amiodarone, Once only, IV',
+      'repeats, amiodarone, One repeat, IV',
     ]);
   });
 
@@ -42,6 +42,8 @@ describe('orders', () => {
     ],
     ['Epinephrine (1 mg/10 mL) 0.02 mg/kg IV', ['dose, epinephrine, 0.02 mg/kg, IV']],
     ['Naloxone 1 mg IM, MR OR naloxone 3 mg IN', ['dose, naloxone, 1 mg, IM', 'dose, naloxone, 3 mg, IN']],
+    ['With no IV in place, give midazolam 9 mg IM.', ['dose, midazolam, 9 mg, IM, With no IV in place']],
+    ['Ondansetron 6 mg IV if the ODT was vomited', ['dose, ondansetron, 6 mg, IV, if the ODT was vomited']],
     ['Aspirin 243 mg PO, HOLD if already taken', ['dose, aspirin, 243 mg, PO']],
     [
       'If unable to start an IV, give glucagon 2 mg IM',
@@ -81,6 +83,11 @@ describe('orders', () => {
       under({ population: 'pediatric' }, 'Morphine 0.1 mg IV to a maximum of 4 mg'),
     ],
     ['several doses at once', ['Give 3 doses of atropine 2 mg IM']],
+    ['a volume with no strength', ['Glucagon 2 mL IM']],
+    [
+      'a line that sets two cases',
+      ['If trapped, apply a band. If the ECG is wide, act fast. Calcium chloride 2 g IV'],
+    ],
     ['a prohibition', ['Do not give adenosine 18 mg IV']],
     ['a condition that may be the repeat’s', ['Give adenosine 9 mg IV if no change repeat adenosine once']],
     ['a condition that may be one route’s', ['Diphenhydramine 40 mg IV or IM if the line fails']],

@@ -39,7 +39,6 @@ describe('questions', () => {
   test.each([
     ['If HR < 55, begin compressions.', /below what heart rate .* begin compressions\?/i, '55'],
     ['For deep burns, transport to a burn center.', /transport to a\(n\) ____/, 'Burn center'],
-    ['Do not break the blisters.', /you should break the blisters\./i, 'False'],
   ])('asks about "%s"', (line, stem, answer) => {
     const asked = writeQuestions(sectionOf('Scalds', [line])).find((item) => stem.test(item.stem));
     expect(asked && answerOf(asked)).toBe(answer);
