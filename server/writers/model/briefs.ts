@@ -4,7 +4,7 @@ import { protocolName } from '@/domain/facts/title';
 import { findBounds, isBand } from '@/domain/facts/bounds';
 import type { Fact, FactKind } from '@/domain/facts/fact';
 import { withSafeDoses } from '@/domain/facts/quantity';
-import type { SectionFacts } from '@/domain/facts/readSection';
+import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
 import { isOnlyFigures } from '@/domain/facts/speakable';
 import { squeezed, withoutBrackets } from '@/domain/facts/words';
 import { nameOfAmount, routeWords } from '@/domain/writing/askOrders';
@@ -40,6 +40,7 @@ export function caseOf(fact: Fact, section: SectionFacts, worked = ''): Case {
     provider: provider ?? undefined,
     patient: withArticle(described.filter(Boolean).join(' ')),
     when: when.length ? when : undefined,
+    drug: isAboutOrder(fact) || fact.list ? undefined : section.findDrugs(fact.subject ?? '')[0]?.name,
   };
 }
 

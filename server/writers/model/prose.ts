@@ -11,6 +11,7 @@ import { arranged } from '@/domain/writing/draft';
 import { capitalised } from '@/domain/writing/prose';
 
 import { caseOf } from './briefs';
+import { driftFrom } from './drift';
 import {
   BLIND_DISAGREES,
   blindPassAgrees,
@@ -31,7 +32,7 @@ const POINTS_ELSEWHERE =
  * A line that offers alternatives or forbids something has no one right action, so it is left out.
  */
 export function instructionsIn(section: SectionFacts): Fact[] {
-  return section.placed.flatMap(({ passage, text, scope }): Fact[] => {
+  return section.placed.flatMap(({ passage, text, scope, drugAbove }): Fact[] => {
     const isOpen =
       !passage.contextOnly && !passage.isHeading && !scope.murky && !section.unusable.has(passage);
     const isPlain =
@@ -54,7 +55,7 @@ export function instructionsIn(section: SectionFacts): Fact[] {
     };
     const unread = {
       key: '',
-      subject: null,
+      subject: drugAbove,
       answer: text,
       routes: [],
       forms: [],
@@ -69,12 +70,15 @@ export function instructionsIn(section: SectionFacts): Fact[] {
 export async function writeOnInstruction(session: Session, line: Fact): Promise<QuestionItem | Dropped> {
   const { section } = session;
   const passage = withSafeDoses(squeezed(line.answer));
-  const reply = await session.ask(askAboutPassage, { ...caseOf(line, section), passage });
+  const brief = { ...caseOf(line, section), passage };
+  const reply = await session.ask(askAboutPassage, brief);
   const stem = reply && tidiedQuestion(reply.question);
   const [answer, ...wrong] = [reply?.answer ?? '', ...(reply?.wrong ?? [])].map((option) =>
     capitalised(tidied(option)?.replace(/\.$/, '') ?? ''),
   );
   if (!stem || !answer || wrong.includes('')) return MALFORMED;
+  const drift = driftFrom(brief, stem, section);
+  if (drift) return drift;
   if (coverage(answer, stem) > 0.5) return { reason: 'The stem gives the answer away' };
   if (wrong.some((option) => coverage(option, answer) > 0.5 && coverage(answer, option) > 0.5)) {
     return { reason: 'A wrong option is too near the answer' };

@@ -7,6 +7,7 @@ import type { Random } from '@/domain/random';
 import { draftQuestions } from '@/domain/writing/writeQuestions';
 
 import { caseOf, TOPICS } from './briefs';
+import { driftFrom } from './drift';
 import {
   BLIND_DISAGREES,
   blindPassAgrees,
@@ -62,6 +63,8 @@ export async function writeOnFact(
   const item: QuestionItem = { ...worked, stem, writer: 'model' };
   const check = checkQuestion(item, section.context);
   if (!check.ok) return { reason: check.reason };
+  const drift = driftFrom({ ...given, ...topic }, stem, section);
+  if (drift) return drift;
   if (check.question.factKey !== fact.key) return { reason: 'The question is about another fact' };
   // Code can tell that a reworded line keeps its words, but not that it keeps its sense.
   if (check.settled && !topic?.passage) return item;

@@ -3,6 +3,7 @@ import type { ScenarioItem, Stage } from '@/domain/generation/contract';
 import { writeScenario } from '@/domain/writing/writeScenario';
 
 import { caseOf, TOPICS } from './briefs';
+import { driftFrom } from './drift';
 import { blindPassAgrees, MALFORMED, tidied, tidiedQuestion, type Dropped, type Session } from './review';
 import { tellScenario } from './tasks';
 
@@ -33,6 +34,8 @@ export async function writeCall(session: Session): Promise<ScenarioItem | Droppe
   });
   const dispatch = reply && tidied(reply.dispatch);
   if (!dispatch) return MALFORMED;
+  const drift = driftFrom({ ...given, when }, dispatch, section);
+  if (drift) return drift;
   if (plan.some(({ fact }) => fact.kind === 'drug' && dispatch.toLowerCase().includes(fact.answer))) {
     return { reason: 'The dispatch gives an answer away' };
   }

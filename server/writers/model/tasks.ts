@@ -12,6 +12,8 @@ export interface Case {
   provider?: string;
   patient: string;
   when?: string[];
+  /** The drug that a line stands under without naming it. */
+  drug?: string;
 }
 
 export interface FactBrief extends Case {
@@ -24,7 +26,7 @@ export interface FactBrief extends Case {
 
 export const askAboutFact: Task<FactBrief, { question: string }> = {
   name: 'fact_question',
-  instructions: `You write one exam question for EMS providers about "ask". Work in the protocol, provider, patient and every "when", keeping their words and numbers. Add no symptoms, ages, doses or routes. Write clear, natural English. ${ONLY_DATA}`,
+  instructions: `You write one exam question for EMS providers about "ask". Work in the protocol, provider, patient, drug and every "when", keeping their words and numbers. Add no symptoms, ages, doses or routes. Write clear, natural English. ${ONLY_DATA}`,
   examples: [
     [
       {
@@ -67,7 +69,7 @@ export interface PassageBrief extends Case {
 
 export const askAboutPassage: Task<PassageBrief, { question: string; answer: string; wrong: string[] }> = {
   name: 'passage_question',
-  instructions: `You write one multiple-choice question for EMS providers on what the passage tells them to do. Name the protocol, provider, patient and every "when". Copy a short answer from the passage and keep it out of the question. Give three wrong answers of the same length that no provider could defend. ${ONLY_DATA}`,
+  instructions: `You write one multiple-choice question for EMS providers on what the passage tells them to do. Name the protocol, provider, patient, drug and every "when". Copy a short answer from the passage and keep it out of the question. Give three wrong answers of the same length that no provider could defend. ${ONLY_DATA}`,
   examples: [
     [
       {

@@ -50,6 +50,8 @@ describe('the model writer', () => {
     ['another drug', STEM.replace('midazolam', 'diazepam')],
     ['another route', STEM.replace('IM', 'IV')],
     ['the answer', STEM.replace('seizure.', 'seizure and needs 7 mg.')],
+    ['a wider case', STEM.replace('a seizure', 'a seizure or tremor')],
+    ['a diagnosis of its own', STEM.replace('a seizure', 'a seizure from bacterial meningitis')],
     ['a link', `See www.example.org. ${STEM}`],
     ['two questions', `Is it safe? ${STEM}`],
     ['no question', STEM.replace('?', '.')],
@@ -129,6 +131,14 @@ describe('the blind pass', () => {
       question: written.question,
       options: body[0].options,
     });
+  });
+
+  it('is not reached by a question that leaves out the drug that its line stands under', async () => {
+    const underDrug = requestOf('Snakebite', [
+      { text: 'Splint the bitten limb at the level of the heart.', headings: ['Morphine'] },
+    ]);
+    const { body, calls } = await generate(answering(written.answer), underDrug);
+    expect([body, calls.map((call) => call.input.drug)]).toEqual([[], ['morphine']]);
   });
 
   it.each([written.wrong[0]!, 'unclear', 'Something else'])(
