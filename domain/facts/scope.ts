@@ -69,7 +69,10 @@ const sameFlow = (a: ContextPassage, b: ContextPassage): boolean =>
 function isLeadIn(passage: ContextPassage): boolean {
   const text = squeezed(plain(passage.text));
   if (findQuantities(text).some(isDose) || /^[a-z]/.test(text)) return false;
-  return text.endsWith(':') || (isClause(text) && imperativeAt(text) < 0 && !/[,.] /.test(text));
+  return (
+    /:$|\w \b(?:consider|give|administer)$/i.test(text) ||
+    (isClause(text) && imperativeAt(text) < 0 && !/[,.] /.test(text))
+  );
 }
 
 function leadsOf(passages: ContextPassage[]): Map<ContextPassage, ContextPassage[]> {
@@ -177,20 +180,23 @@ export function outlineOf(context: SectionContext): Outline {
       lead.ordinal !== passage.parent &&
       !lead.text.endsWith(':') &&
       passage.ordinal - lead.ordinal > 1;
-    const indication = context.passages
-      .slice(Math.max(0, index - 8), index)
-      .filter(
-        ({ text, headings }) =>
-          /^indications?: ?\S/i.test(text) && String(headings) === String(passage.headings),
-      )
-      .at(-1);
-    const hasLostIndication = !!indication && !allLeads.get(passage)?.includes(indication);
-    const isCut =
-      !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
     const scope = withConditions(
       scopeOf(passage, allLeads.get(passage) ?? [], title, findDrugs, conditionsOf),
       afterthoughts(passage, context.passages.slice(index + 1, index + 8)),
     );
+    const indication = context.passages
+      .slice(Math.max(0, index - 8), index)
+      .filter(
+        ({ text, headings }) =>
+          /^indications?: ?\S/i.test(text) &&
+          headings.length > 0 &&
+          String(passage.headings).startsWith(String(headings)),
+      )
+      .at(-1);
+    // "Indication: …" governs the orders after it, nested or not.
+    const indicated = withConditions(scope, indication ? conditionsOf(indication.text) : []);
+    const isCut =
+      !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
     const leads = allLeads.get(passage) ?? [];
     const above = [context.title, ...passage.headings, ...leads.map((lead) => lead.text)];
     return {
@@ -199,9 +205,9 @@ export function outlineOf(context: SectionContext): Outline {
       leads,
       scope: {
         ...scope,
+        conditions: indicated.conditions,
         murky:
           scope.murky ||
-          hasLostIndication ||
           isFarLed ||
           isCut ||
           [passage, context.passages[index - 1]].some((line) => BREAKS_OFF.test(line?.text ?? '')),

@@ -64,6 +64,14 @@ describe('orders', () => {
     ]);
   });
 
+  test('an indication line governs the orders after it, nested or not', () => {
+    const lines = [
+      { text: 'Indication: Shock despite fluids', headings: ['Dosing'] },
+      { text: 'Epinephrine 15 mcg IV', headings: ['Dosing', 'Adults'] },
+    ];
+    expect(ordersIn(...lines)).toEqual(['dose, epinephrine, 15 mcg, IV, Shock despite fluids']);
+  });
+
   test('a lead-in and an afterthought both limit an order', () => {
     expect(ordersIn('If pain is severe, give:', 'Fentanyl 60 mcg IV', '  (for burns only)')).toEqual([
       'dose, fentanyl, 60 mcg, IV, If pain is severe, for burns',
