@@ -13,9 +13,14 @@ export interface Backend {
 /** The backend as users run it, on a free loopback port, with the built-in writer and an empty data folder. */
 export async function startBackend(command = [process.execPath, 'dist/server.cjs']): Promise<Backend> {
   const dataDir = mkdtempSync(join(tmpdir(), 'protocol-quiz-study-'));
-  const { PATH, WEB_DIR } = process.env;
+  const webDir = process.env.WEB_DIR;
   const child = spawn(command[0], command.slice(1), {
-    env: { PATH, PORT: '0', DATA_DIR: dataDir, ...(WEB_DIR && { WEB_DIR: resolve(WEB_DIR) }) },
+    env: {
+      PATH: process.env.PATH,
+      PORT: '0',
+      DATA_DIR: dataDir,
+      ...(webDir && { WEB_DIR: resolve(webDir) }),
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
