@@ -1,33 +1,20 @@
 import type { PageLevel } from '@/domain/protocol/level';
 import type { Population } from '@/domain/protocol/passage';
-import { partsOf } from './blocks';
+import { partsOf, type Part } from './blocks';
+import { chartOn } from './charts';
+import { driftBetween } from './drift';
+import { applyFootnotes, countBody } from './footnotes';
 import { levelOfLabel } from './levels';
 import { bandsOn } from './pageBand';
-import { commonestSize, type Item, type Line, type PageLayout } from './pageLayout';
+import { commonestSize, type Line, type PageLayout } from './pageLayout';
 import { populationOfTitle } from './population';
-import { newFlow, readFlow } from './readFlow';
+import { newFlow, readFlow, slide, type Flow } from './readFlow';
 import { Reading, type PlacedPassage, type SectionStart } from './reading';
 import { middleY } from './rect';
 import { findRunningLines, MARGIN } from './runningLines';
-import { OPEN_SCOPE } from './scope';
+import { audienceOnly, OPEN_SCOPE } from './scope';
 
 export type { PlacedPassage, SectionStart };
-
-const FEWEST_CHART_BOXES = 3;
-
-function countLinked(items: Item[]): number {
-  const tables = items.filter((item) => typeof item !== 'number');
-  return tables.reduce(
-    (count, { linked, cells }) => count + (linked ? 1 : 0) + countLinked(cells.flatMap((cell) => cell.items)),
-    0,
-  );
-}
-
-function chartOn({ body, lines }: PageLayout): Reading['chart'] {
-  const linked = countLinked(body);
-  if (linked > 0 && lines.filter((line) => /^(yes|no)$/i.test(line.text)).length >= 2) return 'decisions';
-  return linked >= FEWEST_CHART_BOXES ? 'steps' : null;
-}
 
 /** "Adult Treatment Protocols" at the foot of each page. */
 function populationOfMargins(lines: Line[]): Population {
@@ -52,6 +39,16 @@ function levelOfMargins({ lines, height }: PageLayout): PageLevel | null {
   return level && lines.every((line) => (levelOfLabel(line.text) ?? level) === level) ? level : null;
 }
 
+/** Footnotes and pictures are read apart, so that the text goes on over the page as if they were not there. */
+function readPage(reading: Reading, flow: Flow, parts: Part[]): void {
+  const apart = (): Flow => newFlow(reading, audienceOnly(flow.outline.scope));
+  const count = countBody(parts, reading.page.height, reading.bodySize);
+  const first = reading.passages.length;
+  readFlow(reading, reading.chart === 'pictured' ? apart() : flow, parts.slice(0, count), true);
+  applyFootnotes(parts.slice(count), reading.passages.slice(first));
+  readFlow(reading, apart(), parts.slice(count), false);
+}
+
 /**
  * Turns laid-out pages into passages, carrying headings, lists and tables over page breaks within a section.
  * Pass `running` when it is already known.
@@ -63,15 +60,17 @@ export function buildPassages(
 ): PlacedPassage[] {
   const reading = new Reading([...starts].sort((a, b) => a.page - b.page || a.line - b.line));
   const flow = newFlow(reading, OPEN_SCOPE);
-  for (const page of pages) {
+  for (const [at, page] of pages.entries()) {
+    if (at > 0) slide(flow, driftBetween(pages[at - 1]!, page, running));
     reading.page = page;
     reading.bodySize = commonestSize(page.lines.filter((line) => !running.has(line)));
     const margins = page.lines.filter((line) => running.has(line));
+
     reading.pagePopulation = populationOfMargins(margins);
     reading.pageLevel = levelOfMargins(page);
     reading.pageBands = bandsOn(page);
     reading.chart = chartOn(page);
-    readFlow(reading, flow, partsOf(page, running), true);
+    readPage(reading, flow, partsOf(page, running));
   }
   reading.endSection();
   return reading.passages;

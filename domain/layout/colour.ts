@@ -24,3 +24,10 @@ export function isVivid(colour: Colour): boolean {
 }
 
 export const isPale = (colour: Colour): boolean => Math.min(...channels(colour)) > 150;
+
+/** The colours of a traffic light, where one clearly leads. */
+export function hueOf(colour: Colour): 'red' | 'green' | null {
+  const [red, green, blue] = channels(colour);
+  if (red > Math.max(green, blue) + 120) return 'red';
+  return green > Math.max(red, blue) + 30 ? 'green' : null;
+}

@@ -1,9 +1,20 @@
 import { firstBlockOf, isBlock, type Block, type Part } from './blocks';
 import { isNumbering } from './markers';
-import { hasDose, isCapitals, isConditional, kindOfHead, namesAudience, needsOrder } from './wording';
+import type { Line } from './pageLayout';
+import {
+  hasDose,
+  isCapitals,
+  isConditional,
+  isWholeOrder,
+  kindOfHead,
+  namesAudience,
+  needsOrder,
+} from './wording';
 import { isConnector, startsMidSentence } from './wrapping';
 
 const LONGEST_HEADING = 90;
+const LONGEST_FIELD_LABEL = 30;
+const FEWEST_FIELDS = 3;
 /** A bold paragraph can head a list, as "Chest pain with a systolic pressure above …" does. */
 const LONGEST_LIST_HEADING = 220;
 const INSTRUCTION =
@@ -29,7 +40,7 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
   ) {
     return !!isSetOff || !!next;
   }
-  if (!next) return isLarge || (!!block.bold && text.endsWith(':'));
+  if (!next) return (isLarge && !isWholeOrder(text)) || (!!block.bold && text.endsWith(':'));
 
   const below = firstBlockOf(next);
   const headsList =
@@ -42,12 +53,18 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
       !isCapitals(below.text) &&
       (headsList || text.endsWith(':'))
     );
+  if (isWholeOrder(text) && !headsList) return false;
   if (INSTRUCTION.test(text) && !(needsOrder(text) && (headsList || text.endsWith(':')))) return false;
   if (/[.!]$/.test(text) && !isLarge && text.length > 25 && !(block.bold && block.underlined)) return false;
   if (headsList || (block.bold && kind === 'topic' && !marker && !/[a-z]{3} [a-z]{2}/.test(text)))
     return true;
   if (marker && text.length < 50 && (text.endsWith(':') || (block.bold && block.underlined))) return true;
-  if (marker || text.length > LONGEST_HEADING) return isLarge;
+  if (marker) return isLarge;
+  if (text.length > LONGEST_HEADING)
+    return (
+      isLarge ||
+      (!!block.bold && !below.bold && below.top - block.bottom < block.size / 2 && !text.includes('. '))
+    );
   return (
     isLarge ||
     !!block.underlined ||
@@ -58,6 +75,23 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
     (isCapitals(text) && !isCapitals(below.text)) ||
     namesAudience(kind)
   );
+}
+
+/** One of a stack of labels on a form. Its value is beside it, so it governs nothing below. */
+export function isFieldLabel(block: Block, lines: Line[]): boolean {
+  const isLabel = ({ text, marker }: Pick<Line, 'text' | 'marker'>): boolean =>
+    !marker &&
+    text.length <= LONGEST_FIELD_LABEL &&
+    text.endsWith(':') &&
+    kindOfHead(text) === 'other' &&
+    !isConditional(text);
+  if (!isLabel(block)) return false;
+  const stacked = lines.filter(
+    (line) => Math.abs(line.left - block.left) < 2 && Math.abs(line.top - block.top) < block.size * 3.6,
+  );
+  const hasValue = (label: Line): boolean =>
+    lines.some((line) => line.left > label.right && Math.abs(line.top - label.top) < label.size);
+  return stacked.filter((line) => isLabel(line) && hasValue(line)).length >= FEWEST_FIELDS;
 }
 
 /** Heavier headings hold lighter ones. Size counts for most. */

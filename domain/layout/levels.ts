@@ -1,4 +1,4 @@
-import { PAGE_LEVELS, type PageLevel } from '@/domain/protocol/level';
+import { PAGE_LEVELS, suitsLevel, type PageLevel } from '@/domain/protocol/level';
 
 /** Longer names first, so that "EMT-Paramedic" is not read as an EMT. */
 const NAMES: [PageLevel, string][] = [
@@ -23,7 +23,7 @@ function levelsIn(text: string): PageLevel[] {
   return [...text.matchAll(NAME)].map((found) => NAMES[found.slice(1).findIndex(Boolean)]![0]);
 }
 
-const narrowest = (levels: PageLevel[]): PageLevel | null =>
+export const narrowest = (levels: PageLevel[]): PageLevel | null =>
   PAGE_LEVELS.find((level) => levels.includes(level)) ?? null;
 
 /** The level that a heading grants its content to. Of several, the one with the least training. */
@@ -47,6 +47,9 @@ export function levelOfSentence(text: string): PageLevel | null {
   if (level && label!.index > 0 && /life support|technician|responder/i.test(text)) return null;
   return level ?? levelOfLabel(/\b[\w-]+ only\s*([.:)\]–-]|$)/i.exec(text)?.[0] ?? '');
 }
+
+/** Beyond an EMT's scope. */
+export const isAdvanced = (level: PageLevel | null): boolean => !suitsLevel(level, 'EMT');
 
 /** A level's name, or its letter on a badge. */
 export const isLevelBadge = (text: string): boolean =>

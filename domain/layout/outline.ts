@@ -1,44 +1,26 @@
 import type { Block } from './blocks';
-import { comesNext, placesOf, sameSeries, type Place } from './markers';
+import { comesNext, placesOf, sameSeries } from './markers';
+import {
+  ASIDE,
+  holds,
+  INDICATION,
+  isBrokenOff,
+  isOversizedPeer,
+  kindOfLabel,
+  LEAD_LABEL,
+  SAME_INDENT,
+  shift,
+  type Entry,
+} from './outlineEntry';
 import type { Scope } from './scope';
-import { hasDose, isConditional, isFallback, kindOfHead, namesAudience, type HeadKind } from './wording';
-
-/** A heading, a list item or a lead-in line that later blocks may stand under. */
-interface Entry {
-  block: Block;
-  /** For what stands under it. */
-  scope: Scope;
-  /** Null unless it is a heading. */
-  weight: number | null;
-  kind: HeadKind;
-  places: Place[];
-  /** How what stood directly under it was set. */
-  held: 'nothing' | 'indented' | 'flush';
-  /** The first thing under it: text, or a subheading of some kind. */
-  opensWith?: 'text' | HeadKind;
-}
-
-/** Indents closer than this are the same, in ems. */
-const SAME_INDENT = 0.45;
-/** Governs the lines under it, though it is set like them. */
-const INDICATION = /^indications?: \S/i;
-/** Says more about the dose on the line above. */
-const FOLLOW_UP = /^(\(|((may )?repeat|MR|max(imum)?|not to exceed|titrate|until|no repeat)\b)/i;
-const LEAD_LABEL = /^[^:]{2,40}:/;
-
-const shift = (entry: Entry, block: Block): number => (block.indent - entry.block.indent) / block.size;
-const kindOfLabel = (text: string): HeadKind => kindOfHead(LEAD_LABEL.exec(text)?.[0] ?? text);
-
-/** A stray bullet in mid-sentence must not part a dose from its limit. */
-const isBrokenOff = (item: Block, next: Block): boolean =>
-  next.marker === item.marker &&
-  /^[A-Z].{30,}[^.;:,]$/.test(item.text) &&
-  /^(if|when|unless|until|prior|before|after|over|every|to)\b/.test(next.text);
+import { isConditional, isFallback, namesAudience, type HeadKind } from './wording';
 
 /** The headings and list items that are open at one point in a run of text, outermost first. */
 export class Outline {
   private entries: Entry[] = [];
   private previous: Block | undefined;
+  /** The list that was open before a note or a box broke into it. */
+  private interrupted: { entries: Entry[]; byAside: boolean } | undefined;
 
   constructor(public base: Scope) {}
 
@@ -53,12 +35,23 @@ export class Outline {
       : this.scope;
   }
 
+  /** The text of the last block read. */
+  get lastText(): string {
+    return this.previous?.text ?? '';
+  }
+
   get isEmpty(): boolean {
     return this.entries.length === 0;
   }
 
+  slide(distance: number): void {
+    for (const { block } of new Set([...this.entries, ...(this.interrupted?.entries ?? [])]))
+      block.indent += distance;
+  }
+
   /** A table that opens with a population or a level is not more of "Indications", nor of another population or level. */
   closeForAudience(kind: HeadKind): void {
+    this.interrupted = undefined;
     const isDone = (entry: Entry): boolean => entry.weight !== null && entry.held !== 'nothing';
     this.closeFromLast(
       (entry) =>
@@ -86,6 +79,41 @@ export class Outline {
       return true;
     }
     return false;
+  }
+
+  /** Step "b." is still under what step "a." was under, whatever was printed between them. */
+  private resumeList(block: Block, isHeading: boolean): void {
+    const { interrupted } = this;
+    if (!block.marker) {
+      const byAside = ASIDE.test(block.text);
+      const setsCase = isConditional(block.text) || namesAudience(kindOfLabel(block.text));
+      if (!byAside && (isHeading || setsCase)) this.interrupted = undefined;
+      else this.interrupt(byAside);
+      return;
+    }
+    if (!interrupted) return;
+    const places = placesOf(block.marker);
+    const follows = (entry: Entry): boolean =>
+      comesNext(entry.places, places) && Math.abs(shift(entry, block)) < 3;
+    const since = this.entries.filter((entry) => !interrupted.entries.includes(entry));
+    const isOfAside = since.some(
+      (entry) => entry.weight !== null || !!entry.block.marker || entry.block.text.endsWith(':'),
+    );
+    const resumes = !since.some(follows) && interrupted.entries.some(follows);
+    const fitsIn = places.some(({ count }) => count === 1)
+      ? shift(interrupted.entries.at(-1)!, block) > SAME_INDENT
+      : interrupted.entries.some(
+          (entry) => sameSeries(entry.places, places) && Math.abs(shift(entry, block)) <= SAME_INDENT,
+        );
+    if (resumes || (interrupted.byAside && !isOfAside && fitsIn)) {
+      this.entries = interrupted.entries;
+      this.interrupted = undefined;
+    } else if (!isOfAside && places[0]?.count !== 0) this.interrupted = undefined;
+  }
+
+  private interrupt(byAside: boolean): void {
+    if (this.previous?.marker) this.interrupted = { entries: [...this.entries], byAside };
+    else if (this.interrupted) this.interrupted.byAside &&= byAside;
   }
 
   /** Numbering is surer than indentation, which is often ragged. */
@@ -122,6 +150,7 @@ export class Outline {
   }
 
   closeForHeading(block: Block, weight: number): void {
+    this.resumeList(block, true);
     if (this.closeEarlierItem(block)) return;
     const kind = kindOfLabel(block.text);
     if (namesAudience(kind))
@@ -171,7 +200,10 @@ export class Outline {
           !namesAudience(kind) &&
           !isConditional(block.text);
         return (
-          !entry.block.centred && entry.weight < weight + 0.9 && (standsApart || shift(entry, block) < -1)
+          !entry.block.centred &&
+          (entry.weight < weight + 0.9
+            ? standsApart || shift(entry, block) < -1
+            : !deeper && isOversizedPeer(entry, block, weight))
         );
       }
       return entry.weight < weight - 0.9 || !deeper;
@@ -179,6 +211,7 @@ export class Outline {
   }
 
   closeForText(block: Block): void {
+    this.resumeList(block, false);
     if (this.closeEarlierItem(block)) return;
     const label = LEAD_LABEL.test(block.text) && !block.marker ? kindOfLabel(block.text) : 'other';
     if (INDICATION.test(block.text))
@@ -193,64 +226,12 @@ export class Outline {
       this.closeFromLast(isPeer);
     }
     const afterBlank = this.isAfterBlank(block);
-    this.closeWhile((entry) => !this.holds(entry, block, afterBlank));
-  }
-
-  private holds(entry: Entry, block: Block, afterBlank: boolean): boolean {
-    const over = shift(entry, block);
-    const { text, marker, centred } = entry.block;
-    if (entry.weight !== null) {
-      const isMinor = entry.weight < block.size + 1.5 && !centred;
-      if (!isMinor || entry.held === 'nothing') return true;
-      if (over < -1.2) return false;
-      if (marker) return over > -SAME_INDENT && (over > SAME_INDENT || !afterBlank || !!block.marker);
-      return !!block.marker || over > SAME_INDENT || entry.held === 'flush' || !afterBlank;
-    }
-    if (INDICATION.test(text) && !marker && !entry.block.boldLead)
-      return over > -SAME_INDENT * 2 && !block.boldLead;
-    // Step 3 does not start a list under the line before it.
-    if (
-      !marker &&
-      entry.held === 'nothing' &&
-      block.marker &&
-      placesOf(block.marker).every(({ count }) => count > 1)
-    )
-      return false;
-    if (!marker && !block.marker && FOLLOW_UP.test(block.text) && hasDose(text) && !FOLLOW_UP.test(text))
-      return !afterBlank;
-    if (centred || block.centred) return !!block.marker && !marker;
-    if (over > SAME_INDENT)
-      return (
-        !!marker ||
-        !!block.marker ||
-        text.endsWith(':') ||
-        !!entry.block.bold ||
-        !!entry.block.boldLead ||
-        !text.endsWith('.')
-      );
-    if (over < -SAME_INDENT * 2) return false;
-    if (block.marker) {
-      if (!marker) return entry.held !== 'nothing' || !text.endsWith('.');
-      const places = placesOf(block.marker);
-      return (
-        !sameSeries(entry.places, places) &&
-        over > -SAME_INDENT &&
-        (places.some(({ count }) => count === 1) || (places[0]?.count === 0 && entry.places[0]?.count !== 0))
-      );
-    }
-    if (marker || afterBlank) return false;
-
-    return (
-      text.endsWith(':') &&
-      entry.held !== 'indented' &&
-      !block.text.endsWith(':') &&
-      !namesAudience(kindOfHead(block.text)) &&
-      !(block.boldLead && LEAD_LABEL.test(block.text))
-    );
+    this.closeWhile((entry) => !holds(entry, block, afterBlank));
   }
 
   /** A table stays under the line that brings it in, and under an item that it is indented beneath. */
   closeForTable(left: number): void {
+    this.interrupt(false);
     this.closeWhile(
       (entry) =>
         entry.weight === null &&

@@ -1,10 +1,11 @@
 import { firstBlockOf, isBlock, type Block, type BlockCell, type BlockTable, type Part } from './blocks';
-import { isHeading, weightOf } from './headings';
+import { isFieldLabel, isHeading, weightOf } from './headings';
+import { asOneColumn, isNewspaper } from './newspaper';
 import { Outline } from './outline';
 import type { Reading } from './reading';
 import { goesOnFrom, TableReader, type TableEnd } from './readTable';
 import { boundsOf, widthOf } from './rect';
-import { isLevelKey } from './rowHeads';
+import { levelKeyIn } from './rowHeads';
 import {
   atHeading,
   atMarks,
@@ -17,7 +18,7 @@ import {
 } from './scope';
 import { fitted, type Head } from './tableHeads';
 import { hasDose, isConditional, kindOfHead, namesAudience, needsOrder } from './wording';
-import { isConnector, startsMidSentence } from './wrapping';
+import { isConnector, isLeftOpen, startsMidSentence } from './wrapping';
 
 /** A run of text, in a cell or down the pages of a section, and all that is open at its end. */
 export interface Flow {
@@ -36,8 +37,23 @@ export const newFlow = (reading: Reading, scope: Scope): Flow => ({
   last: undefined,
 });
 
+/** Moves all that is open sideways, for a page whose text lies `distance` to the right of the last one's. */
+export function slide({ outline, table }: Flow, distance: number): void {
+  outline.slide(distance);
+  for (const rect of [...(table?.heads ?? []), ...(table?.columns ?? [])]) {
+    rect.left += distance;
+    rect.right += distance;
+  }
+  for (const { flow } of table?.columns ?? []) if (flow) slide(flow, distance);
+}
+
 /** In points. */
 const FURTHEST_HEADS = 40;
+/** It names one table, and is no peer of the bands that divide the page. */
+const CAPTION = /^(table|figure|chart) \d/i;
+/** What OCR makes of an arrow or a rule that touches a word. */
+const STRAY_MARKS = /[_«»¥¢¬\\^{}]|[a-z][A-Z][a-z]+[A-Z]/;
+const ENDS_IN_CONNECTOR = /\b(or|and)\W?$/i;
 
 const weigh = (reading: Reading, block: Block, banded: boolean): number =>
   weightOf(block, banded, reading.page.source === 'OCR');
@@ -60,21 +76,38 @@ function readBlock(
   } else if (isConnector(text) || block.sideways) {
     if (block.sideways && kindOfHead(text) === 'level') reading.noteLevelKey();
     reading.add(block, outline.scopeBetween, false);
-  } else if (resumes && !block.marker && !outline.isEmpty && startsMidSentence(text)) {
+  } else if (
+    resumes &&
+    !block.marker &&
+    !outline.isEmpty &&
+    (startsMidSentence(text) ||
+      (isLeftOpen(outline.lastText) && !block.bold && !ENDS_IN_CONNECTOR.test(outline.lastText)))
+  ) {
     // The rest of a sentence that the page broke.
     reading.add(block, outline.scope, false);
+  } else if (isFieldLabel(block, reading.page.lines)) {
+    outline.closeForText(block);
+    reading.add(block, outline.scope, true);
   } else if (isHeading(block, next, reading.bodySize)) {
     const weight = weigh(reading, block, false);
     outline.closeForHeading(block, weight);
     const outer = atMarks(outline.scope, block);
     reading.add(block, atHeading(outer, text), true);
-    outline.open(block, underHeading(outer, text), weight);
+    const isMisread = block.garbled || (reading.page.source === 'OCR' && STRAY_MARKS.test(text));
+    outline.open(block, isMisread ? withDoubt(outer, 'garbled') : underHeading(outer, text), weight);
   } else {
+    const joinsLast = resumes && (last?.hasAlternative || ENDS_IN_CONNECTOR.test(outline.lastText));
     outline.closeForText(block);
     // "Adults: …", "OR", "…": the alternative is for the same patients.
     const sharesAudience = last?.hasAlternative && outline.scope.population === 'any' && !block.marker;
     const outer = sharesAudience ? { ...outline.scope, population: last.scope.population } : outline.scope;
-    const { own, inner } = atSentence(atMarks(outer, block), block, reading.passages.length);
+    // An indent is often lost at a page break, so it cannot show that "… or" has left its condition behind.
+    const mayKeepCondition =
+      joinsLast &&
+      last?.scope.conditions.some((text) => !outer.conditions.includes(text)) &&
+      !isConditional(text);
+    const marked = atMarks(mayKeepCondition ? withDoubt(outer, 'flow') : outer, block);
+    const { own, inner } = atSentence(marked, block, reading.passages.length);
     flow.last = { scope: own, hasAlternative: false };
     reading.add(block, own, false);
     outline.open(block, inner, null);
@@ -90,7 +123,7 @@ function scopeForTable(reading: Reading, { outline }: Flow, table: BlockTable): 
   if (first.bold && !first.marker && (isBand || kind === 'topic')) {
     outline.closeForHeading(
       { ...first, indent: table.left },
-      weigh(reading, first, isBand && table.cells[0]!.fill !== undefined),
+      weigh(reading, first, isBand && table.cells[0]!.fill !== undefined && !CAPTION.test(first.text)),
     );
   }
   outline.closeForTable(table.left);
@@ -107,7 +140,7 @@ function openBands(reading: Reading, { outline }: Flow, table: BlockTable, heads
     if (widthOf(cell) < reading.page.width * 0.35 && !namesAudience(head.kind) && head.kind !== 'topic')
       continue;
     const block = { ...firstBlockOf(cell.parts[0]!), text: head.text, indent: cell.left };
-    const weight = weigh(reading, block, true);
+    const weight = weigh(reading, block, !CAPTION.test(head.text));
     outline.closeForHeading(block, weight);
     outline.open(block, underHeading(outline.scope, head.text), weight);
   }
@@ -170,7 +203,8 @@ export function readFlow(reading: Reading, flow: Flow, parts: Part[], resumes: b
     const end = new TableReader(reading, table, scope, from, readCell).read();
     enterSection(reading, flow);
     lent = headsForNext(table, end, next);
-    if (lent.length === 0 && isLevelKey(table)) reading.noteLevelKey();
+    const key = lent.length === 0 && levelKeyIn(table);
+    if (key) reading.noteLevelKey(key, table);
     else if (!isChartBox && !isAside) openBands(reading, flow, table, end.heads);
     return end;
   };
@@ -178,6 +212,12 @@ export function readFlow(reading: Reading, flow: Flow, parts: Part[], resumes: b
   parts.forEach((part, at) => {
     reading.reach(firstBlockOf(part));
     enterSection(reading, flow);
+    const hasHeads = lent.length > 0 || (atTop && !!flow.table);
+    if (!isBlock(part) && !hasHeads && !reading.chart && isNewspaper(part, reading.page)) {
+      readFlow(reading, flow, asOneColumn(part), atTop);
+      atTop = false;
+      return;
+    }
     let end: TableEnd<Flow> | null = null;
     if (isBlock(part)) readBlock(reading, flow, part, parts[at + 1], atTop);
     else end = readTable(part, parts[at + 1]);

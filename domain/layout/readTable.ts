@@ -7,6 +7,7 @@ import {
   colouredLevelCells,
   flatListIn,
   isBadgeLetter,
+  levelOfBadges,
   namesWholeRow,
   rowHeadText,
   spansRowOf,
@@ -213,10 +214,9 @@ export class TableReader<Flow> {
       (head) => head.kind === 'level' && head.row.length > 1 && overlapX(head, cell) > 0,
     );
     const isUnderKey = !scope.level && new Set(levels.map((head) => head.fill)).size > 1;
-    const marked =
-      isUnderKey || this.badges.some((badge) => badge !== cell && spansRowOf(badge, cell))
-        ? withDoubt(scope, 'level')
-        : scope;
+    const badges = this.badges.filter((badge) => badge !== cell && spansRowOf(badge, cell));
+    const level = scope.level ?? levelOfBadges(badges);
+    const marked = isUnderKey || badges.length > 0 ? withDoubt({ ...scope, level }, 'level') : scope;
     const isStated = scope.population === 'adult' || scope.population === 'pediatric';
     return this.colourCoded.has(cell) && !isStated ? withDoubt(marked, 'population') : marked;
   }

@@ -1,6 +1,9 @@
 import type { PageLevel } from '@/domain/protocol/level';
 import type { Doubt, PageBox, Passage, Population } from '@/domain/protocol/passage';
 import type { Block } from './blocks';
+import type { Chart } from './charts';
+import type { LevelKey } from './rowHeads';
+import { isAdvanced } from './levels';
 import type { PageLayout } from './pageLayout';
 import type { Rect } from './rect';
 import type { Scope } from './scope';
@@ -14,6 +17,8 @@ export interface SectionStart {
   title: string;
   /** Holds for passages that the page gives no population. */
   population: Population;
+  /** Its pages that may belong to another section. */
+  strayPages?: number[];
 }
 
 export interface PlacedPassage extends Passage {
@@ -24,7 +29,12 @@ export interface PlacedPassage extends Passage {
 const COLOUR_KEY =
   /\b(red|blue|green|pink|purple|orange|yellow|colou?r(ed)?)\b.{0,20}\b(text|font|type|print|letter\w*|indicat\w+|denot\w+)\b|\b(shown|printed|written|appear|are|listed|highlighted) in (red|blue|green|pink|purple|orange|yellow)\b/i;
 
-const letters = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, '');
+/** Without what a title gains to tell it from its twin. */
+const letters = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/ \((adult|pediatric|p\. \d+)\)/g, '')
+    .replace(/[^a-z]/g, '');
 const share = (value: number): number => Math.round(Math.min(1, Math.max(0, value)) * 10_000) / 10_000;
 
 function displayedBox(rect: Rect, { width, height, turn }: PageLayout): PageBox {
@@ -55,15 +65,14 @@ export class Reading {
   pageLevel: PageLevel | null = null;
   /** The weights or ages that the whole page is for. */
   pageBands: string[] = [];
-  /** Whether the page is a flowchart, and whether it branches on questions. */
-  chart: 'steps' | 'decisions' | null = null;
+  chart: Chart | null = null;
   /** Counts sections, so that open scopes can tell that theirs has ended. */
   section = 0;
 
   private nextStart = 0;
   private start: SectionStart | undefined;
   private firstOrdinal = 0;
-  private hasLevelKey = false;
+  private levelKeys: LevelKey[] = [];
   private colourMeans = new Set<Doubt>();
   private coloured: PlacedPassage[] = [];
 
@@ -102,8 +111,11 @@ export class Reading {
     );
   }
 
-  noteLevelKey(): void {
-    this.hasLevelKey = true;
+  /** Only a key at the head of a page speaks for its whole section. */
+  noteLevelKey(key?: LevelKey, place?: Rect): void {
+    this.levelKeys.push(
+      key && place && place.top < this.page.height / 4 ? key : { least: null, isPlain: false },
+    );
   }
 
   add(block: Block, scope: Scope, isHeading: boolean): number {
@@ -125,6 +137,15 @@ export class Reading {
       conditions: [...this.pageBands, ...scope.conditions],
       doubts: [...scope.doubts],
     };
+    if (this.chart === 'pictured') {
+      Object.assign(passage, {
+        headings: [],
+        conditions: [],
+        isHeading: isHeading && this.isTitle(block.text),
+      });
+      doubt(passage, 'flow');
+    }
+    if (this.start?.strayPages?.includes(passage.page)) doubt(passage, 'flow');
     if (block.doubtful) doubt(passage, 'number');
     if (block.garbled) doubt(passage, 'garbled');
     if (block.coloured && scope.population === 'any') this.coloured.push(passage);
@@ -138,12 +159,20 @@ export class Reading {
 
   /** A key casts its doubt over the whole section, wherever in it the key is printed. */
   endSection(): void {
-    if (this.hasLevelKey)
-      for (const passage of this.passages.slice(this.firstOrdinal))
-        if (!passage.level) doubt(passage, 'level');
+    const [key] = this.levelKeys;
+    if (key) {
+      // A key that names the basic levels may be only a legend for badges further down.
+      const level =
+        this.levelKeys.every(({ least }) => least === key.least) && isAdvanced(key.least) ? key.least : null;
+      for (const passage of this.passages.slice(this.firstOrdinal)) {
+        if (passage.level) continue;
+        passage.level = level;
+        if (!level || !key.isPlain) doubt(passage, 'level');
+      }
+    }
     for (const meaning of this.colourMeans) for (const passage of this.coloured) doubt(passage, meaning);
     this.firstOrdinal = this.passages.length;
-    this.hasLevelKey = false;
+    this.levelKeys = [];
     this.colourMeans.clear();
     this.coloured = [];
   }

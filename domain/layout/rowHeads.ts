@@ -1,6 +1,7 @@
+import type { PageLevel } from '@/domain/protocol/level';
 import { isBlock, plainTextOf, type Block, type BlockCell, type BlockTable } from './blocks';
-import { isVivid, looksSame } from './colour';
-import { isLevelBadge } from './levels';
+import { hueOf, isVivid, looksSame } from './colour';
+import { isLevelBadge, levelOfLabel } from './levels';
 import { widthOf } from './rect';
 import { isBoldCell, type Head } from './tableHeads';
 import { REACH } from './walls';
@@ -11,6 +12,8 @@ const LONGEST_ROW_HEAD = 110;
 const QUALIFIES =
   /\b(indications?|conditions?|ages?|weights?|patients?|population|routes?|levels?|providers?|drugs?|medications?|criteria|situation|rhythm)\b/i;
 
+const AMOUNT = /^(vol(ume)?|dos(e|age)|amount|concentration)\b/i;
+
 /** Columns that govern their row from wherever they stand. */
 export const namesWholeRow = (column: Head): boolean =>
   /^((provider|certification|minimum|patient) )?(level|provider|scope|who( may)?|population|age group|drug|medication)s?$/i.test(
@@ -19,6 +22,15 @@ export const namesWholeRow = (column: Head): boolean =>
 
 export const isBadgeLetter = (cell: BlockCell): boolean =>
   /^[A-Z]{1,2}$/.test(plainTextOf(cell) ?? '') && isLevelBadge(plainTextOf(cell)!) && widthOf(cell) < 45;
+
+/** "A" or "P" on a coloured badge. Without the colour it may be a letter of a mnemonic. */
+export function levelOfBadges(badges: BlockCell[]): PageLevel | null {
+  const letters = badges
+    .map((badge) => (badge.fill !== undefined && isVivid(badge.fill) ? plainTextOf(badge) : '?'))
+    .join('');
+  if (!/^[AP]+$/.test(letters)) return null;
+  return letters.includes('A') ? 'AEMT' : 'Paramedic';
+}
 
 export const spansRowOf = (other: BlockCell, cell: BlockCell): boolean =>
   other.top <= cell.top + REACH && other.bottom >= cell.bottom - REACH;
@@ -42,7 +54,7 @@ export function rowHeadText(cell: BlockCell, table: BlockTable, columnHeads: Hea
   if (cell.right > table.right - REACH || columnHeads.some((head) => namesAudience(head.kind))) return null;
   if (column?.row.length === 2 && column.row.every((head) => /indication/i.test(head.text))) return null;
   if (qualifies) return text;
-  if (hasDose(text)) return null;
+  if (hasDose(text) || (column && AMOUNT.test(column.text))) return null;
   if (cell.left > table.left + REACH)
     return namesAudience(kindOfHead(text)) && text.length < 25 ? text : null;
   if (column) return column.kind === 'topic' ? null : text;
@@ -97,13 +109,24 @@ export function colouredLevelCells({ cells }: BlockTable): Set<BlockCell> {
   return new Set(badges.some((cell) => isStacked(cell) && isShort(cell)) ? badges : []);
 }
 
-/** A strip or a stack of level names, where a colour or a tick says which of them apply. */
-export function isLevelKey({ cells, kind }: BlockTable): boolean {
-  const texts = cells.map(plainTextOf);
-  return (
-    kind === 'ruled' &&
-    cells.length > 1 &&
-    texts.every((text) => !!text && isLevelBadge(text)) &&
-    texts.some((text) => text!.length > 2)
-  );
+export interface LevelKey {
+  /** The least trained level that it names, leaving out any in red beside others in green. */
+  least: PageLevel | null;
+  /** Its names are set alike, so that it lists who may. Otherwise a colour picks among them. */
+  isPlain: boolean;
+}
+
+/** A strip or a stack of level names. */
+export function levelKeyIn({ cells, kind }: BlockTable): LevelKey | null {
+  const texts = cells.map((cell) => plainTextOf(cell) ?? '');
+  if (kind !== 'ruled' || cells.length < 2 || !texts.every(isLevelBadge)) return null;
+  const named = cells.filter((_, at) => texts[at]!.length > 2);
+  if (named.length === 0) return null;
+  const green = named.filter(({ fill }) => fill !== undefined && hueOf(fill) === 'green');
+  const red = named.filter(({ fill }) => fill !== undefined && hueOf(fill) === 'red');
+  const allowed = green.length > 0 && green.length + red.length === named.length ? green : named;
+  return {
+    least: levelOfLabel(allowed.map(plainTextOf).join(' / ')),
+    isPlain: named.every((cell) => cell.fill === named[0]!.fill),
+  };
 }

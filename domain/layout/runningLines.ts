@@ -20,6 +20,9 @@ const DATE_STAMP =
 /** A footnote, an age or a weight, or a numbered rule. */
 const CONTENT = /^[*†‡¹²³]|\d\s*(kg|lbs?|years|months)\b|\d:$/i;
 
+const ISSUER =
+  /\b(county|department|office|agency|authority|bureau)\b.*\b(EMS|emergency medical|health)\b|\b(EMS|emergency medical)\b.*\b(office|agency|authority)$/i;
+
 const isStampText = (text: string): boolean => DATE_STAMP.test(text) || PAGE_NUMBER.test(text);
 
 const isSideStamp = (line: Line, { width }: PageLayout): boolean =>
@@ -121,6 +124,12 @@ export function findRunningLines(pages: PageLayout[]): Set<Line> {
       if (line.wraps && above && !running.has(above) && !isStampText(line.text)) running.delete(line);
     });
     for (const line of page.lines) if (isSideStamp(line, page)) running.add(line);
+    // A header that is misprinted on one page does not repeat, but still stands beyond the rest of the header.
+    const headFoot = Math.max(
+      ...found.filter(({ line, offset }) => offset > 0 && running.has(line)).map(({ line }) => line.top),
+    );
+    for (const { line } of candidates[index]!)
+      if (line.top < headFoot && ISSUER.test(line.text)) running.add(line);
     // What shares the foot of the page with a footer is footer too: a short title, a code.
     const footTop = Math.min(
       ...found.filter(({ line, offset }) => offset < 0 && running.has(line)).map(({ line }) => line.top),

@@ -177,11 +177,13 @@ export function withHeadRow(heads: Head[], row: Head[]): Head[] {
     const first = above.findIndex(
       (old, at) => old === twin || ends(old, head, !!twin && above.indexOf(twin) > at),
     );
-    // What stood under an ended head ends with it, but column heads outlast bands.
+    // What stood under an ended head ends with it, but column heads outlast bands, and a band just opened stays.
     const ended =
       first < 0
         ? []
-        : above.slice(first).filter((old, at) => at === 0 || !old.isMain || ends(old, head, false));
+        : above
+            .slice(first)
+            .filter((old, at) => at === 0 || (!old.isMain && old.hasBody) || ends(old, head, false));
     kept = kept.filter((old) => !ended.includes(old));
   }
   return [...kept, ...row];

@@ -9,6 +9,13 @@ const CONDITIONAL =
   /^\W*(if|when|unless|only|after|once|for (?!example)|in (patients?|cases?|the (event|presence|absence))|patients? (with|who|on|[<>≤≥]))\b|^\W*patients? ?[<>≤≥]/i;
 const ORDER =
   /\b(base|medical (control|direction|command)|physician|on-?line|OLMC)\b.{0,30}\b(orders?|required|approval|only|consult\w*|contact)\b|\b(contact|consult|call|with|per)\b.{0,12}\b(base|medical (control|direction|command))\b|\bBHP?O\b|\bpost[- ]?(radio|medical control)/i;
+const VERB =
+  '\\b(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may|assist|repeat|start|infuse|add)\\b';
+const BEFORE_VERB = new RegExp(
+  `^(.{8,}?)(?:, (?:contact|call)\\b|(?:[,:;]| -| –)?\\s+(?:then\\s+)?${VERB})`,
+  'i',
+);
+const WHOLE_ORDER = new RegExp(`(?<!\\b(?:you|to|not|they|drug|of|recent) )${VERB}( [^ :]+){4,}$`, 'i');
 const NO_ORDER = /\b(prior to|before|without|not required|pre-)/i;
 const OPTIONAL =
   /\b(optional|local|expanded) scope\b|\bif (locally )?(approved|authori[sz]ed|adopted)\b|\bMCA (selection|option)/i;
@@ -21,6 +28,15 @@ export const isConditional = (text: string): boolean => CONDITIONAL.test(text);
 export const isFallback = (text: string): boolean =>
   /^if\b.{0,24}\b(no (IV|IO|vascular)|unavailable|not available)/i.test(text);
 export const needsOrder = (text: string): boolean => ORDER.test(text) && !NO_ORDER.test(text);
+/** It narrows who may, or for whom, as against giving advice. */
+export const restricts = (text: string): boolean =>
+  (needsOrder(text) && /\b(requir\w+|must)\b/i.test(text)) ||
+  OPTIONAL.test(text) ||
+  /^(only|for (agencies|services|providers|patients|use))\b|\bonly( (if|for|in|when|with|after|by)\b|$)/i.test(
+    text,
+  );
+/** "For children, begin transport at once" is complete in itself, however large it is set. */
+export const isWholeOrder = (text: string): boolean => isConditional(text) && WHOLE_ORDER.test(text);
 export const isCapitals = (text: string): boolean => /[A-Z]{4}/.test(text) && !/[a-z]{2}/.test(text);
 
 export function kindOfHead(text: string): HeadKind {
@@ -38,11 +54,7 @@ export function conditionIn(text: string, isHeading: boolean): string | null {
     // "If the pulse is weak, give …:" sets only its first clause.
     const label =
       (hasDose(whole) ? /^(.{6,}?)(?:: |\. [A-Z])/ : /^(.{6,}?)\. [A-Z]/).exec(whole)?.[1] ?? whole;
-    return (
-      /^(.{8,}?)(?:[,:;]| -| –)?\s+(?:then\s+)?(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may|assist|repeat|start|infuse|add)\b/i.exec(
-        label,
-      )?.[1] ?? label
-    );
+    return BEFORE_VERB.exec(label)?.[1] ?? label;
   }
   if (!isHeading && !text.endsWith(':')) return null;
   const last = whole.split(/\. (?=[A-Z])/).pop()!;

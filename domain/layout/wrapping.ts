@@ -28,6 +28,7 @@ interface Setting {
 
 const ROUTES = /^(IV|IVP|IO|IM|IN|PO|SL|SQ|ODT)\b(?! (access|line|fluids?)|:)/;
 const AWAITS_FIGURE = /([<>≤≥=]|\b(of|to|than|x|by|at))$/;
+const TIMES = / [xX×]$/;
 const NUMBER_WORD =
   /\b(one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|(twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
 const LEFT_OPEN =
@@ -170,7 +171,8 @@ export function markWrapping(lines: SetLine[], measure: Measure): void {
       Math.abs(line.left - (opening.line.textLeft ?? opening.line.left)) < 1 &&
       (/^\(\d/.test(line.marker)
         ? NUMBER_WORD.test(before.line.text)
-        : !/^\(?[1aAiI]\W/.test(line.marker) && AWAITS_FIGURE.test(before.line.text));
+        : TIMES.test(before.line.text) ||
+          (!/^\(?[1aAiI]\W/.test(line.marker) && AWAITS_FIGURE.test(before.line.text)));
     if (isFigure) {
       line.text = printedText(line);
       delete line.marker;

@@ -25,7 +25,7 @@ const WARNINGS: [Doubt, string][] = [
   ['number', 'A figure may be misread: check the page'],
   ['garbled', 'Not read clearly: check the page'],
   ['population', 'The page shows whether this is for adults or children'],
-  ['flow', 'The page’s arrows show when this applies'],
+  ['flow', 'The page’s layout shows when this applies'],
   ['level', 'The page shows who may do this'],
 ];
 /** These are about one line. The others are about a whole block, and are said once for it. */

@@ -5,23 +5,27 @@ import { findSections } from '@/domain/sections/findSections';
 import { suggestIdentity } from '@/domain/sections/identity';
 
 import type { AssembledProtocol, SectionedPassage } from './assembled';
+import { lendDrugLevels } from './drugLevels';
 import { findDoubts, findTextlessPages } from './findings';
 
 /** Takes every page of a document, in any order. */
 export function assembleProtocol(unordered: PageLayout[]): AssembledProtocol {
   const layouts = [...unordered].sort((a, b) => a.pageNumber - b.pageNumber);
   const stretches = findSections(layouts);
-  const starts = stretches.map(({ page, line, population, section }) => ({
+  const starts = stretches.map(({ page, line, population, strayPages, section }) => ({
     page,
     line,
     population,
+    strayPages,
     title: section?.title ?? '',
   }));
 
   const texts = layouts.map((): string[] => []);
   const held = stretches.map((): Omit<SectionedPassage, 'sectionIndex'>[] => []);
   let current = 0;
-  for (const { line, ...passage } of buildPassages(layouts, starts)) {
+  const placed = buildPassages(layouts, starts);
+  lendDrugLevels(placed);
+  for (const { line, ...passage } of placed) {
     const hasBegun = (start?: { page: number; line: number }): boolean =>
       !!start && (start.page < passage.page || (start.page === passage.page && start.line <= line));
     while (hasBegun(stretches[current + 1])) current += 1;

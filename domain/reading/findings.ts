@@ -14,8 +14,8 @@ const DOUBTS: Record<Doubt, [kind: Finding['kind'], detail: (passages: string) =
     'uncertain',
     (passages) => `Only a color or an icon says whether adults or children are meant in ${passages}.`,
   ],
-  level: ['uncertain', (passages) => `Only a color or an icon gives the provider level of ${passages}.`],
-  flow: ['uncertain', (passages) => `Only arrows show the order of ${passages}.`],
+  level: ['uncertain', (passages) => `No words on the page give the provider level of ${passages}.`],
+  flow: ['uncertain', (passages) => `Only arrows or the layout show what governs ${passages}.`],
   unadopted: [
     'uncertain',
     (passages) => `An unticked option box governs ${passages}, so no question teaches it as the rule.`,

@@ -2,6 +2,7 @@ import type { PageLayout } from '@/domain/layout/pageLayout';
 import { populationOfTitle } from '@/domain/layout/population';
 import type { Bookmark } from '@/domain/layout/rawPage';
 
+import type { Listing } from './contents';
 import type { PageRole } from './pageRoles';
 
 const LONGEST_NAME = 80;
@@ -27,13 +28,36 @@ function bookmarkedChapters(layouts: PageLayout[]): string[][] {
   });
 }
 
+/** "Adult Cardiac": as a parent bookmark or a heading in the contents, though not as a page's title. */
+const NAMES_A_GROUP =
+  /^[^a-z]*(?:adult|pediatric) (?:cardiac|medical|trauma|general|respiratory|care|[AB]LS)$/i;
+const isChapter = (name: string): boolean => name.length <= LONGEST_NAME && NAMES_A_CHAPTER.test(name);
+
+/** The first pages of what the contents list under a heading for adults or for children, with that heading. */
+function listedChapters(entries: Listing[]): Map<number, string> {
+  const chapters = new Map<number, string>();
+  let open: { head: Listing; entryStyle: string | undefined } | undefined;
+  entries.forEach((entry, at) => {
+    const entryStyle = entries[at + 1]?.style;
+    if (entry.style === open?.entryStyle && entry.page !== null)
+      return void chapters.set(entry.page, open!.head.title);
+    const isHead =
+      (entry.style !== entryStyle || entry.page === null) &&
+      populationOfTitle(entry.title) !== 'any' &&
+      (isChapter(entry.title) || NAMES_A_GROUP.test(entry.title));
+    open = isHead ? { head: entry, entryStyle } : undefined;
+  });
+  return chapters;
+}
+
 function displayText({ lines }: PageLayout): string {
   const largest = Math.max(...lines.map((line) => line.size));
   return lines.flatMap((line) => (line.size > largest * 0.7 ? line.text : [])).join(' ');
 }
 
-/** The names of the chapters that each page lies in, from bookmarks and divider pages. */
-export function findChapters(layouts: PageLayout[], roles: PageRole[]): string[][] {
+/** The names of the chapters that each page lies in, from bookmarks, the contents and divider pages. */
+export function findChapters(layouts: PageLayout[], roles: PageRole[], contents: Listing[]): string[][] {
+  const listed = listedChapters(contents);
   // A lone divider says nothing of where its chapter ends.
   const usesDividers = roles.filter((role) => role === 'divider').length > 1;
   // A book for adults alone, or for children alone, may say so only on its cover.
@@ -41,8 +65,9 @@ export function findChapters(layouts: PageLayout[], roles: PageRole[]): string[]
   let chapter = populationOfTitle(cover) === 'any' ? '' : cover;
   return bookmarkedChapters(layouts).map((bookmarked, index) => {
     if (roles[index] === 'divider') chapter = usesDividers ? displayText(layouts[index]!) : '';
-    return [...bookmarked, chapter].filter(
-      (name) => name.length <= LONGEST_NAME && NAMES_A_CHAPTER.test(name),
+    const outlined = [...bookmarked, listed.get(index + 1) ?? ''].filter(
+      (name) => isChapter(name) || NAMES_A_GROUP.test(name),
     );
+    return isChapter(chapter) ? [...outlined, chapter] : outlined;
   });
 }

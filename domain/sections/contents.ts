@@ -1,6 +1,8 @@
 import { printedText, type Line, type PageLayout } from '@/domain/layout/pageLayout';
 import { heightOf, overlapY } from '@/domain/layout/rect';
 
+import { isCapitals } from '@/domain/layout/wording';
+
 import type { Heading } from './headings';
 import { bareTitle, titleKey, titleWords } from './titleText';
 
@@ -11,6 +13,8 @@ export interface Listing {
   words: Set<string>;
   /** The page that it points to, where it gives one. */
   page: number | null;
+  /** How its line is set, where it is printed. */
+  style?: string;
 }
 
 export function listing(printed: string, page: number | null): Listing {
@@ -38,7 +42,8 @@ export function readEntries({ lines }: PageLayout): Listing[] {
     if (!/\p{L}{3}/u.test(title) || REFERENCE.test(title)) return [];
     const number =
       own ?? references.find((other) => other.line.left >= line.right && onOneRow(line, other.line))?.text;
-    return [listing(title, /^\d+$/.test(number ?? '') ? Number(number) : null)];
+    const style = [Math.round(line.size), line.bold, line.underlined, isCapitals(title)].join();
+    return [{ ...listing(title, /^\d+$/.test(number ?? '') ? Number(number) : null), style }];
   });
 }
 

@@ -58,7 +58,7 @@ export function gatherEvidence(layouts: PageLayout[]): PageEvidence[] {
       : [],
   );
   const scored = addListedTitles(listings, layouts, roles, favourHouseStyle(alone));
-  const chapters = findChapters(layouts, roles);
+  const chapters = findChapters(layouts, roles, listings.printed);
   const codes = headings.byPage.map(codeOn);
   const uses = new Map<string | null, number>();
   for (const code of codes) uses.set(code, (uses.get(code) ?? 0) + 1);

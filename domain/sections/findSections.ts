@@ -7,7 +7,7 @@ import { categorise } from './category';
 import { openCountedChapters } from './countedChapters';
 import { gatherEvidence, solePopulation, type PageEvidence } from './evidence';
 import { findStarts, type Start } from './starts';
-import { readableCase } from './titleText';
+import { likeness, readableCase, titleWords } from './titleText';
 
 /** A section, or a run of pages that is not study material, from where it begins to the next. */
 export interface Stretch {
@@ -18,9 +18,13 @@ export interface Stretch {
   section: FoundSection | null;
   /** False where the section is named after its pages. */
   isTitled: boolean;
+  /** Its pages that are headed with another section's title. */
+  strayPages?: number[];
 }
 
 const LINES_TO_CATEGORISE = 120;
+const TWO_PATIENTS = /obstetric|pregnan|childbirth|deliver|maternal|labor\b/i;
+const TWIN_LIKENESS = 0.8;
 
 function lastPageOf(start: Start, next: Start | undefined, pages: PageEvidence[]): number {
   let last = next ? next.page - (next.line > 0 ? 0 : 1) : pages.length;
@@ -44,12 +48,29 @@ function firstLines(start: Start, next: Start | undefined, pages: PageEvidence[]
 function populationOf(title: string, category: Category, labels: string[], chapters: string[]): Population {
   // A policy on child abuse or a lost child is not a rule for treating children.
   if (category === 'Policy' && !/adult|pediatric/i.test(title.split(' ')[0]!)) return 'any';
-  // A delivery has two patients.
-  if (/obstetric|pregnan|childbirth|deliver|maternal|labor\b/i.test(title)) return 'any';
+  if (TWO_PATIENTS.test(title)) return 'any';
   const sources = [[title], labels, category === 'Treatment' ? chapters : []];
   return solePopulation(
     sources.find((texts) => texts.some((text) => populationOfHeading(text) !== 'any')) ?? [],
   );
+}
+
+const subjectOf = (title: string): Set<string> =>
+  titleWords(title.replace(/\b(p(a?ediatric|eds)|child(ren)?)s?\b/gi, ''));
+
+/** A treatment protocol that names no population, in a book that has another of its title for children, is for adults. */
+function markAdultTwins(stretches: Stretch[]): void {
+  const treatments = stretches.filter(({ section }) => section?.category === 'Treatment');
+  const forChildren = treatments.flatMap(({ population, section }) =>
+    population === 'pediatric' ? [subjectOf(section!.title)] : [],
+  );
+  for (const stretch of treatments) {
+    const { title } = stretch.section!;
+    if (stretch.population !== 'any' || TWO_PATIENTS.test(title) || populationOfHeading(title) !== 'any')
+      continue;
+    const subject = subjectOf(title);
+    if (forChildren.some((other) => likeness(subject, other) >= TWIN_LIKENESS)) stretch.population = 'adult';
+  }
 }
 
 function tellApart(stretches: Stretch[]): void {
@@ -103,10 +124,12 @@ export function findSections(layouts: PageLayout[]): Stretch[] {
       page: start.page,
       line: start.line,
       isTitled: !!start.heading,
+      strayPages: start.strayPages,
       population: category ? populationOf(title, category, labels, chapters) : 'any',
       section: category ? { title, category, startPage: start.page, endPage } : null,
     };
   });
+  markAdultTwins(stretches);
   tellApart(stretches);
   return stretches;
 }

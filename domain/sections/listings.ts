@@ -29,7 +29,11 @@ function soundBookmarks(layouts: PageLayout[]): Listing[] {
 }
 
 /** The titles that the document's contents and bookmarks give. */
-export function findListings(layouts: PageLayout[], roles: PageRole[], headings: Heading[][]): Listings {
+export function findListings(
+  layouts: PageLayout[],
+  roles: PageRole[],
+  headings: Heading[][],
+): Listings & { printed: Listing[] } {
   const printed = layouts.flatMap((layout, index) =>
     roles[index] === 'contents' ? readEntries(layout) : [],
   );
@@ -45,5 +49,5 @@ export function findListings(layouts: PageLayout[], roles: PageRole[], headings:
       if (sharing.length < MOST_ENTRIES_PER_WORD) listings.byWord.set(word, [...sharing, entry]);
     }
   }
-  return listings;
+  return { ...listings, printed: entries };
 }

@@ -19,6 +19,30 @@ function isAlike(a: Heading, b: Heading, least: number): boolean {
 
 export const repeats = (heading: Heading, title: Heading): boolean => isAlike(heading, title, 0.9);
 
+const openingOf = ({ headings }: PageEvidence, title: Heading): string | undefined =>
+  headings.find((heading) => heading.top > title.bottom && !heading.sideways && heading.zone !== 'foot')?.key;
+
+/**
+ * Whether a page is headed like the section before last, and shows no sign of being a new protocol.
+ * Its header was then copied from that section and not changed, or else the last section is an inset.
+ */
+export function bringsBack(
+  best: ScoredHeading,
+  page: PageEvidence,
+  title: ScoredHeading,
+  first: PageEvidence,
+): boolean {
+  return (
+    repeats(best, title) &&
+    !best.pointedAt &&
+    page.counter?.page !== 1 &&
+    page.code === first.code &&
+    page.population === first.population &&
+    String(page.chapters) === String(first.chapters) &&
+    openingOf(page, best) !== openingOf(first, title)
+  );
+}
+
 /** Above zero where the page count says that a protocol begins here, and below where one goes on. */
 function counterSays(counter: PageCounter | null, before: PageCounter | null): number {
   if (counter?.page === 1) return before?.page === 1 && before.of === counter.of && counter.of > 1 ? 0 : 3;

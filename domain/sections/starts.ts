@@ -1,5 +1,5 @@
 import type { PageEvidence } from './evidence';
-import { beginsSection, repeats } from './pageTurn';
+import { beginsSection, bringsBack, repeats } from './pageTurn';
 import { findRunOnTitles, type RunOnTitle } from './runOnTitles';
 import { bestOf, TITLE_SCORE, type ScoredHeading } from './titleScore';
 
@@ -12,6 +12,7 @@ export interface Start {
   isStudy: boolean;
   /** The larger heading that a run-on section falls under. */
   chapter?: string;
+  strayPages?: number[];
 }
 
 /** Pages with no title are studied in sections of this length. */
@@ -79,7 +80,14 @@ export function findStarts(pages: PageEvidence[]): Start[] {
 
     const atHead =
       runOn[0]?.line === 0 ? null : startAtHead(pages, index, open, headTitle(page, runOn), lastSeen);
-    if (atHead) starts.push(atHead);
+    const earlier = starts.at(-2);
+    const isStray =
+      !!atHead?.heading &&
+      !!title &&
+      !!earlier?.heading &&
+      bringsBack(atHead.heading, page, earlier.heading, pages[earlier.page - 1]!);
+    if (isStray) (open.strayPages ??= []).push(pageNumber);
+    else if (atHead) starts.push(atHead);
     for (const { heading, line, chapter } of runOn) {
       const isCarriedOver = line === 0 && !!title && repeats(heading, title) && chapter === open.chapter;
       if (!isCarriedOver) starts.push({ page: pageNumber, line, heading, isStudy: true, chapter });
