@@ -9,10 +9,11 @@ const ENGINES: EngineName[] = ['pdf', 'ocr'];
 /**
  * One file serves every host. Started as a worker, it runs. Loaded by a script tag, as on phones,
  * where a worker cannot start from a file:// address, it hands over its own source for a Blob.
+ * The brackets round `engine` have it compiled at once, so that its megabytes are scanned only once.
  */
 const wrap = (engine: EngineName, code: string): string => `(function () {
-function engine() {
-${code}}
+var engine = (function () {
+${code}});
 if (typeof document === 'undefined') engine();
 else (window.readerEngines = window.readerEngines || {}).${engine} = '(' + engine + ')()';
 })();

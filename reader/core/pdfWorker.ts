@@ -43,6 +43,10 @@ export class PdfWorker {
     return this.worker.run(seconds + (LOADING_SECONDS_PER_MB * this.file.size) / 2 ** 20, task);
   }
 
+  startEarly(): void {
+    this.worker.startEarly();
+  }
+
   stop(): void {
     this.worker.stop();
   }

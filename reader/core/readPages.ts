@@ -1,4 +1,5 @@
 import { transfer } from 'comlink';
+import type { Picture } from '@/domain/ocr/picture';
 import { ReadError, type ByteSource, type ReadOptions, type ReadPage } from '@/reader/contract';
 import type { OcrEngine } from '@/reader/workers/contract';
 import { ocrWorkerCount, pdfWorkerCount } from './capacity';
@@ -15,6 +16,7 @@ const MAX_UNREADABLE_PAGES = 5;
 export class PageReading {
   private readonly helpers: { stop(): void }[] = [];
   private readonly scans: number[] = [];
+  private readonly drawnAhead = new Map<number, Promise<Picture>>();
   private scansLeft = 0;
   private unreadable = 0;
   private saving: Promise<void> = Promise.resolve();
@@ -24,6 +26,7 @@ export class PageReading {
     private readonly host: Host,
     private readonly file: ByteSource,
     private readonly main: PdfWorker,
+    private readonly spares: PdfWorker[],
     private readonly options: ReadOptions,
   ) {}
 
@@ -54,7 +57,11 @@ export class PageReading {
   private async readTextPages(pageNumbers: number[]): Promise<void> {
     const waiting = [...pageNumbers];
     const count = pdfWorkerCount(this.host, this.file.size, waiting.length);
-    const extra = Array.from({ length: count - 1 }, () => new PdfWorker(this.host, this.file));
+    const extra = Array.from(
+      { length: count - 1 },
+      () => this.spares.pop() ?? new PdfWorker(this.host, this.file),
+    );
+    this.stopHelpers();
     this.helpers.push(...extra);
     await Promise.all(
       [this.main, ...extra].map(async (worker) => {
@@ -95,7 +102,9 @@ export class PageReading {
     this.helpers.push(...workers);
     await Promise.all(
       workers.map(async (worker) => {
+        worker.startEarly();
         while (waiting.length > 0) {
+          this.drawAhead(waiting.slice(0, workers.length + 1));
           const pageNumber = waiting.shift()!;
           const scan = (): Promise<ReadPage> => this.readScan(worker, pageNumber);
           // A second try, because a worker that ran out of memory starts afresh.
@@ -111,8 +120,25 @@ export class PageReading {
     );
   }
 
+  /** So that an OCR worker finds its next picture ready. */
+  private drawAhead(pageNumbers: number[]): void {
+    for (const pageNumber of pageNumbers.filter((number) => !this.drawnAhead.has(number))) {
+      const picture = this.draw(pageNumber);
+      // Whoever takes the picture sees this failure.
+      picture.catch(() => undefined);
+      this.drawnAhead.set(pageNumber, picture);
+    }
+  }
+
+  private draw(pageNumber: number): Promise<Picture> {
+    this.checkRunning();
+    return this.main.run((engine) => engine.drawScan(pageNumber));
+  }
+
   private async readScan(ocr: SupervisedWorker<OcrEngine>, pageNumber: number): Promise<ReadPage> {
-    const picture = await this.main.run((engine) => engine.drawScan(pageNumber));
+    const drawing = this.drawnAhead.get(pageNumber) ?? this.draw(pageNumber);
+    this.drawnAhead.delete(pageNumber);
+    const picture = await drawing;
     this.checkRunning();
     const recognition = await ocr.run(OCR_SECONDS, (engine) =>
       engine.recognise(transfer(picture, [picture.pixels.buffer])),
@@ -160,6 +186,6 @@ export class PageReading {
   }
 
   private stopHelpers(): void {
-    for (const helper of this.helpers.splice(0)) helper.stop();
+    for (const helper of [...this.helpers.splice(0), ...this.spares.splice(0)]) helper.stop();
   }
 }

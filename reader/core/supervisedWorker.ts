@@ -50,6 +50,11 @@ export class SupervisedWorker<Api> {
     return result;
   }
 
+  /** Starts the worker ahead of its first task. If it cannot start, that task tries again and says so. */
+  startEarly(): void {
+    this.run(START_SECONDS, async () => undefined).catch(() => undefined);
+  }
+
   /** Frees the worker's memory and rejects every task given so far. */
   stop(): void {
     this.stops += 1;

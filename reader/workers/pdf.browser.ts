@@ -1,6 +1,6 @@
 import wasm from '@embedpdf/pdfium/pdfium.wasm';
-import { toByteArray } from 'base64-js';
 import { expose } from 'comlink';
+import { inlinedBytes } from './inlinedBytes';
 import { createPdfEngine } from './pdfEngine';
 
-expose(createPdfEngine(toByteArray(wasm)));
+expose(createPdfEngine(inlinedBytes(wasm)));

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import type { ReadOptions, ReadPage } from '@/reader/contract';
 import { ocrWorkerCount, pdfWorkerCount } from '@/reader/core/capacity';
 import { createReader } from '@/reader/core/createReader';
-import { everyPage, sourceOf } from '@/tests/support/reading';
+import { everyPage, readWhole, sourceOf } from '@/tests/support/reading';
 
 import { fakeHost } from './fakeHost';
 
@@ -43,6 +43,31 @@ describe('the reader’s core', () => {
     expect(run.seen.mostAlive).toBe(3);
     await run.document.close();
     expect(run.alive.size).toBe(0);
+  });
+
+  it('starts workers while a long file opens, and leaves none behind if it is never read', async () => {
+    const { host, alive } = fakeHost({ cores: 4 });
+    const document = await createReader(host).open(sourceOf(new Uint8Array(2 * MB)));
+    expect(alive.size).toBe(4);
+    await document.close();
+    expect(alive.size).toBe(0);
+  });
+
+  it.each([2, 100])(
+    'reads %i pages with the workers that it started early, and stops them',
+    async (pageCount) => {
+      const { host, alive, seen } = fakeHost({ cores: 4, pageCount });
+      const { pages } = await readWhole(createReader(host), new Uint8Array(2 * MB));
+      expect(pages).toHaveLength(pageCount);
+      expect([seen.mostAlive, alive.size]).toEqual([4, 0]);
+    },
+  );
+
+  it('leaves no worker behind when a long file cannot be opened', async () => {
+    const { host, alive } = fakeHost({ cores: 4 });
+    const file = { size: 2 * MB, read: () => Promise.reject(new Error('I/O')) };
+    await expect(createReader(host).open(file)).rejects.toThrow();
+    expect(alive.size).toBe(0);
   });
 
   it('saves one batch at a time', async () => {
