@@ -17,25 +17,39 @@ interface Fill {
   rows: Rect[];
 }
 
-/** The mean grey of each cell, or white where a cell is not of one tone with its neighbours. */
-function flatTones({ width, height, pixels }: Picture, cell: number): { tones: Uint8Array; across: number } {
-  const [across, down] = [Math.floor(width / cell), Math.floor(height / cell)];
+// The work on one row is a function of its own, which the engine optimises far sooner than a long loop.
+function addRow(sums: Uint32Array, row: Uint8Array, cell: number): void {
+  for (let column = 0, at = 0; column < sums.length; column++) {
+    let sum = 0;
+    for (const end = at + cell; at < end; at++) sum += row[at]!;
+    sums[column]! += sum;
+  }
+}
+
+function cellMeans({ width, height, pixels }: Picture, cell: number, across: number): Uint8Array {
+  const down = Math.floor(height / cell);
   const means = new Uint8Array(across * down);
   const sums = new Uint32Array(across);
   for (let row = 0; row < down; row++) {
     sums.fill(0);
-    for (let y = row * cell; y < (row + 1) * cell; y++) {
-      for (let column = 0, at = y * width; column < across; column++) {
-        for (const end = at + cell; at < end; at++) sums[column]! += pixels[at]!;
-      }
-    }
-    for (let column = 0; column < across; column++) means[row * across + column] = sums[column]! / cell ** 2;
+    for (let y = row * cell; y < (row + 1) * cell; y++) addRow(sums, pixels.subarray(y * width), cell);
+    for (let column = 0; column < across; column++)
+      means[row * across + column] = sums[column]! / (cell * cell);
   }
+  return means;
+}
+
+/** The mean grey of each cell, or white where a cell is not of one tone with its neighbours. */
+function flatTones(picture: Picture, cell: number): { tones: Uint8Array; across: number } {
+  const across = Math.floor(picture.width / cell);
+  const means = cellMeans(picture, cell, across);
   const tones = new Uint8Array(means.length).fill(WHITE);
   for (let at = 0; at < means.length - across - 1; at++) {
     const mean = means[at]!;
     if (mean > PALEST_FILL || at % across === across - 1) continue;
-    const [right, below, corner] = [means[at + 1]!, means[at + across]!, means[at + across + 1]!];
+    const right = means[at + 1]!;
+    const below = means[at + across]!;
+    const corner = means[at + across + 1]!;
     if (Math.max(mean, right, below, corner) - Math.min(mean, right, below, corner) <= 1.5 * SAME_TONE) {
       tones[at] = (mean + right + below + corner) / 4;
     }
@@ -45,6 +59,7 @@ function flatTones({ width, height, pixels }: Picture, cell: number): { tones: U
 
 function findFills(picture: Picture, cell: number): Fill[] {
   const { tones, across } = flatTones(picture, cell);
+  const neighbours = [-1, 1, -across, across];
   const fills: Fill[] = [];
   for (let seed = 0; seed < tones.length; seed++) {
     if (tones[seed] === WHITE) continue;
@@ -53,19 +68,24 @@ function findFills(picture: Picture, cell: number): Fill[] {
     tones[seed] = WHITE;
     for (const waiting = [seed]; waiting.length > 0;) {
       const at = waiting.pop()!;
-      const [left, top] = [(at % across) * cell, Math.floor(at / across) * cell];
-      const row = rows.get(top) ?? { left, top, right: left, bottom: top + cell };
+      const left = (at % across) * cell;
+      const top = Math.floor(at / across) * cell;
+      let row = rows.get(top);
+      if (!row) rows.set(top, (row = { left, top, right: left, bottom: top + cell }));
       row.left = Math.min(row.left, left);
       row.right = Math.max(row.right, left + 2 * cell);
-      rows.set(top, row);
-      for (const next of [at - 1, at + 1, at - across, at + across]) {
+      for (let side = 0; side < neighbours.length; side++) {
+        const next = at + neighbours[side]!;
         const tone = tones[next] ?? WHITE;
         if (tone === WHITE || Math.abs(tone - sum / count) > SAME_TONE) continue;
-        [sum, count] = [sum + tone, count + 1];
+        sum += tone;
+        count += 1;
         tones[next] = WHITE;
         waiting.push(next);
       }
     }
+    // Most patches are strokes of letters.
+    if (rows.size * cell < NARROWEST * picture.scale) continue;
     const fill = { tone: sum / count, rows: [...rows.values()] };
     const bounds = boundsOf(fill.rows);
     const spanned = fill.rows.reduce((area, row) => area + widthOf(row) * cell, 0);

@@ -7,22 +7,30 @@ const MAX_SLOPE = Math.tan((7 * Math.PI) / 180);
 const LETTER_GAP = 3;
 const SAMPLE_POINTS = 180;
 
-/** Calls `found` at each narrow gap in the ink, along every fourth row or column. */
-function forEachGap(
-  picture: Picture,
-  along: 'rows' | 'columns',
-  found: (x: number, y: number) => void,
-): void {
-  const { width, height, pixels, scale } = picture;
-  const byRows = along === 'rows';
-  const [lines, length, lineStep, step] = byRows ? [height, width, width, 1] : [width, height, 1, width];
-  for (let line = 0; line < lines; line += 4) {
+const isNarrow = (gap: number, scale: number): boolean => gap > 0 && gap <= LETTER_GAP * scale;
+
+type Found = (x: number, y: number) => void;
+
+/** Calls `found` at each narrow gap in the ink, along every fourth row. */
+function forEachLevelGap({ width, height, pixels, scale }: Picture, found: Found): void {
+  for (let y = 0; y < height; y += 4) {
     let lastInk = -Infinity;
-    for (let place = 0, at = line * lineStep; place < length; place++, at += step) {
+    for (let x = 0, at = y * width; x < width; x++, at++) {
       if (pixels[at]! >= INK) continue;
-      const gap = place - lastInk - 1;
-      if (gap > 0 && gap <= LETTER_GAP * scale) found(byRows ? place : line, byRows ? line : place);
-      lastInk = place;
+      if (isNarrow(x - lastInk - 1, scale)) found(x, y);
+      lastInk = x;
+    }
+  }
+}
+
+/** The same down every fourth column, all in step, since memory is slow to read downward. */
+function forEachUprightGap({ width, height, pixels, scale }: Picture, found: Found): void {
+  const lastInk = new Float64Array(width).fill(-Infinity);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0, at = y * width; x < width; x += 4, at += 4) {
+      if (pixels[at]! >= INK) continue;
+      if (isNarrow(y - lastInk[x]! - 1, scale)) found(x, y);
+      lastInk[x] = y;
     }
   }
 }
@@ -30,8 +38,8 @@ function forEachGap(
 /** Along a line of print, narrow gaps are far more common than across it. Ruled lines make none. */
 export function looksSideways(picture: Picture): boolean {
   let balance = 0;
-  forEachGap(picture, 'rows', () => (balance -= 1));
-  forEachGap(picture, 'columns', () => (balance += 1));
+  forEachLevelGap(picture, () => (balance -= 1));
+  forEachUprightGap(picture, () => (balance += 1));
   return balance > 0;
 }
 
@@ -43,8 +51,8 @@ export function busiestArea(picture: Picture): Rect {
   const count = (x: number, y: number): void => {
     counts[Math.floor(y / half) * across + Math.floor(x / half)]! += 1;
   };
-  forEachGap(picture, 'rows', count);
-  forEachGap(picture, 'columns', count);
+  forEachLevelGap(picture, count);
+  forEachUprightGap(picture, count);
   const busyness = (at: number): number =>
     [0, 1, across, across + 1].reduce((sum, offset) => sum + (counts[at + offset] ?? 0), 0);
   let best = 0;

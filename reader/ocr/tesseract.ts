@@ -2,12 +2,22 @@ import type { Rect } from '@/domain/layout/rect';
 import type { Picture } from '@/domain/ocr/picture';
 import type { ReadPrint, Recogniser, SeenLine } from '@/domain/ocr/recognition';
 
+interface Results {
+  Empty(level: number): boolean;
+  Next(level: number): boolean;
+  IsAtBeginningOf(level: number): boolean;
+  GetUTF8Text(level: number): string;
+  Confidence(level: number): number;
+  getBoundingBox(level: number): Box;
+  getBaseline(level: number): Box;
+}
+
 interface BaseApi {
   Init(dataPath: null, language: string, mode: number): number;
   SetVariable(name: string, value: string): void;
-  SetImageFile(exifOrientation: number, angle: number): number;
+  SetImage(address: number, width: number, height: number, pixelBytes: number, rowBytes: number): void;
   Recognize(monitor: null): number;
-  GetJSONText(): string;
+  GetIterator(): Results;
   IsValidWord(word: string): number;
   Clear(): void;
 }
@@ -15,6 +25,10 @@ interface BaseApi {
 interface Core {
   FS: { writeFile(path: string, data: Uint8Array): void; unlink(path: string): void };
   TessBaseAPI: new () => BaseApi;
+  _malloc(bytes: number): number;
+  _free(address: number): void;
+  getPointer(object: Results): number;
+  destroy(object: Results): void;
 }
 
 export type CreateCore = (settings: {
@@ -34,17 +48,9 @@ interface Box {
   y1: number;
 }
 
-interface JsonLine {
-  bbox: Box;
-  baseline: Box;
-  words: { text: string; confidence: number; bbox: Box }[];
-}
-
-interface JsonPage {
-  blocks: { paragraphs: { lines: JsonLine[] }[] }[];
-}
-
 const LSTM_ONLY = 1;
+const LINE = 2;
+const WORD = 3;
 /** domain/ocr has already dealt with light print, tables and sideways labels, so that work is skipped. */
 const SETTINGS = {
   debug_file: '/dev/null',
@@ -56,21 +62,20 @@ const SEGMENTATION = { page: '3', block: '6', line: '7' } as const;
 
 const rectOf = (box: Box): Rect => ({ left: box.x0, top: box.y0, right: box.x1, bottom: box.y1 });
 
-const lineOf = ({ bbox, baseline, words }: JsonLine): SeenLine => ({
-  ...rectOf(bbox),
-  baseline: (baseline.y0 + baseline.y1) / 2,
-  words: words
-    .filter((word) => word.text.trim() !== '')
-    .map((word) => ({ ...rectOf(word.bbox), text: word.text.trim(), confidence: word.confidence })),
-});
-
-/** The one format that Tesseract reads with no decoding. */
-function asPgm({ width, height, pixels }: Picture): Uint8Array {
-  const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
-  const file = new Uint8Array(header.length + pixels.length);
-  file.set(header);
-  file.set(pixels, header.length);
-  return file;
+/** Word by word, because Tesseract's JSON spends a long time on every letter and its alternatives. */
+function linesOf(results: Results): SeenLine[] {
+  const lines: SeenLine[] = [];
+  do {
+    if (results.Empty(WORD)) continue;
+    if (results.IsAtBeginningOf(LINE)) {
+      const { y0, y1 } = results.getBaseline(LINE);
+      lines.push({ ...rectOf(results.getBoundingBox(LINE)), baseline: (y0 + y1) / 2, words: [] });
+    }
+    const text = results.GetUTF8Text(WORD).trim();
+    const confidence = Math.trunc(results.Confidence(WORD));
+    if (text) lines.at(-1)!.words.push({ ...rectOf(results.getBoundingBox(WORD)), text, confidence });
+  } while (results.Next(WORD));
+  return lines.filter((line) => line.words.length > 0);
 }
 
 async function gunzip(bytes: Uint8Array): Promise<Uint8Array> {
@@ -88,9 +93,15 @@ export async function startTesseract({
     WebAssembly.compile(wasm as BufferSource),
     gunzip(gzippedLanguage),
   ]);
+  let memory: WebAssembly.Memory;
   const core = await new Promise<Core>((resolve, reject) => {
     createCore({
-      instantiateWasm: (imports, done) => void WebAssembly.instantiate(module, imports).then(done, reject),
+      instantiateWasm: (imports, done) =>
+        void WebAssembly.instantiate(module, imports).then((instance) => {
+          // The core's export names are minified.
+          memory = Object.values(instance.exports).find((each) => each instanceof WebAssembly.Memory)!;
+          done(instance);
+        }, reject),
     }).then(resolve, reject);
   });
   core.FS.writeFile('eng.traineddata', language);
@@ -99,17 +110,24 @@ export async function startTesseract({
   core.FS.unlink('eng.traineddata');
   for (const [name, value] of Object.entries(SETTINGS)) api.SetVariable(name, value);
 
+  const setImage = ({ width, height, pixels }: Picture): void => {
+    const address = core._malloc(pixels.length);
+    if (!address) throw new Error('Tesseract could not take the picture.');
+    new Uint8Array(memory.buffer).set(pixels, address);
+    api.SetImage(address, width, height, 1, width);
+    core._free(address);
+  };
+
   const readPrint: ReadPrint = (picture, as) => {
     api.SetVariable('tessedit_pageseg_mode', SEGMENTATION[as]);
     api.SetVariable('user_defined_dpi', String(Math.max(70, Math.min(2400, Math.round(picture.scale * 72)))));
-    core.FS.writeFile('/input', asPgm(picture));
-    if (api.SetImageFile(1, 0) === 1) throw new Error('Tesseract could not take the picture.');
+    setImage(picture);
     api.Recognize(null);
-    const { blocks } = JSON.parse(api.GetJSONText()) as JsonPage;
+    const results = api.GetIterator();
+    const lines = core.getPointer(results) ? linesOf(results) : [];
+    core.destroy(results);
     api.Clear();
-    return blocks
-      .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines.map(lineOf)))
-      .filter((line) => line.words.length > 0);
+    return lines;
   };
   return { readPrint, isWord: (word) => api.IsValidWord(word) !== 0 };
 }
