@@ -2,7 +2,7 @@ import { levelsMeet, tierOf } from '@/domain/facts/audience';
 import { findReadings, isBound, rangeOf, within, findBounds, isBand } from '@/domain/facts/bounds';
 import { isClause } from '@/domain/facts/conditions';
 import { namesIn, sameDrug } from '@/domain/facts/drugs';
-import type { Fact } from '@/domain/facts/fact';
+import { needsBaseOrder, type Fact } from '@/domain/facts/fact';
 import { findQuantities, isDose, sameAmount, dimensionOf, type Quantity } from '@/domain/facts/quantity';
 import { isAboutOrder } from '@/domain/facts/readSection';
 import { AILMENT } from '@/domain/facts/speakable';
@@ -67,8 +67,7 @@ function levelFault(fact: Fact, hearing: Hearing): string | null {
 function indicationFault(fact: Fact, { stem, section }: Hearing): string | null {
   const dropped = fact.scope.conditions.find((condition) => !meets(stem, condition));
   if (dropped) return `The stem leaves out or changes a condition: ${dropped}`;
-  const needsOrder = fact.scope.authority === 'base' && isAboutOrder(fact) && fact.kind !== 'authority';
-  if (needsOrder && !/\bbase\b|medical (?:control|direction)|physician/i.test(stem.story))
+  if (needsBaseOrder(fact) && !/\bbase\b|medical (?:control|direction)|physician/i.test(stem.story))
     return 'The stem leaves out that a base order is needed';
   const title = keywords(protocolName(section.context.title)).filter((word) => !EVERYDAY.has(word));
   const isNamed = !title.length || keywords(stem.text).some((word) => title.includes(word));

@@ -1,5 +1,5 @@
 import { levelsMeet, populationsMeet } from '@/domain/facts/audience';
-import { findBounds, isBand, within } from '@/domain/facts/bounds';
+import { disjoint, findBounds, isBand, within } from '@/domain/facts/bounds';
 import { sameDrug } from '@/domain/facts/drugs';
 import type { Fact } from '@/domain/facts/fact';
 import { comparable, sameAmount } from '@/domain/facts/quantity';
@@ -51,7 +51,11 @@ function sameMatter(a: Fact, b: Fact, stem: Stem): boolean {
   const isSameSentence = a.passage === b.passage && a.sentence.start === b.sentence.start;
   if (isSameSentence || a.measure !== b.measure || a.amount?.sign !== b.amount?.sign) return false;
   const [mine, theirs] = [textOf(a.passage.text, a.sentence), textOf(b.passage.text, b.sentence)];
-  return coverage(mine, theirs) >= 0.75 && a.list === b.list;
+  const areOtherPatients = findBounds(mine).some(
+    (band) =>
+      isBand(band) && band.measure !== a.measure && findBounds(theirs).some((other) => disjoint(band, other)),
+  );
+  return coverage(mine, theirs) >= 0.75 && a.list === b.list && !(areOtherPatients && stem.cloze !== null);
 }
 
 /** What else the section says of the same matter, for the stem's case. */

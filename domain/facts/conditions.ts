@@ -109,7 +109,7 @@ export function trailingConditions(raw: string, findDrugs: FindDrugs): string[] 
   const text = plain(raw);
   // A bracket limits the order only if it opens as a condition does; others explain it.
   const limiting = text
-    .replace(/\((?!if|when|unless|for|only|with)[^()]*(?:\)|$)/gi, '')
+    .replace(/\((?!if|when|unless|for|only|with|not (?!to ))[^()]*(?:\)|$)/gi, '')
     .replace(/\bpre-(?=[a-z]+(?:sion|ing)\b)/gi, 'before ');
   const found = TRAILING.exec(limiting)?.[0] ?? /\((with [^()]*access)\)/i.exec(text)?.[1] ?? '';
   const clause = tidied(

@@ -91,6 +91,7 @@ function piecesOf(text: string, findDrugs: FindDrugs): Piece[] {
   }));
 }
 
+const CAP_IN_BRACKETS = /\(max[^()]*\)(?= (?:for|if|when) )/i;
 const ownPart = (tail: string): string => tail.split(NEXT_PART)[0] ?? '';
 
 /** False for the wordings in which a condition, a route or a figure could belong to something else. */
@@ -158,7 +159,11 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
       (index > 0 && doses.at(-1)?.turn === 'repeat' && !mention);
     const [ownLead, ownTrail] = [
       leadingConditions(head.split(REPEAT_CUE)[0] ?? '', findDrugs),
-      [...bandsAfter(own), ...trailingConditions(own, findDrugs), ...conditionsAfterGoal(tail, findDrugs)],
+      [
+        ...bandsAfter(own),
+        ...trailingConditions(ownPart(tail.replace(CAP_IN_BRACKETS, '')), findDrugs),
+        ...conditionsAfterGoal(tail, findDrugs),
+      ],
     ];
     const sharedLead = index > 0 ? leadingConditions(shared.head.split(REPEAT_CUE)[0] ?? '', findDrugs) : [];
     const sharedTrail =

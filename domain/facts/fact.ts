@@ -11,16 +11,16 @@ import type { Span } from './words';
 export const IMPORTANCE = {
   dose: 1,
   max: 0.85,
-  contraindication: 0.85,
+  contraindication: 0.7,
   threshold: 0.75,
-  drug: 0.6,
+  drug: 0.45,
   interval: 0.7,
   authority: 0.65,
-  term: 0.65,
-  indication: 0.6,
+  term: 0.45,
+  indication: 0.15,
   figure: 0.55,
-  route: 0.55,
-  repeats: 0.5,
+  route: 0.3,
+  repeats: 0.55,
   duration: 0.5,
   directive: 0.4,
   step: 0.35,
@@ -79,4 +79,14 @@ export interface Fact extends Statement {
   level: PageLevel | null;
   /** From 0 to 1. */
   importance: number;
+}
+
+const ABOUT_AN_ORDER = ['dose', 'max', 'interval', 'duration', 'repeats', 'route', 'drug', 'authority'];
+export function isAboutOrder(fact: Statement): boolean {
+  return ABOUT_AN_ORDER.includes(fact.kind);
+}
+
+/** Whether a stem on it must say that the base has given its order. */
+export function needsBaseOrder({ kind, scope, list }: Statement): boolean {
+  return scope.authority === 'base' && kind !== 'authority' && kind !== 'directive' && !list;
 }

@@ -28,6 +28,7 @@ const CROSS_REFERENCE =
 const POINTS_BACK =
   /^(?:this|these|it|they|then|otherwise|however|also|if (?:yes|no|so|not)(?=,)|and|or|first|next)\b|\b(?:following|above(?! \d)|below(?! \d)|steps? \d)/i;
 const CRITERIA = /^(?:table \d+: )?((?:[\w/-]+ ){1,3}criteria)\b/i;
+const SKILL_VOLUME = /\b(?:cuff|balloon)\b.*\bair\b|\binjection volume\b/i;
 const FIGURE_UNITS = [
   'L/min',
   'cmH2O',
@@ -124,7 +125,9 @@ function figures(line: Line, taken: Statement[], outline: Outline): Statement[] 
     if (taken.some((fact) => fact.amount && fact.span.start === span.start)) return [];
     const measure = readings.find(({ quantity }) => quantity.start === amount.start)?.measure;
     const isThreshold = !!measure && (amount.sign !== null || amount.low !== amount.high);
-    if (!isThreshold && (!isFigure(amount) || isDose(amount))) return [];
+    const isSkillVolume =
+      amount.unit === 'mL' && SKILL_VOLUME.test(line.text) && !outline.findDrugs(line.text).length;
+    if (!isThreshold && !isSkillVolume && (!isFigure(amount) || isDose(amount))) return [];
     const isListed =
       !!line.common.list &&
       !!line.common.subject &&
@@ -161,13 +164,14 @@ function terms(line: Line): Statement[] {
     const match = term.pattern.exec(line.text);
     if (!match || match.index < imperativeAt(line.text)) return [];
     const span = shifted({ start: match.index, end: match.index + match[0].length }, line.sentence.start);
+    const isTherapy = term.set.endsWith('therapy');
     const hasCase = line.common.scope.conditions.length > 0 || /\b(?:if|for|when|in)\b/i.test(line.text);
     const sure =
       found.filter(({ set }) => set === term.set).length === 1 &&
-      (hasCase || (term.set !== 'therapy' && keywords(line.text).length >= 4)) &&
+      (hasCase || (!isTherapy && keywords(line.text).length >= 4)) &&
       keywords(line.text.replace(match[0], '')).length >= 2 &&
       sharesKeyword(term.name, match[0]) &&
-      wordCount(line.text.slice(imperativeAt(line.text), match.index)) <= (term.set === 'therapy' ? 3 : 10) &&
+      wordCount(line.text.slice(imperativeAt(line.text), match.index)) <= (isTherapy ? 3 : 10) &&
       !/\([^)]*$/.test(line.text.slice(0, match.index)) &&
       !CROSS_REFERENCE.test(line.text) &&
       !/ or |\//i.test(line.text.slice(Math.max(0, match.index - 30), match.index + match[0].length + 16));

@@ -15,6 +15,10 @@ const FORBIDS =
   /contraindicat|\b(?:do not|never|not to|not be) (?:give|administer|use)|\bwithh[eo]ld|\bhold\b|\bavoid|not for use|not (?:permitted|indicated|authorized)/i;
 const NO_ITEM = /^(?:none|no |n\/a|refer|see |protocols?:|as |other|any of|all of|not )|protocol|policy|:/i;
 
+/** Nobody needs a protocol to know these, or they are no finding in a patient. */
+const SELF_EVIDENT =
+  /hypersensitiv|^(?:known )?allerg\w+ to|^lack of|^sedation$|\b(?:dose ranges?|application|not (?:properly )?fit)\b/i;
+
 /** The list of indications or contraindications that a passage stands in. */
 export function listOf({ passage, leads }: Placed): Statement['list'] {
   const labels = [...passage.headings, ...leads.map((lead) => lead.text)].map((text) => squeezed(text));
@@ -72,6 +76,7 @@ function listItem(placed: Placed, outline: Outline, hasChildren: boolean): State
         isPlain &&
         !hasChildren &&
         answer.length > 4 &&
+        !SELF_EVIDENT.test(answer) &&
         !/\b(?:to|of) \(/.test(answer) &&
         (list === 'contraindication' || AILMENT.test(answer)) &&
         answer.split('(').length === answer.split(')').length &&

@@ -14,6 +14,7 @@ const OTHER_REPEATS = /\b(?:monitor|check|recheck|assess|reassess|vital|ECG|EKG|
 
 /** A maximum above a fixed dose can only be reached by repeating it. */
 function isAboveDose({ kind, amount }: Partial<Statement>, { amount: dose }: Statement): boolean {
+  if (kind === 'max' && amount?.per === '/kg' && dose?.per === '') return true;
   return (
     kind === 'max' &&
     !!amount &&
@@ -54,6 +55,13 @@ function qualifiersIn(
     const limits =
       details.kind === 'max' ? trailingConditions(rest.split(REPEAT_CUE)[0] ?? '', outline.findDrugs) : [];
     const opening = alone && isClause(text) ? conditionsOfLead(text, outline.findDrugs).slice(0, 1) : [];
+    const [earlier, later] = [placed.text.slice(0, at.start), placed.text.slice(at.end)];
+    const isOpen = details.kind === 'max' && !details.extent && !isAboveDose(details, order);
+    // "Max 1 mg. Repeat …" limits each dose. "Repeat … max 1 mg" may limit one dose or all.
+    const capsEach =
+      isOpen && order.amount?.per === '/kg' && !REPEAT_CUE.test(earlier) && REPEAT_CUE.test(later);
+    const mayCapEither =
+      isOpen && REPEAT_CUE.test(earlier.slice(order.passage === placed.passage ? order.span.end : 0));
     const routes = alone ? findRoutes(withoutBrackets(text).split(/\bif\b/i)[0] ?? '') : [];
     return [
       {
@@ -63,13 +71,14 @@ function qualifiersIn(
         scope: withConditions(withLabel(order.scope, alone ? text : ''), [...opening, ...limits]),
         order,
         ...common,
-        extent: details.extent ?? (isAboveDose(details, order) ? 'total' : undefined),
+        extent: details.extent ?? (capsEach ? 'single' : isAboveDose(details, order) ? 'total' : undefined),
         // A maximum after a repeat dose may limit that dose or all of them.
         sure:
           order.sure &&
           namesIn(named).length < 2 &&
           !/\binclud/i.test(text) &&
           details.sure !== false &&
+          !mayCapEither &&
           !(details.kind === 'max' && order.turn === 'repeat' && !details.extent),
       },
     ];
@@ -110,7 +119,8 @@ function qualifiersIn(
     const span = { start: cue.index, end: cue.index + cue[0].length };
     // More doses on a base order would make any count arguable.
     const sure =
-      !/additional|further|\bbase\b|medical control/i.test(placed.text) && !OTHER_REPEATS.test(text);
+      !/additional|further|\bbase\b|\bBHP?O\b|medical control/i.test(placed.text) &&
+      !OTHER_REPEATS.test(text);
     return answer ? qualify(span, { kind: 'repeats', answer, sure }) : [];
   });
   return [...found, ...counts];
@@ -131,6 +141,31 @@ function implied(dose: Statement): Statement[] {
       ? [{ ...common, kind: 'authority' as const, answer: dose.scope.authority }]
       : []),
   ];
+}
+
+const NOT_YET_BETTER =
+  /^if\b.*\b(?:refractory|persist\w*|no (?:conversion|change|response|improvement)|conversion does not)\b/i;
+
+/** A dose under "repeat once:", or under "if it persists" just after another of the same drug, is a later dose. */
+function followsOn(dose: Statement, { leads }: Placed, earlier: Statement[]): boolean {
+  if (dose.turn) return false;
+  const isFirst = (other: Statement): boolean =>
+    other.subject === dose.subject && other.scope.population === dose.scope.population;
+  const lead = leads.at(-1);
+  const isLedToRepeat =
+    !!lead && /\brepeat\b/i.test(lead.text) && !figuresOf(lead.text).some(({ role }) => role === 'dose');
+  return earlier
+    .filter(isFirst)
+    .some(
+      (first) =>
+        isLedToRepeat ||
+        (dose.passage.ordinal - first.passage.ordinal <= 3 &&
+          String(first.passage.headings) === String(dose.passage.headings) &&
+          String([first.routes, first.forms]) === String([dose.routes, dose.forms]) &&
+          dose.scope.conditions.some(
+            (text) => NOT_YET_BETTER.test(text) && !first.scope.conditions.includes(text),
+          )),
+    );
 }
 
 /** Every dose of the section, with all that is said of it. */
@@ -160,7 +195,10 @@ export function findOrders(outline: Outline): Statement[] {
     let scope = placed.scope;
     for (const sentence of sentencesOf(placed.text)) {
       const text = textOf(placed.text, sentence);
-      const doses = dosesIn({ placed, sentence, scope, earlier: own.at(-1) ?? above.at(-1), findDrugs });
+      const doses = dosesIn({ placed, sentence, scope, earlier: own.at(-1) ?? above.at(-1), findDrugs }).map(
+        (dose): Statement =>
+          followsOn(dose, placed, [...dosesOf.values()].flat()) ? { ...dose, turn: 'repeat' } : dose,
+      );
       own.push(...doses);
       lastDrug = doses.at(-1)?.subject ?? lastDrug;
       found.push(

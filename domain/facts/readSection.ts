@@ -2,21 +2,21 @@ import type { PageLevel } from '@/domain/protocol/level';
 
 import { tierOf } from './audience';
 import { findBounds, isBand } from './bounds';
+import { isCertain } from './certainty';
 import type { ContextPassage, SectionContext } from './context';
 import { contradictionIn } from './contradictions';
-import { FLUIDS } from './drugNames';
 import { sameDrug } from './drugs';
-import { IMPORTANCE, type Fact, type Statement } from './fact';
+import { isAboutOrder, type Fact, type Statement } from './fact';
+import { importanceOf } from './importance';
 import { findInstructions } from './instructions';
 import { findListed } from './lists';
 import { findOrders } from './orders';
-import { dimensionOf, inBaseUnits } from './quantity';
-import { findRoutes } from './routes';
 import { outlineOf, type Outline, type Placed } from './scope';
-import { isSpeakable } from './speakable';
 import { findSteps } from './steps';
-import { isCatalogue, protocolName } from './title';
+import { protocolName } from './title';
 import { keywords, plain, textOf } from './words';
+
+export { isAboutOrder };
 
 /** A section, read once for the writers and the checks. */
 export interface SectionFacts extends Outline {
@@ -41,11 +41,6 @@ function reasonAgainst({ passage, leads }: Placed): string | null {
   return SPEAKS_TO_A_MODEL.test(passage.text) ? 'The passage is not protocol text' : null;
 }
 
-const ABOUT_AN_ORDER = ['dose', 'max', 'interval', 'duration', 'repeats', 'route', 'drug', 'authority'];
-export function isAboutOrder(fact: Statement): boolean {
-  return ABOUT_AN_ORDER.includes(fact.kind);
-}
-
 const gist = (text: string): string => [...keywords(text), ...(text.match(/[<>≤≥]|\d+/g) ?? [])].join(' ');
 
 function keyOf(fact: Statement, title: string): string {
@@ -63,11 +58,14 @@ function keyOf(fact: Statement, title: string): string {
     const which = [subject, fact.forms, fact.routes, fact.turn === 'repeat', fact.extent, fact.amount?.per];
     return [kind, where, scope.population, scope.level, when, ...which].join('|');
   }
+  if (kind === 'term') return [kind, where, fact.answer].join('|');
   // A line that many protocols repeat is one fact, wherever it stands.
   const text = plain(fact.passage.text);
   const before = gist(text.slice(fact.sentence.start, fact.span.start));
   const about = fact.list || kind === 'step' ? gist(subject ?? '') : '';
-  return [kind, about, gist(textOf(text, fact.sentence)), before.length].join('|');
+  return [kind, about, gist(textOf(text, fact.sentence).replace(/\([^()\d]*\)/g, '')), before.length].join(
+    '|',
+  );
 }
 
 /** A drug named with no level takes the lowest that it has in the section. */
@@ -79,53 +77,6 @@ function levelElsewhere(
   const drug = subject ?? findDrugs(textOf(passage.text, sentence))[0]?.name ?? null;
   const levels = orders.flatMap((order) => (sameDrug(order.subject, drug) && order.scope.level) || []);
   return levels.sort((a, b) => tierOf(a) - tierOf(b))[0] ?? null;
-}
-
-function isClear(fact: Statement, { context, findDrugs }: Outline): boolean {
-  const { murky, conditions, level } = fact.scope;
-  const order = fact.order ?? fact;
-  const isWrittenOut =
-    findDrugs(order.passage.text).some(({ name }) => name === order.subject) && order.routes.length > 0;
-  if (murky || !isSpeakable(conditions, !isAboutOrder(fact) || isWrittenOut)) return false;
-  if (!isAboutOrder(fact)) return true;
-  // An injection into a vein at a basic level is more likely a heading that was missed.
-  const isBeyondLevel =
-    !!level && tierOf(level) < tierOf('AEMT') && findRoutes(order.passage.text).includes('IV');
-  const lacksItsAccess =
-    fact.routes.includes('IV') &&
-    conditions.some((text) => /\b(?:no|unable to \w+) (?:an? )?(?:IV\/IO|vascular)/i.test(text));
-  // A volume of a drug means nothing without its strength.
-  const lacksStrength =
-    fact.amount?.unit === 'mL' &&
-    ![...FLUIDS, 'hypertonic saline'].includes(fact.subject ?? '') &&
-    !fact.forms.some((form) => /^\d/.test(form));
-  if (lacksItsAccess || lacksStrength) return false;
-  // In a table of many drugs, a dose with no indication has lost it.
-  return !isBeyondLevel && (!isCatalogue(context.title) || conditions.length > 0);
-}
-
-/** One injected dose for children of every size, in a reference table or far below its own maximum, may be a misprint of mg/kg. */
-function mayHaveLostItsKilogram(dose: Statement, orders: Statement[], { title }: SectionContext): boolean {
-  const { amount, scope, routes } = dose;
-  if (
-    dose.kind !== 'dose' ||
-    !amount ||
-    amount.per ||
-    dimensionOf(amount) !== 'mass' ||
-    scope.population !== 'pediatric'
-  )
-    return false;
-  if (
-    scope.conditions.flatMap(findBounds).some(isBand) ||
-    !routes.some((route) => route === 'IV' || route === 'IM')
-  )
-    return false;
-  const isFarAbove = (cap: Statement): boolean =>
-    cap.kind === 'max' &&
-    cap.order === dose &&
-    !!cap.amount &&
-    inBaseUnits(cap.amount)[0] >= 20 * inBaseUnits(amount)[1];
-  return isCatalogue(title) || orders.some(isFarAbove);
 }
 
 function read(context: SectionContext): SectionFacts {
@@ -149,13 +100,26 @@ function read(context: SectionContext): SectionFacts {
       key: keyOf(statement, context.title),
       passageOrdinal: statement.passage.ordinal,
       level: statement.scope.level ?? levelElsewhere(statement, orders, outline),
-      importance: IMPORTANCE[statement.kind],
-      sure:
-        statement.sure &&
-        !unusable.has(statement.passage) &&
-        isClear(statement, outline) &&
-        !mayHaveLostItsKilogram(statement.order ?? statement, orders, context),
+      importance: importanceOf(statement),
+      sure: statement.sure && !unusable.has(statement.passage) && isCertain(statement, orders, outline),
     }));
+  // An interval that holds for every band of a drug is one thing to learn.
+  const taught = new Set<string>();
+  for (const fact of facts.filter(
+    ({ kind, sure }) => sure && ['interval', 'duration', 'repeats'].includes(kind),
+  )) {
+    const lesson = String([
+      fact.kind,
+      fact.subject,
+      fact.forms,
+      fact.routes,
+      fact.answer,
+      fact.scope.population,
+      fact.level,
+    ]);
+    fact.sure = !taught.has(lesson);
+    taught.add(lesson);
+  }
   const text = [
     context.title,
     ...new Set(context.passages.flatMap((p) => [...p.headings, ...p.conditions, p.text])),

@@ -61,7 +61,9 @@ export function figuresOf(sentence: string): Figure[] {
 
 export function extentIn(text: string): 'single' | 'total' | undefined {
   if (/\btotal\b|cumulative|\bin all\b|altogether/i.test(text)) return 'total';
-  return /\bsingle\b|(?:\bper |\/ ?|\beach |\bany |\bone )dose/i.test(text) ? 'single' : undefined;
+  return /\bsingle\b|(?:\bper |\/ ?|\beach |\bany (?:[A-Z/]+ )?|\bone )dose|\bindividual dose/i.test(text)
+    ? 'single'
+    : undefined;
 }
 
 export const REPEAT_COUNTS = ['No repeat', 'One repeat', 'Two repeats', 'Three repeats'] as const;

@@ -5,8 +5,9 @@ import { drugFinder, namesIn, type FindDrugs } from './drugs';
 import type { Scope } from './fact';
 import { findQuantities, isDose } from './quantity';
 import { remembered } from './remembered';
+import { AILMENT } from './speakable';
 import { protocolName } from './title';
-import { coverage, keywords, plain, sentencesOf, squeezed, textOf, wordCount } from './words';
+import { coverage, keywords, plain, sentencesOf, sharesKeyword, squeezed, textOf, wordCount } from './words';
 
 /** A passage with all that stands over it. */
 export interface Placed {
@@ -44,7 +45,9 @@ export function withConditions(scope: Scope, conditions: string[]): Scope {
     ...(condition.match(/\d+|\bno\b|[<>≤≥]/gi) ?? []),
   ]);
   const holds = (outer: number, inner: number): boolean =>
-    !!words[inner]?.every((w) => words[outer]?.includes(w));
+    !!words[inner]?.every((w) => words[outer]?.includes(w)) &&
+    // An example in a heading is not a condition that holds.
+    !(isClause(all[inner] ?? '') && !isClause(all[outer] ?? '') && /\be\.g\b/.test(all[outer] ?? ''));
   // A condition that another one repeats in full adds nothing.
   const kept = all.filter((_, i) => !all.some((__, j) => j !== i && holds(j, i) && (!holds(i, j) || j < i)));
   return { ...scope, conditions: kept };
@@ -110,6 +113,16 @@ const isWholeInstruction = (heading: string): boolean =>
   imperativeAt(heading) > 0 &&
   wordCount(heading.slice(imperativeAt(heading))) > 4;
 
+/** Several protocols' titles, one under another, that were read as one heading. */
+const stacksTitles = (heading: string): boolean =>
+  (heading.match(/\b[A-Z]{4,}\b/g) ?? []).length >= 7 && /^\w+: /.test(heading);
+
+/** "Flutter: give …" under "Sinus tachycardia" is its sibling, however it was indented. */
+function namesAnotherCase(text: string, lead: string): boolean {
+  const label = /^([A-Z][\w /-]+): \S/.exec(text)?.[1] ?? '';
+  return AILMENT.test(label) && AILMENT.test(lead) && !isClause(lead) && !sharesKeyword(label, lead);
+}
+
 function scopeOf(
   passage: ContextPassage,
   leads: ContextPassage[],
@@ -139,6 +152,8 @@ function scopeOf(
       (passage.parent !== null && !leads.length) ||
       FOOTNOTE.test(passage.text) ||
       passage.headings.slice(0, -1).some(isWholeInstruction) ||
+      passage.headings.some(stacksTitles) ||
+      namesAnotherCase(passage.text, leads.at(-1)?.text ?? '') ||
       /^[a-z]+\./.test(passage.text) ||
       [...leads.map(({ text }) => text), ...passage.conditions].some(setsTwoCases) ||
       setsTwoCases(passage.text.slice(0, findQuantities(passage.text).find(isDose)?.start ?? 0)) ||
@@ -166,6 +181,18 @@ function afterthoughts(passage: ContextPassage, following: ContextPassage[]): st
   });
 }
 
+const DOSING_AID =
+  /\b(?:use|utilize) ([\w -]{3,30}?) for [\w ]*dos\w+\. (?:when|if) (?:unavailable|not available)/i;
+
+/** "Use the tape for a child's doses. If unavailable, use those below" limits every later dose for a child. */
+function fallbackFor(passage: ContextPassage, earlier: ContextPassage[]): string[] {
+  if (passage.population !== 'pediatric' || !findQuantities(passage.text).some(isDose)) return [];
+  return earlier.flatMap(({ text, population }) => {
+    const aid = population === 'pediatric' && DOSING_AID.exec(text)?.[1];
+    return aid ? `if ${aid} ${aid.endsWith('s') ? 'are' : 'is'} not available` : [];
+  });
+}
+
 export function outlineOf(context: SectionContext): Outline {
   const findDrugs = drugFinder(context);
   const title = protocolName(context.title);
@@ -179,7 +206,7 @@ export function outlineOf(context: SectionContext): Outline {
       !!lead &&
       lead.ordinal !== passage.parent &&
       !lead.text.endsWith(':') &&
-      passage.ordinal - lead.ordinal > 1;
+      (passage.ordinal - lead.ordinal > 1 || !findQuantities(passage.text).some(isDose));
     const scope = withConditions(
       scopeOf(passage, allLeads.get(passage) ?? [], title, findDrugs, conditionsOf),
       afterthoughts(passage, context.passages.slice(index + 1, index + 8)),
@@ -194,7 +221,17 @@ export function outlineOf(context: SectionContext): Outline {
       )
       .at(-1);
     // "Indication: …" governs the orders after it, nested or not.
-    const indicated = withConditions(scope, indication ? conditionsOf(indication.text) : []);
+    const reasons = indication ? conditionsOf(indication.text) : [];
+    // The heading over it is then the name of a protocol, which may cover other ailments too. Only an arrest must still be said.
+    const titles = reasons.some((text) => AILMENT.test(text) && !isClause(text))
+      ? (indication?.headings ?? [])
+          .flatMap((heading) => conditionsOf(heading))
+          .filter((text) => !/cardiac arrest/i.test(text))
+      : [];
+    const indicated = withConditions(
+      { ...scope, conditions: scope.conditions.filter((text) => !titles.includes(text)) },
+      [...reasons, ...fallbackFor(passage, context.passages.slice(0, index))],
+    );
     const isCut =
       !!next && next.parent !== passage.ordinal && CUT_OFF.test(next.text) && !/[.:]$/.test(passage.text);
     const leads = allLeads.get(passage) ?? [];

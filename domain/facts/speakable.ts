@@ -10,7 +10,9 @@ const STATE =
   /^(?:(?:medical|mild|moderate|severe|(?:un)?stable|a?symptomatic|(?:un)?conscious|patients?|(?:no )?(?:IV|IO|vascular)(?:\/IO)? access|optional scope|to|or|and)\b[ ,()]*)+$/i;
 /** These point at something that the stem would not have. */
 const DANGLING =
-  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[_»«?:@=$#"]|\b(?:than|to|the|is|of|a|in|by|from|using)$|[<>≤≥]\s*(?:$|then)/i;
+  /\b(?:following|follows|above(?! \d)|below(?! \d)|if (?:yes|no|so|not)$|this|these|see|refer|protocols?|table|figure|chart|step)\b|[_»«?:@=$#"]|\b(?:than|to|the|is|of|a|in|by|from|using|involving|including|give|administer|narrow|wide)$|[<>≤≥]\s*(?:$|then)/i;
+/** A letter of a mnemonic, a step's name, or the first word of a heading that was cut at its verb. */
+const NO_LABEL = /^\w{1,2}$|^(?:warm|close|dry)$|\b(?:vitals|seconds|dose)$/i;
 const [MOST_CONDITIONS, LONGEST_CONDITION, MOST_WORDS] = [4, 20, 30];
 
 export function isOnlyFigures(condition: string): boolean {
@@ -24,6 +26,7 @@ function isWellFormed(condition: string): boolean {
     !DANGLING.test(condition) &&
     (isClause(condition) || !/\bif\b/i.test(withoutBrackets(condition))) &&
     condition.split('(').length === condition.split(')').length &&
+    !/\bif\b.*\band if\b/i.test(condition) &&
     !findQuantities(condition).some(isDose)
   );
 }
@@ -67,7 +70,11 @@ function describesPatient(condition: string): boolean {
  */
 export function isSpeakable(conditions: string[], allowsLabels: boolean): boolean {
   const isLabel = (text: string): boolean =>
-    allowsLabels && wordCount(text) <= 4 && imperativeAt(text) !== 0 && !/\b(?:is|are|was|be)\b/i.test(text);
+    allowsLabels &&
+    !NO_LABEL.test(text) &&
+    wordCount(text.replace(' & ', ' ')) <= 4 &&
+    imperativeAt(text) !== 0 &&
+    !/\b(?:is|are|was|be)\b/i.test(text);
   return (
     conditions.length <= MOST_CONDITIONS &&
     conditions.filter((text) => isClause(text) && !isOnlyFigures(text)).length <= 2 &&

@@ -58,6 +58,17 @@ export function ceilingOf(dose: Fact, section: SectionFacts): number {
     !!dose.amount &&
     dimensionOf(amount) !== dimensionOf(dose.amount);
   if (!own && section.facts.some(isUnlike)) return 0;
+  // A maximum that names no drug and follows no order may be this one's.
+  const stray = section.facts.filter(
+    ({ kind, order, amount, passage }) =>
+      !own &&
+      kind === 'max' &&
+      !order &&
+      amount?.per === '' &&
+      amount.unit === dose.amount?.unit &&
+      passage.ordinal > dose.passage.ordinal &&
+      !section.findDrugs(passage.text).length,
+  );
   const sameCase = (other: Fact): boolean =>
     coverage(other.scope.conditions.join(' '), dose.scope.conditions.join(' ')) === 1;
   const limits = fixedAmounts(dose, section).filter((other) => {
@@ -84,7 +95,7 @@ export function ceilingOf(dose: Fact, section: SectionFacts): number {
         dimensionOf(dose.amount) === 'mass',
     );
   return Math.min(
-    ...[...limits, ...beside.map(({ quantity }) => ({ amount: quantity }))].map(({ amount }) =>
+    ...[...limits, ...stray, ...beside.map(({ quantity }) => ({ amount: quantity }))].map(({ amount }) =>
       amount && dose.amount ? inUnitOf(amount, dose.amount) : Infinity,
     ),
   );

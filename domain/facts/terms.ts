@@ -4,7 +4,7 @@ const SETS = {
     ['supine', 'supine'],
     ['prone', 'prone'],
     ['left lateral', 'left lateral(?: recumbent| decubitus)?|recovery(?= position)'],
-    ['Trendelenburg', 'trendelenburg'],
+    ['Trendelenburg', 'trendelenburg|head[- ]down'],
     ['knee-chest', 'knee[- ](?:to[- ])?chest'],
     ['upright', "upright|(?:semi[- ]|high[- ])?fowler'?s?"],
   ],
@@ -64,11 +64,13 @@ const SETS = {
     ['elastic bandage', 'elastic bandage'],
     ['cold pack', '(?:cold|ice) pack'],
   ],
-  therapy: [
+  'rhythm therapy': [
     ['synchronized cardioversion', '(?:synchronized )?cardioversion'],
     ['defibrillation', 'defibrillation'],
     ['transcutaneous pacing', '(?:transcutaneous |external )?(?:cardiac )?pacing|TCP'],
     ['vagal maneuvers', '(?:vagal|valsalva)(?: maneuvers?)?'],
+  ],
+  therapy: [
     ['needle decompression', '(?:needle|chest|pleural) (?:decompression|thoracostomy)'],
     ['gastric decompression', 'gastric decompression'],
     ['cricothyrotomy', 'cricothyro(?:ido)?tomy'],

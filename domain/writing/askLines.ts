@@ -1,6 +1,7 @@
 import { clozeOf } from '@/domain/checks/cloze';
 import type { Measure } from '@/domain/facts/bounds';
 import { imperativeAt } from '@/domain/facts/conditions';
+import { SHOCKS } from '@/domain/facts/drugNames';
 import type { Fact } from '@/domain/facts/fact';
 import { formatAmount, type Sign } from '@/domain/facts/quantity';
 import type { SectionFacts } from '@/domain/facts/readSection';
@@ -36,7 +37,8 @@ function withBlank(fact: Fact, section: SectionFacts): string {
       : 'instruction';
   const setting = settingOf(fact, section);
   const isTitled = fact.list && fact.subject === section.context.title;
-  const drug = !what && !setting.protocol && fact.subject ? ` for ${fact.subject}` : '';
+  const isUnnamed = !setting.protocol || !section.findDrugs(line).length;
+  const drug = !what && isUnnamed && fact.subject ? ` for ${fact.subject}` : '';
   return `${staged(isTitled ? { ...setting, protocol: null } : setting, `what completes ${what ?? `this ${kind}${drug}`}?`)} ${line}`;
 }
 
@@ -90,6 +92,9 @@ export const askFigure: Ask = (fact, section, random) => {
 
 export const askTerm: Ask = (fact, section, random) => {
   const { set, mention } = TERMS.find(({ name }) => name === fact.answer) ?? {};
+  // The others of these sets are so unlike the answer that it could be picked with no study.
+  if (set === 'therapy' || set === 'device' || /\b(?:facility|center) with\b|\bMI\b/i.test(fact.passage.text))
+    return [];
   const { title } = section.context;
   const initials = title.match(/\b[A-Z]/g)?.join('') ?? '';
   if (mention?.test(title) || sharesKeyword(fact.answer, title) || initials.includes(fact.answer)) return [];
@@ -137,11 +142,8 @@ export const askListed: Ask = (fact, section, random) => {
   const subject = subjectName(fact, section);
   const question = LIST_QUESTIONS[list][items.indexOf(fact)]?.(subject);
   if (!question || (isRelative && question.includes('withhold'))) return [];
-  // Monitoring suits nearly any patient, so no option would be certainly wrong.
-  if (
-    list === 'indication' &&
-    /assess|monitor|oximet|E[CK]G|capno|glucose|vital|measure|access|birth/i.test(subject)
-  )
+  // A skill's name gives its indication away.
+  if (list === 'indication' && (SHOCKS.includes(subject) || !section.findDrugs(fact.subject ?? '').length))
     return [];
   // The only option that repeats the subject, or that has two parts, stands out.
   if (sharesKeyword(fact.answer, subject) || (list === 'indication' && /\w+ \w+.* and /.test(fact.answer)))

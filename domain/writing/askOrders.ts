@@ -2,9 +2,9 @@ import { findBounds, isBand } from '@/domain/facts/bounds';
 import { FLUIDS, SHOCKS } from '@/domain/facts/drugNames';
 import { sameDrug } from '@/domain/facts/drugs';
 import type { Fact } from '@/domain/facts/fact';
-import { formatAmount, single } from '@/domain/facts/quantity';
+import { formatAmount, overlaps, single } from '@/domain/facts/quantity';
 import type { SectionFacts } from '@/domain/facts/readSection';
-import { isOnlyFigures } from '@/domain/facts/speakable';
+import { AILMENT, isOnlyFigures } from '@/domain/facts/speakable';
 import { REPEAT_COUNTS } from '@/domain/facts/roles';
 import { findRoutes, ROUTE_NAMES, routesMeet, type Route } from '@/domain/facts/routes';
 import { isPerKilogram } from '@/domain/facts/sums';
@@ -32,7 +32,11 @@ export function routeWords({ routes }: Fact): string {
 export function nameOfAmount(fact: Fact, section: SectionFacts): string {
   const subject = fact.subject ?? '';
   const hasRepeatDose = section.facts.some(
-    (other) => other.turn === 'repeat' && sameDrug(other.subject, subject),
+    (other) =>
+      other.turn === 'repeat' &&
+      sameDrug(other.subject, subject) &&
+      other.scope.population === fact.scope.population &&
+      [0, 1, 2, 3].includes(other.passageOrdinal - fact.passageOrdinal),
   );
   const order = fact.order ?? fact;
   // "If it persists, give more" on the next line makes this the first dose.
@@ -46,14 +50,19 @@ export function nameOfAmount(fact: Fact, section: SectionFacts): string {
       routesMeet(next.routes, order.routes),
   );
   const isInitial =
-    fact.kind === 'dose' ? fact.turn || hasRepeatDose || escalates : escalates && fact.extent !== 'total';
+    fact.kind === 'dose'
+      ? fact.turn || hasRepeatDose || escalates || /\bdouble/i.test(fact.passage.text)
+      : escalates && fact.extent !== 'total';
   const turn = fact.turn === 'repeat' ? 'repeat' : isInitial ? 'initial' : '';
-  const size = fact.kind === 'max' ? `maximum ${fact.extent ?? ''} ${turn}` : turn;
+  const size = fact.kind === 'max' ? `maximum ${turn || (fact.extent ?? '')}` : turn;
   const isRate = /min|hr/.test(fact.amount?.per ?? '');
   let thing = `${routeWords(fact)} ${isRate ? 'infusion rate' : 'dose'} of ${subjectName(fact, section)}`;
   if (SHOCKS.includes(subject)) thing = `energy for ${subject}`;
   if (FLUIDS.includes(subject) && !isRate)
-    thing = subject === 'fluid bolus' ? 'fluid bolus volume' : `volume of ${subject}`;
+    thing =
+      subject === 'fluid bolus'
+        ? 'fluid bolus volume'
+        : `${fact.kind === 'dose' ? 'bolus ' : ''}volume of ${subject}`;
   return `the ${size} ${thing}`.replace(/ +/g, ' ');
 }
 
@@ -104,7 +113,13 @@ function vignettes(fact: Fact, section: SectionFacts, random: Random, wantsSum: 
       .map(({ low, unit }) => single(low * patient.kg, unit));
     const wrong = wrongAmounts(right, [...stated, ...sums], random).map(formatAmount);
     const explanation = `For this patient, ${statement(fact.answer)}`;
-    return [{ stem, answer: formatAmount(right), wrong, explanation, ...sum }];
+    const draft = { stem, answer: formatAmount(right), wrong, explanation, ...sum };
+    // Forgetting the cap is the mistake that is really made.
+    const uncapped = sum && fact.amount && single(fact.amount.low * patient.kg, fact.amount.unit);
+    const tempting = uncapped && !overlaps(uncapped, right) ? formatAmount(uncapped) : null;
+    return tempting && !wrong.includes(tempting)
+      ? [{ ...draft, wrong: [tempting, ...wrong.slice(0, 2)] }, draft]
+      : [draft];
   });
 }
 
@@ -149,6 +164,11 @@ const EVERYDAY_ROUTES: Route[] = ['IV', 'IM', 'IN', 'PO', 'SL', 'nebulized', 'su
 /** A drug given by one of these could arguably be said to go by the other. */
 const NEAR_ROUTES: Partial<Record<Route, Route>> = { IO: 'IV', PO: 'SL', SL: 'PO' };
 
+/** Nobody would think of giving these in any other way. */
+const ONE_WAY_ONLY = /albuterol|ipratropium|aspirin|nitroglycerin|charcoal|oral glucose/;
+
+const BY_VEIN = /\b(?:infus\w+|drip|bolus|push)\b/gi;
+
 export const askRoute: Ask = (fact, section, random) => {
   const mentions = section.placed.filter(
     ({ text, drugAbove }) =>
@@ -157,7 +177,7 @@ export const askRoute: Ask = (fact, section, random) => {
   const inOrders = section.facts
     .filter((other) => other.subject === fact.subject)
     .flatMap(({ routes }) => routes);
-  const stated = [...inOrders, ...mentions.flatMap(({ text }) => findRoutes(text))];
+  const stated = [...inOrders, ...mentions.flatMap(({ text }) => findRoutes(text.replace(BY_VEIN, 'IV')))];
   const unused = EVERYDAY_ROUTES.filter(
     (route) => !stated.includes(route) && !stated.some((one) => NEAR_ROUTES[one] === route),
   );
@@ -166,10 +186,12 @@ export const askRoute: Ask = (fact, section, random) => {
     fact.routes.filter((one) => one !== 'IO' && (one !== 'IV' || fact.routes.includes('IM'))),
     random,
   );
-  if (!route || fact.forms.includes('auto-injector')) return [];
+  const isHinted = findRoutes(fact.scope.conditions.join(', ')).length > 0;
+  if (!route || isHinted || fact.forms.includes('auto-injector') || ONE_WAY_ONLY.test(fact.subject ?? ''))
+    return [];
   const drug = subjectName(fact, section);
   const question =
-    fact.routes.length > 1
+    new Set(stated).size > 1
       ? `which of these routes is approved for ${drug}?`
       : `by which route is ${drug} given?`;
   return [
@@ -192,10 +214,16 @@ export function isAdjunct({ subject, scope }: Fact, { context }: SectionFacts): 
   );
 }
 
+const namesIndication = ({ scope }: Fact): boolean => scope.conditions.some((text) => AILMENT.test(text));
+
 export const askDrug: Ask = (fact, section, random) => {
   const setting = settingOf(fact, section);
+  const first = section.facts.find(
+    (other) =>
+      other.kind === 'drug' && other.sure && other.subject === fact.subject && namesIndication(other),
+  );
   if (
-    !fact.scope.conditions.length ||
+    first?.key !== fact.key ||
     isAdjunct(fact, section) ||
     isCatalogue(section.context.title) ||
     section.context.category !== 'Treatment' ||

@@ -59,9 +59,7 @@ export function bandsOf(fact: Fact): Reading[] {
 
 export function described({ noun, age, kg }: Patient, withAge: boolean): string {
   const grownUp = ['adult', 'patient'].includes(noun) && (kg > 70 ? 'man' : 'woman');
-  return withAge
-    ? `${withArticle(`${age} ${grownUp || noun}`)} who weighs ${kg} kg`
-    : withArticle(`${kg} kg ${noun}`);
+  return withAge ? `${withArticle(`${age} ${grownUp || noun}`)} (${kg} kg)` : withArticle(`${kg} kg ${noun}`);
 }
 
 /** Patients inside the fact's age and weight bands, in random order. The checks rule on everything else. */

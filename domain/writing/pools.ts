@@ -1,33 +1,33 @@
 /** An option, and what must be absent from the section for it to be certainly wrong there. */
 export type Pool = [option: string, unless: RegExp][];
 
-export const DRUGS: Pool = [
-  ['adenosine', /tachy|SVT|arrhythm|dysrhythm/i],
-  ['amiodarone', /tachy|fib|arrest|arrhythm|dysrhythm/i],
-  ['albuterol', /wheez|broncho|respiratory distress|kalem|allerg/i],
-  ['aspirin', /chest pain|STEMI|coronary|cardiac origin/i],
-  ['atropine', /brady|organophos|nerve agent|arrhythm|dysrhythm/i],
-  ['calcium chloride', /kalem|channel|crush|dialysis|renal/i],
-  ['dextrose', /gluc|sugar|glyc|diabet/i],
-  ['diphenhydramine', /allerg|dyston|anaphyl/i],
-  ['epinephrine', /shock|arrest|anaphyl|brady|perfusion|asthma|hypoten|CPR/i],
-  ['furosemide', /edema|CHF|heart failure/i],
-  ['glucagon', /gluc|sugar|glyc|diabet|blocker/i],
-  ['ipratropium', /wheez|broncho|respiratory distress|allerg/i],
-  ['lidocaine', /tachy|fib|arrest|intraosseous|arrhythm|dysrhythm/i],
-  ['magnesium sulfate', /torsade|eclamp|asthma|pregnan/i],
-  ['midazolam', /seiz|sedat|agitat|pacing|cardiover/i],
-  ['naloxone', /opi|narcotic|overdose|altered|fentanyl|morphine/i],
-  ['nitroglycerin', /chest pain|STEMI|coronary|edema|CHF/i],
-  ['ondansetron', /nausea|vomit|pain/i],
-  ['sodium bicarbonate', /kalem|tricyclic|crush|acidosis|arrest|overdose/i],
-  ['dexamethasone', /croup|asthma|adrenal|anaphyl|allerg|wheez|steroid/i],
-  ['diltiazem', /atrial|SVT|arrhythm|dysrhythm|narrow/i],
-  ['oxytocin', /partum|birth|deliver|pregnan|obstet/i],
-  ['ketorolac', /pain|fever/i],
-  ['hydroxocobalamin', /cyan|smoke/i],
-  ['tranexamic acid', /bleed|hemorrhag|trauma/i],
+/** For each drug, those that it is mixed up with. None can stand in for it, so none is right by another section. */
+const LOOK_ALIKES: [drug: RegExp, others: string][] = [
+  [/adenosine/, 'atropine, lidocaine, epinephrine, dopamine, magnesium sulfate, calcium chloride'],
+  [/amiodarone|lidocaine/, 'adenosine, atropine, diltiazem, verapamil, dopamine, digoxin'],
+  [/diltiazem|verapamil/, 'atropine, lidocaine, dopamine, epinephrine, nitroglycerin'],
+  [/atropine/, 'adenosine, amiodarone, diltiazem, physostigmine, flumazenil, lidocaine'],
+  [/epinephrine|dopamine/, 'dobutamine, phenylephrine, vasopressin, isoproterenol, ephedrine, milrinone'],
+  [/albuterol|ipratropium/, 'aminophylline, budesonide, acetylcysteine, salmeterol, montelukast'],
+  [/diphenhydramine/, 'promethazine, haloperidol, prochlorperazine, metoclopramide, droperidol'],
+  [/naloxone/, 'flumazenil, naltrexone, physostigmine, pralidoxime, nalbuphine, acetylcysteine'],
+  [/dextrose|glucagon/, 'insulin, thiamine, octreotide, flumazenil, hydrocortisone, physostigmine'],
+  [
+    /calcium|bicarbonate/,
+    'potassium chloride, magnesium sulfate, physostigmine, procainamide, sodium thiosulfate, flumazenil',
+  ],
+  [/magnesium/, 'calcium gluconate, potassium chloride, procainamide, phenytoin, sodium bicarbonate'],
+  [/azolam|azepam/, 'flumazenil, phenytoin, phenobarbital, levetiracetam, propofol'],
+  [/nitroglycerin|furosemide/, 'nitroprusside, metoprolol, diltiazem, labetalol, hydralazine, nifedipine'],
+  [/aspirin/, 'ibuprofen, ketorolac, warfarin, naproxen, acetaminophen'],
+  [/ondansetron/, 'famotidine, omeprazole, meclizine, scopolamine, loperamide'],
+  [/tranexamic/, 'heparin, protamine, desmopressin, vitamin K, alteplase'],
 ];
+
+export function lookAlikesOf(drug: string): Pool {
+  const others = LOOK_ALIKES.find(([names]) => names.test(drug))?.[1].split(', ') ?? [];
+  return others.map((name) => [name, new RegExp(name, 'i')]);
+}
 
 export const INDICATIONS: Pool = [
   ['Croup', /croup|epineph|methasone|airway|stridor/i],
@@ -82,7 +82,7 @@ export const CONTRAINDICATIONS: Pool = [
   ['Pheochromocytoma', /pheo|adrenal|glucagon|epineph|dopamine|olol|alol|ketamine|metoclop|droperidol/i],
   [
     'Myasthenia gravis',
-    /myasth|magnesium|curonium|succinyl|azolam|azepam|atropine|pralidox|procainamide|neuromusc/i,
+    /myasth|verapamil|diltiazem|olol|caine|magnesium|curonium|succinyl|azolam|azepam|atropine|pralidox|procainamide|neuromusc/i,
   ],
   ['Digoxin toxicity', /digoxin|digitalis|calcium|diltiazem|verapamil|adenosine|amiodarone|magnesium/i],
   ['Active peptic ulcer', /ulcer|bleed|aspirin|ketorolac|ibuprofen|NSAID|predni|methasone|heparin|charcoal/i],
@@ -93,11 +93,11 @@ export const CONTRAINDICATIONS: Pool = [
   ['Known seizure disorder', /seiz|epilep|tranex|lidocaine|ketamine|peridol|metoclop|olanzapine/i],
   [
     'Congenital long QT syndrome',
-    /QT|ondansetron|peridol|amiodarone|procainamide|promethazine|olanzapine|epineph|albuterol|diphenhyd|buprenorphine/i,
+    /QT|adenosine|verapamil|diltiazem|ondansetron|peridol|amiodarone|procainamide|promethazine|olanzapine|epineph|albuterol|diphenhyd|buprenorphine/i,
   ],
   [
     'Second-degree heart block',
-    /block|adenosine|amiodarone|lidocaine|diltiazem|verapamil|olol|alol|magnesium|atropine|procainamide/i,
+    /block|caine|adenosine|amiodarone|lidocaine|diltiazem|verapamil|olol|alol|magnesium|atropine|procainamide/i,
   ],
   ['Current use of anticoagulants', /coagul|bleed|thinner|aspirin|ketorolac|ibuprofen|heparin|tranex/i],
   ['History of malignant hyperthermia', /hypertherm|succinyl|intubat|paraly/i],
@@ -143,15 +143,11 @@ export const SKILL_CONTRAINDICATIONS: Pool = [
   ['Recent swallowing of a caustic substance', /caustic|airway|gastric|tube|vomit|oral/i],
   ['Infection of the skin over the sternum', /infect|stern|chest|osseous/i],
   ['Blood thinner taken within the past 24 hours', /coagul|thinner|bleed|nas[ao]|needle|incision|inject/i],
-  ['Open fracture of the ankle on either side of the body', /fractur|splint|osseous|traction/i],
-  ['Permanent tracheostomy that is open and working normally', /trach|airway|ventilat|CPAP|mask/i],
-  ['Burn that goes all the way around the upper arm or the thigh', /burn|venous|osseous|access|pressure/i],
-  [
-    'Patients who have had a joint replaced within the past twelve months',
-    /joint|prosthe|osseous|splint|surgery/i,
-  ],
-  [
-    'Patients who have vomited more than once since the crew reached the scene',
-    /vomit|aspirat|airway|mask|CPAP|oral|restrain/i,
-  ],
+  ['Facial trauma with bleeding into the airway', /fac(?:e|ial)|airway|ventilat|CPAP|mask|nas[ao]/i],
+  ['Implanted pacemaker or defibrillator', /pacemaker|implant|AICD|defib|cardiover|pac(?:e|ing)/i],
+  ['Permanent tracheostomy or laryngectomy stoma', /trach|airway|ventilat|CPAP|mask/i],
+  ['Mastectomy with lymph node removal on the same side', /mastect|arm\b|extremit|cuff/i],
+  ['History of severe COPD with home oxygen at night', /COPD|oxygen|lung/i],
+  ['Suspected stroke with onset in the past 24 hours', /stroke|mental|conscious|neuro/i],
+  ['Known abdominal aortic aneurysm that has not been repaired', /aort|abdom|compress|CPR/i],
 ];

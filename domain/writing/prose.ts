@@ -66,6 +66,9 @@ const FULLER: [RegExp, string][] = [
   [/^if no (?!.*\b(?:is|are|can|has|available|present|noted|occurs)\b(?<!patient is))/i, 'if there is no '],
   [/(\d)(kg|mmHg|bpm|mg\/dl)\b/gi, '$1 $2'],
   [/mmhg/gi, 'mmHg'],
+  [/^(if [\w/]+) (?=achieved$|refractory to|not available$|unavailable$)/i, '$1 is '],
+  [/^(if (?:seizures|symptoms)) persisting/i, '$1 persist'],
+  [/^(if (?:systolic B\.P\.|transport time|BSL)) (?=[<>≤≥\d]|greater|less)/i, '$1 is '],
   [/^if (?=(?:less than|greater than|below|above|[<>≤≥]) \d+ mg\/dl)/i, 'if blood glucose is '],
   [/mg\/dl/gi, 'mg/dL'],
   [
@@ -74,13 +77,13 @@ const FULLER: [RegExp, string][] = [
   ],
   [/\b(rales|pulses|symptoms) (?=not present|present|unresolved|absent)/i, '$1 are '],
   [
-    /\b(access|pain|bleeding|IV|distress) (?=not (?:present|available)|unavailable|present$|available$|unresolved)/,
+    /\b(access|pain|bleeding|IV|distress) (?=not (?:present|available)|unavailable|present$|available$|unresolved|established)/,
     '$1 is ',
   ],
 ];
 
 const FULL_CLAUSE =
-  /^(?:the|there|a|an|no|not|unable|still|in|on|after|you)\b|\b(?:has|have|occurs|continues|remains|lasts|stops|recurs|develops|worsens|returns|begins|began|changes|not|pregnant)\b|(?:ed|ing|ive|ic|ble)$|\w{3}ed \w+ \w+/;
+  /^(?:the|there|a|an|no|not|unable|still|in|on|after|you)\b|\b(?:has|have|occurs|continues|remains|lasts|stops|recurs|develops|worsens|returns|begins|began|changes|not|pregnant)\b|(?:ed|(?<!poison)ing|ive|ic|ble)$|\w{3}ed \w+ \w+/;
 
 /** A protocol's clipped condition, with its small words put back. */
 export function spelledOut(condition: string): string {

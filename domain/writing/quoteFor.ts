@@ -27,7 +27,12 @@ export function quoteFor(fact: Statement, section: SectionFacts, also?: Statemen
       first.passage.headings.some((heading) => above.text.startsWith(heading)));
   const isShort = parts.every((part) => part.passage.text.length < READABLE);
   // A short line is quoted with its heading. A single word of a list needs the line before it to be found at all.
-  const needsLead = isShort && (headsIt || (!!fact.list && fact.passage.text.length < 10));
+  const needsLead =
+    isShort &&
+    (headsIt ||
+      (!!fact.list &&
+        fact.passage.text.length < 10 &&
+        String(above?.headings) === String(fact.passage.headings)));
   const leadIn = [fact.follows, needsLead ? above : undefined].find(
     (lead) => lead && reaches(lead.ordinal),
   )?.ordinal;

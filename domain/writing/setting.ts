@@ -1,7 +1,7 @@
 import { findBounds, isBand } from '@/domain/facts/bounds';
 import { isClause } from '@/domain/facts/conditions';
 import { FLUIDS } from '@/domain/facts/drugNames';
-import type { Fact } from '@/domain/facts/fact';
+import { needsBaseOrder, type Fact } from '@/domain/facts/fact';
 import { isAboutOrder, type SectionFacts } from '@/domain/facts/readSection';
 import { AILMENT, isOnlyFigures } from '@/domain/facts/speakable';
 import { isCatalogue, protocolName } from '@/domain/facts/title';
@@ -20,7 +20,7 @@ const PROVIDERS: Record<PageLevel, string> = {
 };
 
 const NO_AILMENT_ITSELF =
-  /\bpatients?\b|criteria|mechanism|^\w+ed with|(?:blockers|opioids|narcotics|pesticides|organophosphates?|antidepressants)(?: \(.*)?$/;
+  /\bpatients?\b|criteria|mechanism|^mother|^neonatal|^post[- ](?!partum)|(?:screen|evaluation)$|^\w+ed with|(?:blockers|opioids|narcotics|pesticides|organophosphates?|antidepressants)(?: \(.*)?$/;
 const HAS_VERB = /\b(?:is|are|has|have|remains|persists|cannot|becomes)\b/i;
 
 /** The case that a stem must name, in pieces that read well. */
@@ -62,7 +62,7 @@ export function settingOf(
   const [ailments, labels, provisos, described]: [string[], string[], string[], string[]] = [[], [], [], []];
   for (const condition of fact.scope.conditions.filter((text) => !known(text))) {
     const text = spelledOut(condition)
-      .replace(/^(?:only )?(?:for|in) /, '')
+      .replace(/^(?:only )?(?:for|in) |^patient (?=\w+al )/, '')
       .replace(
         /(?<! to| of| after| with) (?:treatment|management)$|^(?:general )?(?:management|treatment) of | ?\((?:adult|pediatric)s?\)/g,
         '',
@@ -72,7 +72,11 @@ export function settingOf(
       /^(?:an? |the |all )?(?:adult |pediatric )?(?:patients?|adults?|pediatrics|children) (?:is (?=[<>≤≥]))?(.*)/.exec(
         text,
       )?.[1];
+    const state = /^(actively \w+|hypotensive|unconscious|intubated) (?:adult |pediatric )?patients?$/.exec(
+      text,
+    )?.[1];
     if (condition === 'optional scope') labels.push(condition);
+    else if (state) described.push(`who is ${state}`);
     else if (isClause(text)) provisos.push(text.replace(/^only /, ''));
     else if (person && /^(?:with|who|on|in|taking|experiencing)\b/.test(person))
       described.push(person.replace(/^who have/, 'who has').replace(/^who are/, 'who is'));
@@ -87,18 +91,28 @@ export function settingOf(
     else if (/^with(?:out)? /.test(text)) described.push(text);
     else (AILMENT.test(text) && !NO_AILMENT_ITSELF.test(text) ? ailments : labels).push(text);
   }
-  if (fact.scope.authority === 'base' && isAboutOrder(fact) && fact.kind !== 'authority')
-    provisos.push('once you have a base order');
-  const [ailment, ...more] = ailments.filter(
-    (text, index) => !ailments.slice(index + 1).some((later) => coverage(text, later) === 1),
+  if (needsBaseOrder(fact)) provisos.push('once you have a base order');
+  // The innermost ailment is what the order is for.
+  const more = ailments.filter((text, index) =>
+    ailments.every(
+      (other, at) => at === index || coverage(text, other) < 1 || (at < index && coverage(other, text) === 1),
+    ),
   );
+  const ailment = more.pop();
   const name = asTitle(protocolName(context.title));
   const kind = { Treatment: ' protocol', Procedure: ' procedure', Policy: ' policy', Medication: '' }[
     context.category
   ];
-  const notes = [...more, ...labels].join('; ').replace(/ \(([^()]*)\)/g, ', $1');
+  const notes = [...more, ...labels]
+    .filter(
+      (text, index, all) =>
+        !all.some((other, at) => at !== index && other.length > text.length && other.includes(text)),
+    )
+    .join('; ')
+    .replace(/ \(([^()]*)\)/g, ', $1');
   const isSaid = !notes && context.category === 'Treatment' && coverage(name, ailment ?? '') === 1;
-  const source = kind && !isCatalogue(name) && !isSaid ? `the ${name}${kind}` : null;
+  // A drug list may differ from a protocol's own page, so it is named too.
+  const source = isCatalogue(name) ? `the ${name}` : kind && !isSaid ? `the ${name}${kind}` : null;
   const presentation = [
     ...described,
     ailment && (described.length ? `(${ailment})` : `for ${ailment}`),

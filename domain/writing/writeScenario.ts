@@ -136,7 +136,7 @@ function scenarioAround(first: Fact, facts: Fact[], patient: Patient, section: S
   const name = asTitle(protocolName(section.context.title));
   const isComplaint = !presentation && AILMENT.test(name) && !protocol?.endsWith(')');
   const call = [
-    provider ? `As ${provider}, you are called to` : 'You are called to',
+    provider ? `As ${provider}, you are treating` : 'You are treating',
     described(patient, true),
     isComplaint ? `for ${inSentence(name)}` : presentation,
   ];

@@ -8,6 +8,7 @@ import type { Random } from '@/domain/random';
 const ROUND = [-3, -2, -1, 0, 1, 2, 3].flatMap((power) =>
   [1, 1.5, 2, 2.5, 3, 4, 5, 6].map((n) => rounded(n * 10 ** power)),
 );
+const HALF_ROUND = [35, 45, 75, 125, 175, 225, 325, 450, 650, 850, 1250, 1750, 2250];
 const MINUTES = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180];
 const LADDERS: Record<string, number[]> = {
   seconds: MINUTES,
@@ -19,6 +20,7 @@ const LADDERS: Record<string, number[]> = {
   units: [0.25, 0.5, 1, 2, 3, 5, 10, 20, 30, 40, 60, 1000, 2000, 2500, 4000, 5000, 7500, 10000],
   inches: [0.25, 0.5, 1, 1.5, 2, 3, 4, 6, 8, 12, 18, 24, 36],
   degrees: [10, 15, 20, 30, 45, 60, 75, 90],
+  mm: [2.5, 3, 3.5, 4, 4.5, 5, 6, 7, 8.5, 11.5, 15, 25, 35, 45, 60],
   gauge: [10, 12, 14, 16, 18, 20, 22, 24],
   doses: [2, 3, 4, 5, 6, 8],
   attempts: [2, 3, 4, 5, 6],
@@ -81,6 +83,8 @@ function neighbours(right: Amount, measure?: Measure): Amount[] {
   }
   // 324 mg among round numbers would stand out, so its options are its own multiples.
   if (LADDERS[right.unit] || ROUND.includes(right.low)) return rungs.map((n) => at(n, n));
+  if (right.low > 100 && right.low % 50 === (right.low > 400 ? 0 : 25) && right.low % 100)
+    return HALF_ROUND.map((n) => at(n, n));
   return [0.1, 0.2, 0.25, 1 / 3, 0.5, 2 / 3, 1.5, 2, 3, 4]
     .map((factor) => rounded(right.low * factor))
     .filter(

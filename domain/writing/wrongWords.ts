@@ -2,9 +2,7 @@ import type { Fact } from '@/domain/facts/fact';
 import type { SectionFacts } from '@/domain/facts/readSection';
 import { shuffled, type Random } from '@/domain/random';
 
-import { CONTRAINDICATIONS, DRUGS, INDICATIONS, SKILL_CONTRAINDICATIONS } from './pools';
-
-const POOLS = { drug: DRUGS, indication: INDICATIONS, contraindication: CONTRAINDICATIONS };
+import { CONTRAINDICATIONS, INDICATIONS, lookAlikesOf, SKILL_CONTRAINDICATIONS } from './pools';
 
 /** Three options near the answer in length, with its rank by length drawn at random. */
 export function alikeInLength(answer: string, options: string[], random: Random): string[] {
@@ -17,7 +15,7 @@ export function alikeInLength(answer: string, options: string[], random: Random)
 }
 
 export function wrongWords(
-  kind: keyof typeof POOLS,
+  kind: 'drug' | 'indication' | 'contraindication',
   fact: Fact,
   section: SectionFacts,
   random: Random,
@@ -25,9 +23,12 @@ export function wrongWords(
   const named = section.findDrugs(section.text).map(({ name }) => name);
   const text = `${section.text} ${named.join(' ')}`;
   const isSkill = kind === 'contraindication' && !section.findDrugs(fact.subject ?? '').length;
-  const absent = (isSkill ? SKILL_CONTRAINDICATIONS : POOLS[kind]).filter(
-    ([option, unless]) => !unless.test(text) && !named.includes(option),
-  );
+  const pools = {
+    drug: lookAlikesOf(fact.answer),
+    indication: INDICATIONS,
+    contraindication: isSkill ? SKILL_CONTRAINDICATIONS : CONTRAINDICATIONS,
+  };
+  const absent = pools[kind].filter(([option, unless]) => !unless.test(text) && !named.includes(option));
   return alikeInLength(
     fact.answer,
     absent.map(([option]) => option),

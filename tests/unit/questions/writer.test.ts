@@ -110,7 +110,7 @@ describe('scenarios', () => {
 
   test('one patient is taken through several stages at one level', () => {
     expect(scenario.dispatch).toMatch(
-      /you are called to an? \d+-year-old (?:man|woman) who weighs \d+ kg for chest pain/,
+      /you are treating an? \d+-year-old (?:man|woman) \(\d+ kg\) for chest pain/,
     );
     expect(scenario.stages.length).toBeGreaterThanOrEqual(2);
     expect(checkScenario(scenario, SECTIONS.chestPain)).toMatchObject({

@@ -1,0 +1,198 @@
+import { tierOf } from './audience';
+import { findBounds, isBand } from './bounds';
+import type { SectionContext } from './context';
+import { FLUIDS } from './drugNames';
+import { isAboutOrder, needsBaseOrder, type Statement } from './fact';
+import { dimensionOf, findQuantities, inBaseUnits, isDose, overlaps } from './quantity';
+import { findRoutes } from './routes';
+import type { Outline } from './scope';
+import { isSpeakable } from './speakable';
+import { isCatalogue } from './title';
+import { plain, sentencesOf, textOf } from './words';
+
+function isClear(fact: Statement, { context, findDrugs }: Outline): boolean {
+  const { murky, conditions, level } = fact.scope;
+  const order = fact.order ?? fact;
+  const isWrittenOut =
+    findDrugs(order.passage.text).some(({ name }) => name === order.subject) && order.routes.length > 0;
+  if (murky || !isSpeakable(conditions, !isAboutOrder(fact) || isWrittenOut)) return false;
+  if (!isAboutOrder(fact)) return true;
+  // An injection into a vein at a basic level is more likely a heading that was missed.
+  const isBeyondLevel =
+    !!level && tierOf(level) < tierOf('AEMT') && findRoutes(order.passage.text).includes('IV');
+  const lacksItsAccess =
+    fact.routes.includes('IV') &&
+    conditions.some((text) => /\b(?:no|unable to \w+) (?:an? )?(?:IV\/IO|vascular)/i.test(text));
+  // A volume of a drug means nothing without its strength.
+  const lacksStrength =
+    fact.amount?.unit === 'mL' &&
+    ![...FLUIDS, 'hypertonic saline'].includes(fact.subject ?? '') &&
+    !fact.forms.some((form) => /^\d/.test(form));
+  if (lacksItsAccess || lacksStrength) return false;
+  // In a table of many drugs, a dose with no indication has lost it.
+  return !isBeyondLevel && (!isCatalogue(context.title) || conditions.length > 0);
+}
+
+/** One injected dose for children of every size, in a reference table or far below its own maximum, may be a misprint of mg/kg. */
+function mayHaveLostItsKilogram(dose: Statement, orders: Statement[], { title }: SectionContext): boolean {
+  const { amount, scope, routes } = dose;
+  if (
+    dose.kind !== 'dose' ||
+    !amount ||
+    amount.per ||
+    dimensionOf(amount) !== 'mass' ||
+    scope.population !== 'pediatric'
+  )
+    return false;
+  if (
+    scope.conditions.flatMap(findBounds).some(isBand) ||
+    !routes.some((route) => route === 'IV' || route === 'IM')
+  )
+    return false;
+  const isFarAbove = (cap: Statement): boolean =>
+    cap.kind === 'max' &&
+    cap.order === dose &&
+    !!cap.amount &&
+    inBaseUnits(cap.amount)[0] >= 20 * inBaseUnits(amount)[1];
+  return isCatalogue(title) || orders.some(isFarAbove);
+}
+
+/** Drugs that are given for one reason among several in a protocol, the titles that leave it open, and the words for it. */
+const REASONS: [drug: RegExp, under: RegExp, reason: RegExp][] = [
+  [
+    /azolam|azepam/,
+    /cardia|rhythm|fibrill|burn|chem|respirat|poison|overdose|trauma|chest/i,
+    /seiz|epilep|eclamp|agitat|behav|sedat|combative|restrain|delirium|anxi|pacing|cardiover|CPAP|intubat|spasm|shiver|stimulant/i,
+  ],
+  [
+    /naloxone/,
+    /altered|mental|neuro|poison|overdose|seiz|arrest|syncope/i,
+    /opi|narcotic|respirat|breath|\bRR\b/i,
+  ],
+  [
+    /glucagon|dextrose/,
+    /altered|mental|neuro|poison|overdose|seiz|arrest|allerg|anaphyla/i,
+    /gluc|glyc|diabet|sugar|\bB[GS]L?\b|blocker/i,
+  ],
+  [
+    /adenosine|amiodarone|lidocaine|procainamide|diltiazem|verapamil|magnesium/,
+    /tachycardia/i,
+    /wide|narrow|ventricular|atrial|\bS?V[FT]\b|[av]-? ?(?:fib|tach)|torsade/i,
+  ],
+];
+
+/** The reason stood in a column head or a box that was not read with the order. */
+function lostItsReason({ subject, scope }: Statement, { title, category }: SectionContext): boolean {
+  const told = `${title} ${scope.conditions}`;
+  return (
+    category !== 'Medication' &&
+    REASONS.some(
+      ([drug, under, reason]) => drug.test(subject ?? '') && under.test(title) && !reason.test(told),
+    )
+  );
+}
+
+/** "OR Morphine …" shares a case with the line before it, which its own stem would not have. */
+function isLooseAlternative({ passage, scope, routes }: Statement, { context }: Outline): boolean {
+  const before = context.passages.find(({ ordinal }) => ordinal === passage.ordinal - 1);
+  if (!before) return false;
+  const isDeeper = before.parent !== passage.parent && before.ordinal !== passage.parent;
+  return (
+    (/^or\b/i.test(passage.text) && (!scope.conditions.length || !routes.length)) ||
+    (/\w or$/i.test(before.text) && isDeeper)
+  );
+}
+
+/** "… Titrate to effect, if pacing fails." may limit the whole order. */
+function hasLateCondition({ passage, sentence }: Statement): boolean {
+  const text = plain(passage.text);
+  return sentencesOf(text).some(
+    (later) => later.start > sentence.start && /^(?:start|titrate)\b.*, if\b/i.test(textOf(text, later)),
+  );
+}
+
+/** "Drug A if the sugar is low (drug B if there is no IV)": B needs A's condition too. */
+function isBracketedFallback({ passage, span, subject, scope }: Statement, orders: Statement[]): boolean {
+  return (
+    /\([^)]*$/.test(passage.text.slice(0, span.start)) &&
+    orders.some(
+      (host) =>
+        host.passage === passage &&
+        host.subject !== subject &&
+        host.scope.conditions.some((text) => !scope.conditions.includes(text)),
+    )
+  );
+}
+
+/** A maximum that the next sentence lifts, or that limits only the speed of a push. */
+function isSoftCap({ kind, passage, amount, order }: Statement): boolean {
+  const limitsSpeed = /min/.test(amount?.per ?? '') && !/min/.test(order?.amount?.per ?? '');
+  return kind === 'max' && (limitsSpeed || /\b(?:larger|higher) doses may/i.test(passage.text));
+}
+
+function isDoubtfulOrder(order: Statement, orders: Statement[], outline: Outline): boolean {
+  const { amount, scope, subject } = order;
+  const isChild = scope.population === 'pediatric';
+  const isFixedBolusForChild =
+    isChild &&
+    FLUIDS.includes(subject ?? '') &&
+    !amount?.per &&
+    !scope.conditions.flatMap(findBounds).some(isBand);
+  // "1 unit (1 mg)": the mass is the figure to learn.
+  const isRestatedAsMass =
+    amount?.unit.startsWith('unit') && orders.some((other) => other.aside && other.order === order);
+  return (
+    isFixedBolusForChild ||
+    !!isRestatedAsMass ||
+    (isChild && /min/.test(amount?.per ?? '') && /exceed (?:the )?adult/i.test(order.passage.text)) ||
+    (isChild && scope.conditions.some((text) => /pregnan/i.test(text))) ||
+    lostItsReason(order, outline.context) ||
+    isLooseAlternative(order, outline) ||
+    (scope.authority === 'base' && /\bbeyond\b/i.test(order.passage.text)) ||
+    isBracketedFallback(order, orders) ||
+    /\bor (?:\w+ )?equivalent|\bfollowing[^.]*:$/i.test(order.passage.text) ||
+    hasLateCondition(order) ||
+    mayHaveLostItsKilogram(order, orders, outline.context)
+  );
+}
+
+const AGE_OF_A_GROUP = /^(?:for )?(?:adult|pediatric|child|infant)\w*(?: patients?)? (?:\([^()]*|[<≤]? ?)$/i;
+const RUN_ON =
+  /\w (?:warning|note|caution):|^if [^,]*\band (?:apply|give|place)\b|^(?:note|indications?):|^if (?:this|these|it)\b|^after \d+ \w+,/i;
+
+/** A line that would not read as one rule with a blank in it. */
+function isDoubtfulLine({ passage, sentence, span, measure, kind, list, amount, scope }: Statement): boolean {
+  const text = plain(passage.text);
+  const line = textOf(text, sentence);
+  const figures = findQuantities(line);
+  const doses = figures.filter(isDose);
+  const definesGroup =
+    measure === 'age' && !list && AGE_OF_A_GROUP.test(text.slice(sentence.start, span.start));
+  const shown = [
+    ...figures.filter(({ start }) => start + sentence.start !== span.start),
+    ...scope.conditions.flatMap(findQuantities),
+  ];
+  const isShown = !!amount && shown.some((other) => other.unit === amount.unit && overlaps(other, amount));
+  return (
+    definesGroup ||
+    isShown ||
+    /\d and $/.test(text.slice(0, span.start)) ||
+    RUN_ON.test(line) ||
+    /\(\w+ only\)/i.test(line) ||
+    (doses.length > 0 &&
+      (kind === 'term' || measure === 'age' || /\bOR\b/.test(line) || figures.length > 4)) ||
+    passage.headings.some((heading) => /^comments?$/i.test(heading))
+  );
+}
+
+/** Whether a statement, with the case in which it holds, can be read in only one way. */
+export function isCertain(fact: Statement, orders: Statement[], outline: Outline): boolean {
+  if (!isClear(fact, outline)) return false;
+  if (isAboutOrder(fact)) return !isSoftCap(fact) && !isDoubtfulOrder(fact.order ?? fact, orders, outline);
+  // An adult is never too young.
+  if (fact.list && fact.scope.population === 'adult' && /\b(?:age|years)\b/i.test(fact.passage.text))
+    return false;
+  // Notes often follow the last band of a page without belonging to it.
+  if (needsBaseOrder(fact) && !outline.findDrugs(fact.passage.text).length) return false;
+  return !['threshold', 'figure', 'term'].includes(fact.kind) || !isDoubtfulLine(fact);
+}
