@@ -17,6 +17,11 @@ const LONGEST_FIELD_LABEL = 30;
 const FEWEST_FIELDS = 3;
 /** A bold paragraph can head a list, as "Chest pain with a systolic pressure above …" does. */
 const LONGEST_LIST_HEADING = 220;
+/** It ends a level's orders, and heads nothing. */
+const STOP_SIGN = /^[\w/-]+( [\w/-]+)? STOP$/;
+/** Headings even in plain type. */
+const RULED_OFF = /^[-–—*=_~]{3,}.{6,60}[-–—*=_~]{3,}$/;
+const SEVERITY = /^((un)?stable|mild|moderate|severe)( (patients?|reactions?|symptoms|distress))?$/i;
 const INSTRUCTION =
   /^(do not|don't|never|always|give|administer|consider|contact|call|refer|see|repeat|may|go to|ensure)\b/i;
 
@@ -26,6 +31,14 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
   if (text.length > LONGEST_LIST_HEADING || !/[A-Za-z]{2}/.test(text) || isConnector(text)) return false;
   if ((marker && !isNumbering(marker)) || (hasDose(text) && !isConditional(text)) || startsMidSentence(text))
     return false;
+  if (STOP_SIGN.test(text)) return false;
+  if (
+    !marker &&
+    next &&
+    (RULED_OFF.test(text) ||
+      (SEVERITY.test(text) && !firstBlockOf(next).marker && firstBlockOf(next).top > block.bottom - 2))
+  )
+    return true;
   const isLarge = block.size > bodySize * 1.15;
   const isSetOff = block.bold || block.underlined || isLarge;
   if (!isSetOff && (marker || text.length > 60)) return false;
@@ -61,10 +74,7 @@ export function isHeading(block: Block, next: Part | undefined, bodySize: number
   if (marker && text.length < 50 && (text.endsWith(':') || (block.bold && block.underlined))) return true;
   if (marker) return isLarge;
   if (text.length > LONGEST_HEADING)
-    return (
-      isLarge ||
-      (!!block.bold && !below.bold && below.top - block.bottom < block.size / 2 && !text.includes('. '))
-    );
+    return isLarge || (!!block.bold && !below.bold && below.top - block.bottom < block.size / 2);
   return (
     isLarge ||
     !!block.underlined ||

@@ -5,7 +5,7 @@ import { setLine, type SetLine } from './lines';
 import { cutAtGutters } from './openTables';
 import type { Item, Line, PageLayout, Table } from './pageLayout';
 import type { RawPage, RawWord } from './rawPage';
-import { boundsOf, contains, overlapX, overlapY, rounded, tenths, type Rect } from './rect';
+import { boundsOf, contains, overlapX, overlapY, rounded, tenths, widthOf, type Rect } from './rect';
 import { findSpans, sharesLine, withMarkersAttached, type Span } from './spans';
 import { readStrokes } from './strokes';
 import { findFills, findWalls, wallsOfRules } from './walls';
@@ -137,7 +137,9 @@ export function layOutPage(raw: RawPage): PageLayout {
     connectors: findConnectors(raw),
     style: { tagsHoldParagraphs: tagsHoldParagraphs(words), scanned: source === 'OCR' },
   };
-  const margin = Math.min(boundsOf(page.spans).left, width / 6);
+  // A logo or a footer may stand outside the margin of the text.
+  const long = page.spans.filter((span) => widthOf(span) > width / 2);
+  const margin = Math.min(boundsOf(long.length > 0 ? long : page.spans).left, width / 6);
   const body = arrangeBox(page, { left: margin, right: width - margin, bordered: false }, setting);
   markIcons(raw.pictures, setting.lines);
   return {

@@ -3,7 +3,7 @@ import { PAGE_LEVELS, suitsLevel, type PageLevel } from '@/domain/protocol/level
 /** Longer names first, so that "EMT-Paramedic" is not read as an EMT. */
 const NAMES: [PageLevel, string][] = [
   ['Paramedic', 'EMT[- ]?P(?:aramedic)?|Paramedic'],
-  ['AEMT', 'A-?EMT|Advanced EMT|EMT[- ]?(?:I|II|A|Intermediate|Advanced)'],
+  ['AEMT', 'A-?EMT|Advanced EMT|Specialist(?= ?/ ?Paramedic)|EMT[- ]?(?:I|II|A|Intermediate|Advanced)'],
   ['EMT', 'EMT(?:[- ]?B(?:asic)?)?|Emergency Medical Technician'],
   ['ALS', 'ALS|Advanced Life Support'],
   ['BLS', 'BLS|Basic Life Support'],
@@ -16,8 +16,11 @@ const NAME = new RegExp(`\\b(?:${NAMES.map(([, names]) => `(${names})`).join('|'
 const HINT = /EMT|medic\b|medics|[AB]LS|life support|first.(aid|resp)|EMR|MFR|emergency medical (tech|resp)/i;
 /** What a label may say besides the level. Anything else makes it a sentence or a topic. */
 const LABEL_WORDS =
-  /\b(and|or|only|all|for|by|to|the|of|above|higher|level|levels|providers?|personnel|care|field|patients?|emergency|routine|initial|supportive|medical|steps?|instructions?|continuation|authori[sz]ed|certified|licensed|prehospital|treatments?|procedures?|protocols?|standing|orders?|interventions?|skills?|scope|practice|local|optional|expanded|cont|continued|start|here|prior|before|after|base|hospital|contact|physician|medications?|management|actions?|guidelines?|adults?|pediatrics?|dose|dosing|specialist|therapy|assessment|considerations?)\b/gi;
+  /\b(and|or|only|all|for|by|to|the|of|above|higher|level|levels|providers?|personnel|care|field|patients?|emergency|routine|initial|supportive|medical|steps?|instructions?|continuation|authori[sz]ed|certified|licensed|prehospital|treatments?|procedures?|protocols?|standing|orders?|interventions?|skills?|scope|practice|local|optional|expanded|cont|continued|start|here|prior|before|after|base|hospital|contact|physician|medications?|management|actions?|guidelines?|adults?|pediatrics?|dose|dosing|specialist|critical|85|99|therapy|assessment|considerations?)\b/gi;
 const LONGEST_LABEL = 80;
+/** These name a level only when they stand alone. */
+const BARE_NAME = /^(basic|intermediate|advanced)(?: (?:providers?|level|standing orders))?:?$/i;
+const BARE_LEVELS: Record<string, PageLevel> = { basic: 'BLS', intermediate: 'AEMT', advanced: 'ALS' };
 
 function levelsIn(text: string): PageLevel[] {
   return [...text.matchAll(NAME)].map((found) => NAMES[found.slice(1).findIndex(Boolean)]![0]);
@@ -28,6 +31,8 @@ export const narrowest = (levels: PageLevel[]): PageLevel | null =>
 
 /** The level that a heading grants its content to. Of several, the one with the least training. */
 export function levelOfLabel(text: string): PageLevel | null {
+  const bare = BARE_NAME.exec(text)?.[1];
+  if (bare) return BARE_LEVELS[bare.toLowerCase()]!;
   if (text.length > LONGEST_LABEL || !HINT.test(text)) return null;
   if (/[a-z]{3}|\d/i.test(text.replace(NAME, ' ').replace(LABEL_WORDS, ' '))) return null;
   const only = /([\w'’-]+(?: EMT)?) only\b/i.exec(text)?.[1];
@@ -39,6 +44,7 @@ export function levelOfLabel(text: string): PageLevel | null {
 export function levelOfSentence(text: string): PageLevel | null {
   if (!HINT.test(text)) return null;
   const label =
+    /^[([]([^()[\]]{3,40})[)\]]/.exec(text) ??
     /^([^:–]{3,50})(?::| [–-] )/.exec(text) ??
     /^(.{3,40}?) (?:may|can)\b(?! ?not)/.exec(text) ??
     /[([]([^()[\]]{3,40})[)\]]\W*$/.exec(text);

@@ -46,6 +46,10 @@ function spell(words: RawWord[], main: RawWord): string {
   return text.trim();
 }
 
+/** Words that cannot follow a figure such as 2.5, and so show that it numbers a paragraph. */
+const OPENS_A_RULE =
+  /^(If|For|When|The|All|Adults?|Pediatrics?|Children|Infants|Give|Administer|Consider|Contact|Repeat|Do):?$/;
+
 /** How many of the first words make up a list marker. */
 function markerLength(words: RawWord[]): number {
   let text = '';
@@ -54,7 +58,8 @@ function markerLength(words: RawWord[]): number {
     text += word.text;
     if (touches(word, next)) continue;
     const isTabbed = next.left - word.right > next.size * 0.6;
-    if (DECIMAL_NUMBERING.test(text)) return isTabbed && /^[A-Z][a-z]{3}/.test(next.text) ? at + 1 : 0;
+    if (DECIMAL_NUMBERING.test(text))
+      return (isTabbed && /^[A-Z][a-z]{3}/.test(next.text)) || OPENS_A_RULE.test(next.text) ? at + 1 : 0;
     // These could be a minus sign, a section sign or a route.
     if (/^([-–§]|IV\.)$/.test(text) && !isTabbed && !/^[A-Z]/.test(next.text)) return 0;
 

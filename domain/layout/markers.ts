@@ -4,7 +4,7 @@ const BULLETS = `•·●○◦▪▫■◆◇♦◊❖➢➤➔►▶▸‣⁃�
 const BULLET = new RegExp(`^([${BULLETS}]|[-–—*o§Ø])$`);
 const LEADING_BULLET = new RegExp(`^[${BULLETS.replace(UNREADABLE, '')}](?=.)`);
 const NUMBERING =
-  /^(\(?(\d{1,2}|[a-zA-Z]|[ivx]{2,5}|[IVX]{2,5})(\.?\)|\.)|\d{1,2}(\.\d{1,2})+\.|\d{1,2}(\.\d{1,2}){2,})$/;
+  /^(\(?(\d{1,2}|[a-zA-Z]|[ivx]{2,5}|[IVX]{2,5})(\.?\)|\.\.?)|\d{1,2}(\.\d{1,2})+\.|\d{1,2}(\.\d{1,2}){2,})$/;
 const NUMERALS = [
   'i',
   'ii',

@@ -13,7 +13,9 @@ import {
   type Entry,
 } from './outlineEntry';
 import type { Scope } from './scope';
-import { isConditional, isFallback, namesAudience, type HeadKind } from './wording';
+import { isConditional, isFallback, namesAudience, needsOrder, type HeadKind } from './wording';
+
+const BARE_POPULATION = /^(adult|p(a?ediatric|ed))s?( (dos\w+|patients?))?$/i;
 
 /** The headings and list items that are open at one point in a run of text, outermost first. */
 export class Outline {
@@ -44,6 +46,18 @@ export class Outline {
     return this.entries.length === 0;
   }
 
+  hasHeadingSetLike(block: Block): boolean {
+    return this.entries.some(
+      (entry) =>
+        entry.weight !== null &&
+        entry.held !== 'nothing' &&
+        !!block.bold &&
+        !!entry.block.bold &&
+        entry.block.size === block.size &&
+        Math.abs(shift(entry, block)) < SAME_INDENT,
+    );
+  }
+
   slide(distance: number): void {
     for (const { block } of new Set([...this.entries, ...(this.interrupted?.entries ?? [])]))
       block.indent += distance;
@@ -51,7 +65,8 @@ export class Outline {
 
   /** A table that opens with a population or a level is not more of "Indications", nor of another population or level. */
   closeForAudience(kind: HeadKind): void {
-    this.interrupted = undefined;
+    if (kind === 'level') this.interrupt(false);
+    else this.interrupted = undefined;
     const isDone = (entry: Entry): boolean => entry.weight !== null && entry.held !== 'nothing';
     this.closeFromLast(
       (entry) =>
@@ -87,7 +102,8 @@ export class Outline {
     if (!block.marker) {
       const byAside = ASIDE.test(block.text);
       const setsCase = isConditional(block.text) || namesAudience(kindOfLabel(block.text));
-      if (!byAside && (isHeading || setsCase)) this.interrupted = undefined;
+      if (isHeading && kindOfLabel(block.text) === 'level') this.interrupt(false);
+      else if (!byAside && (isHeading || setsCase)) this.interrupted = undefined;
       else this.interrupt(byAside);
       return;
     }
@@ -106,13 +122,24 @@ export class Outline {
           (entry) => sameSeries(entry.places, places) && Math.abs(shift(entry, block)) <= SAME_INDENT,
         );
     if (resumes || (interrupted.byAside && !isOfAside && fitsIn)) {
-      this.entries = interrupted.entries;
+      const hasNewLevel = since.some(
+        (entry) => entry.kind === 'level' && entry.weight !== null && !entry.block.marker,
+      );
+      this.entries = hasNewLevel ? this.underNewLevel(interrupted.entries) : interrupted.entries;
       this.interrupted = undefined;
     } else if (!isOfAside && places[0]?.count !== 0) this.interrupted = undefined;
   }
 
+  /** Steps that go on under another level's band keep their place in the list, and take that level. */
+  private underNewLevel(earlier: Entry[]): Entry[] {
+    const open = this.entries.filter((entry) => entry.weight !== null && !entry.block.marker);
+    const { headings, level } = open.at(-1)!.scope;
+    const items = earlier.filter((entry) => entry.block.marker && entry.weight === null);
+    return [...open, ...items.map((entry) => ({ ...entry, scope: { ...entry.scope, headings, level } }))];
+  }
+
   private interrupt(byAside: boolean): void {
-    if (this.previous?.marker) this.interrupted = { entries: [...this.entries], byAside };
+    if (this.previous?.marker && !this.isEmpty) this.interrupted = { entries: [...this.entries], byAside };
     else if (this.interrupted) this.interrupted.byAside &&= byAside;
   }
 
@@ -124,7 +151,7 @@ export class Outline {
       return true;
     const leadsIn = (entry: Entry): boolean =>
       places[0]?.count === 0 &&
-      entry.block.text.endsWith(':') &&
+      (entry.block.text.endsWith(':') || BARE_POPULATION.test(entry.block.text)) &&
       entry.held !== 'indented' &&
       !block.text.endsWith(':') &&
       !isConditional(block.text) &&
@@ -168,7 +195,7 @@ export class Outline {
     if (kind === 'topic') {
       const isPeer = (entry: Entry): boolean =>
         entry.weight !== null &&
-        entry.kind !== 'other' &&
+        (entry.kind !== 'other' || needsOrder(entry.block.text)) &&
         !(namesAudience(entry.kind) && entry.opensWith === 'topic') &&
         entry.weight < weight + 0.9 &&
         shift(entry, block) < 1 &&
@@ -177,6 +204,13 @@ export class Outline {
     }
     this.closeWhile((entry) => {
       const deeper = shift(entry, block) > SAME_INDENT && !block.centred && !entry.block.centred;
+      if (
+        entry.weight === null &&
+        INDICATION.test(entry.block.text) &&
+        kind === 'population' &&
+        weight < entry.block.size + 1
+      )
+        return false;
       if (entry.weight === null)
         return (
           !deeper ||
@@ -210,8 +244,16 @@ export class Outline {
     });
   }
 
-  closeForText(block: Block): void {
+  /** Returns the item that the block comes after, at its own depth. */
+  closeForText(block: Block): Entry | undefined {
     this.resumeList(block, false);
+    const before = [...this.entries];
+    this.closeBeside(block);
+    const sibling = before[this.entries.length];
+    return sibling?.weight === null ? sibling : undefined;
+  }
+
+  private closeBeside(block: Block): void {
     if (this.closeEarlierItem(block)) return;
     const label = LEAD_LABEL.test(block.text) && !block.marker ? kindOfLabel(block.text) : 'other';
     if (INDICATION.test(block.text))
@@ -250,7 +292,10 @@ export class Outline {
       top.held = isFlush && weight === null ? 'flush' : 'indented';
     }
     const kind = weight !== null || LEAD_LABEL.test(block.text) ? kindOfLabel(block.text) : 'other';
-    if (top) top.opensWith ??= weight === null ? 'text' : kind;
+    if (top) {
+      top.opensWith ??= weight === null ? 'text' : kind;
+      top.opensWithPlainText ??= !block.marker && !LEAD_LABEL.test(block.text);
+    }
     this.entries.push({
       block,
       scope,

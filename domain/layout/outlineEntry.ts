@@ -1,7 +1,8 @@
+import { findKnownDrugs } from '@/domain/facts/drugs';
 import type { Block } from './blocks';
 import { placesOf, sameSeries, type Place } from './markers';
 import type { Scope } from './scope';
-import { hasDose, isCapitals, kindOfHead, namesAudience, type HeadKind } from './wording';
+import { hasDose, isCapitals, isConditional, kindOfHead, namesAudience, type HeadKind } from './wording';
 
 /** A heading, a list item or a lead-in line that later blocks may stand under. */
 export interface Entry {
@@ -16,6 +17,8 @@ export interface Entry {
   held: 'nothing' | 'indented' | 'flush';
   /** The first thing under it: text, or a subheading of some kind. */
   opensWith?: 'text' | HeadKind;
+  /** The first thing under it has neither a marker nor a label. */
+  opensWithPlainText?: boolean;
 }
 
 /** Indents closer than this are the same, in ems. */
@@ -23,9 +26,11 @@ export const SAME_INDENT = 0.45;
 /** Governs the lines under it, though it is set like them. */
 export const INDICATION = /^indications?: \S/i;
 /** Says more about the dose on the line above. */
-const FOLLOW_UP = /^(\(|((may )?repeat|MR|max(imum)?|not to exceed|titrate|until|no repeat)\b)/i;
+const FOLLOW_UP = /^(\(|((may )?repeat|MR|max(imum)?|min(imum)?|not to exceed|titrate|until|no repeat)\b)/i;
 export const ASIDE =
   /^([*†‡]|\W*((special|please|important) )?(note|caution|warning|exception|reminder|n\.?b)\b)/i;
+export const PART_OF_AN_ORDER =
+  /\b(IV|IO|IM|IN|PO|SL|ODT)\b|\b(?:[Dd]ose|[Mm]ax\w*|MAX|[Rr]epeat|[Ii]nfusion|[Bb]olus|[Dd]rip|[Oo]nset)\b|\d/;
 export const LEAD_LABEL = /^[^:]{2,40}:/;
 
 export const shift = (entry: Entry, block: Block): number => (block.indent - entry.block.indent) / block.size;
@@ -47,6 +52,21 @@ export const isBrokenOff = (item: Block, next: Block): boolean =>
   next.marker === item.marker &&
   /^[A-Z].{30,}[^.;:,]$/.test(item.text) &&
   /^(if|when|unless|until|prior|before|after|over|every|to)\b/.test(next.text);
+
+/** A bold label that has lost its bullet, after the plain text of a bold item, is the next item. */
+function startsNewCase(entry: Entry, block: Block): boolean {
+  const label = !block.marker && block.boldLead && LEAD_LABEL.exec(block.text)?.[0];
+  return (
+    !!label &&
+    !!entry.block.marker &&
+    !!(entry.block.bold || entry.block.boldLead) &&
+    entry.opensWithPlainText === true &&
+    kindOfHead(label) === 'other' &&
+    !isConditional(label) &&
+    !PART_OF_AN_ORDER.test(label) &&
+    findKnownDrugs(`${entry.block.text} ${label}`).length === 0
+  );
+}
 
 /** Whether a block of text stands under an open entry. */
 export function holds(entry: Entry, block: Block, afterBlank: boolean): boolean {
@@ -71,6 +91,7 @@ export function holds(entry: Entry, block: Block, afterBlank: boolean): boolean 
     return false;
   if (!marker && !block.marker && FOLLOW_UP.test(block.text) && hasDose(text) && !FOLLOW_UP.test(text))
     return !afterBlank;
+  if (startsNewCase(entry, block)) return false;
   if (centred || block.centred) return !!block.marker && !marker;
   if (over > SAME_INDENT)
     return (
@@ -92,6 +113,15 @@ export function holds(entry: Entry, block: Block, afterBlank: boolean): boolean 
     );
   }
   if (marker || afterBlank) return false;
+  // "Pediatric: 0.1 mg/kg IV" also holds "or 0.2 mg/kg IM" on the next line.
+  if (
+    namesAudience(entry.kind) &&
+    hasDose(text) &&
+    hasDose(block.text) &&
+    kindOfLabel(block.text) === 'other' &&
+    !namesAudience(kindOfHead(block.text))
+  )
+    return findKnownDrugs(block.text).length === 0;
 
   return (
     text.endsWith(':') &&

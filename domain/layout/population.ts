@@ -10,7 +10,7 @@ const ANY_HINT =
 /** Names a population without being about it: "not to exceed the adult dose", "see Pediatric Seizure". */
 const ASIDE = new RegExp(
   `\\b(?:exceed\\w*|max(?:imum)?\\.?(?: of| is)?|up to|same as|as (?:for|in|with)|than|half(?: of)?|see|refer to|per)\\s+(?:\\w+\\s+){0,2}?(?:${ADULT}|${CHILD})\\b` +
-    `|\\b(?:child(?:ren)?|adult)(?:['’]s|[- ](?:bearing|birth|protective|abuse|care|day))|\\b(?:non|(?:not(?: \\w+){0,2}|contraindicated|avoid\\w*|except) (?:for|in|to))[- ](?:${ADULT}|${CHILD})`,
+    `|\\b(?:child(?:ren)?|adult)(?:['’]s|[- ](?:bearing|birth|protective|abuse|care (?:facilit|home|cent)|day))|\\bchild[- ]care|\\b(?:non|(?:not(?: \\w+){0,2}|contraindicated|avoid\\w*|except) (?:for|in|to))[- ](?:${ADULT}|${CHILD})`,
   'gi',
 );
 const LEADING = new RegExp(
@@ -26,6 +26,8 @@ const SUBJECT = new RegExp(
 
 const AGE =
   /(<|≤|>|≥|under|less than|younger than|up to|over|older than|greater than)?\s*(\d+)(?:\s*(?:-|–|to)\s*(\d+))?\s*(years?|yrs?|y\/?o|months?|days? old)\b(?:\s*(?:of age|old))?(?:\s*(?:and|or)\s+(under|younger|less|older|over|above|greater))?/gi;
+const FROM_INFANCY =
+  /\b(?:birth|\d+ ?(?:days?|weeks?|months?))(?: to | ?[-–] ?)(?=\d+ ?(?:years?|yrs?|months?)\b)/i;
 /** Agencies draw the line between 12 and 18, so only ages clear of any line say whose rule it is. */
 const OLDEST_CHILD = 15;
 const YOUNGEST_ADULT = 18;
@@ -33,7 +35,7 @@ const YOUNGEST_ADULT = 18;
 function populationByAge(text: string): Population {
   if (!/\bage|\bold|young|y\/?o\b|^\W*(patients?\s*)?([<>≤≥]|\d+\s*[-–])/i.test(text)) return 'any';
   let [youngest, oldest] = [0, Infinity];
-  for (const [, sign = '', from, to, unit, after = ''] of text.matchAll(AGE)) {
+  for (const [, sign = '', from, to, unit, after = ''] of text.replace(FROM_INFANCY, '< ').matchAll(AGE)) {
     const years = (figure: string): number =>
       Number(figure) / (/^y/i.test(unit!) ? 1 : /^m/i.test(unit!) ? 12 : 365);
     const relation = `${sign} ${after}`;
@@ -80,11 +82,26 @@ export interface Stated {
   leads: boolean;
 }
 
+const AMOUNT = /\d ?(?:mg|mcg|µg|gm?|ml|meq|j)\b( ?\/ ?kg)?/gi;
+
+/** "Give 40 mg (children 1 mg/kg)" opens with a dose that is not the child's. */
+function addsChildDose(text: string): boolean {
+  const mention = text.search(CHILD_WORD);
+  const [first, ...others] = text.matchAll(AMOUNT);
+  return (
+    !!first &&
+    !first[1] &&
+    first.index < mention &&
+    others.some((other) => other.index > mention || !!other[1])
+  );
+}
+
 /** Whom a sentence says it is about. A passing mention says nothing. */
 export function populationOfSentence(text: string): Stated {
   if (!ANY_HINT.test(text)) return { population: 'any', leads: false };
   const own = text.replace(ASIDE, ' ');
   const leads = LEADING.test(own);
+  if (!leads && addsChildDose(own)) return { population: 'mixed', leads };
   if (leads || SUBJECT.test(own.split(/\. (?=[A-Z])/)[0]!)) return { population: namedIn(own), leads };
   // "Give 1 mg. For children, give half."
   if (SUBJECT.test(own) && /\d/.test(own)) return { population: 'mixed', leads };

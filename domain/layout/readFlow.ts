@@ -1,9 +1,10 @@
+import { asAlternative, OPENS_WITH_OR } from './alternatives';
 import { firstBlockOf, isBlock, type Block, type BlockCell, type BlockTable, type Part } from './blocks';
 import { isFieldLabel, isHeading, weightOf } from './headings';
 import { asOneColumn, isNewspaper } from './newspaper';
 import { Outline } from './outline';
 import type { Reading } from './reading';
-import { goesOnFrom, TableReader, type TableEnd } from './readTable';
+import { goesOnFrom, refitted, TableReader, type TableEnd } from './readTable';
 import { boundsOf, widthOf } from './rect';
 import { levelKeyIn } from './rowHeads';
 import {
@@ -17,7 +18,7 @@ import {
   type Scope,
 } from './scope';
 import { fitted, type Head } from './tableHeads';
-import { hasDose, isConditional, kindOfHead, namesAudience, needsOrder } from './wording';
+import { hasDose, isCaption, isConditional, kindOfHead, namesAudience, needsOrder } from './wording';
 import { isConnector, isLeftOpen, startsMidSentence } from './wrapping';
 
 /** A run of text, in a cell or down the pages of a section, and all that is open at its end. */
@@ -49,14 +50,15 @@ export function slide({ outline, table }: Flow, distance: number): void {
 
 /** In points. */
 const FURTHEST_HEADS = 40;
-/** It names one table, and is no peer of the bands that divide the page. */
-const CAPTION = /^(table|figure|chart) \d/i;
 /** What OCR makes of an arrow or a rule that touches a word. */
 const STRAY_MARKS = /[_«»¥¢¬\\^{}]|[a-z][A-Z][a-z]+[A-Z]/;
 const ENDS_IN_CONNECTOR = /\b(or|and)\W?$/i;
 
 const weigh = (reading: Reading, block: Block, banded: boolean): number =>
   weightOf(block, banded, reading.page.source === 'OCR');
+
+/** Stands in for the text that a heading at the foot of a page has on the next. */
+const textUnder = (block: Block): Block => ({ ...block, text: '', bold: undefined });
 
 function readBlock(
   reading: Reading,
@@ -88,7 +90,13 @@ function readBlock(
   } else if (isFieldLabel(block, reading.page.lines)) {
     outline.closeForText(block);
     reading.add(block, outline.scope, true);
-  } else if (isHeading(block, next, reading.bodySize)) {
+  } else if (
+    isHeading(
+      block,
+      next ?? (outline.hasHeadingSetLike(block) ? textUnder(block) : undefined),
+      reading.bodySize,
+    )
+  ) {
     const weight = weigh(reading, block, false);
     outline.closeForHeading(block, weight);
     const outer = atMarks(outline.scope, block);
@@ -97,15 +105,20 @@ function readBlock(
     outline.open(block, isMisread ? withDoubt(outer, 'garbled') : underHeading(outer, text), weight);
   } else {
     const joinsLast = resumes && (last?.hasAlternative || ENDS_IN_CONNECTOR.test(outline.lastText));
-    outline.closeForText(block);
+    const choice = /[^,;] or$/.test(outline.lastText) ? last?.scope : undefined;
+    const sibling = outline.closeForText(block);
+    const leavesChoice =
+      !!choice && hasDose(text) && choice.parent !== null && (outline.scope.parent ?? -1) < choice.parent;
+    const isAlternative = sibling && (last?.hasAlternative || OPENS_WITH_OR.test(text));
+    const placed = isAlternative ? asAlternative(outline.scope, text, sibling) : outline.scope;
     // "Adults: …", "OR", "…": the alternative is for the same patients.
     const sharesAudience = last?.hasAlternative && outline.scope.population === 'any' && !block.marker;
-    const outer = sharesAudience ? { ...outline.scope, population: last.scope.population } : outline.scope;
-    // An indent is often lost at a page break, so it cannot show that "… or" has left its condition behind.
+    const outer = sharesAudience ? { ...placed, population: last.scope.population } : placed;
+    // An indent is often lost, above all at a page break, so it cannot show that "… or" has left its condition behind.
     const mayKeepCondition =
-      joinsLast &&
-      last?.scope.conditions.some((text) => !outer.conditions.includes(text)) &&
-      !isConditional(text);
+      !isConditional(text) &&
+      (leavesChoice ||
+        (joinsLast && last?.scope.conditions.some((text) => !outer.conditions.includes(text))));
     const marked = atMarks(mayKeepCondition ? withDoubt(outer, 'flow') : outer, block);
     const { own, inner } = atSentence(marked, block, reading.passages.length);
     flow.last = { scope: own, hasAlternative: false };
@@ -123,7 +136,7 @@ function scopeForTable(reading: Reading, { outline }: Flow, table: BlockTable): 
   if (first.bold && !first.marker && (isBand || kind === 'topic')) {
     outline.closeForHeading(
       { ...first, indent: table.left },
-      weigh(reading, first, isBand && table.cells[0]!.fill !== undefined && !CAPTION.test(first.text)),
+      weigh(reading, first, isBand && table.cells[0]!.fill !== undefined && !isCaption(first.text)),
     );
   }
   outline.closeForTable(table.left);
@@ -140,7 +153,7 @@ function openBands(reading: Reading, { outline }: Flow, table: BlockTable, heads
     if (widthOf(cell) < reading.page.width * 0.35 && !namesAudience(head.kind) && head.kind !== 'topic')
       continue;
     const block = { ...firstBlockOf(cell.parts[0]!), text: head.text, indent: cell.left };
-    const weight = weigh(reading, block, !CAPTION.test(head.text));
+    const weight = weigh(reading, block, !isCaption(head.text));
     outline.closeForHeading(block, weight);
     outline.open(block, underHeading(outline.scope, head.text), weight);
   }
@@ -192,7 +205,8 @@ export function readFlow(reading: Reading, flow: Flow, parts: Part[], resumes: b
   let atTop = resumes;
 
   const readTable = (table: BlockTable, next: Part | undefined): TableEnd<Flow> => {
-    const carried = atTop && flow.table && goesOnFrom(flow.table, table) ? flow.table : null;
+    const carried =
+      atTop && flow.table ? (goesOnFrom(flow.table, table) ? flow.table : refitted(flow.table, table)) : null;
     const isAside = table.floats && widthOf(table) < reading.page.width / 2;
     const placed = carried || isAside ? flow.outline.scope : scopeForTable(reading, flow, table);
     const outer = isAside ? audienceOnly(placed) : placed;

@@ -1,4 +1,6 @@
+import type { PageLevel } from '@/domain/protocol/level';
 import { firstBlockOf, isBlock, plainTextOf, type BlockCell, type BlockTable } from './blocks';
+import { levelOfLabel, narrowest } from './levels';
 import type { Reading } from './reading';
 import { overlapX, widthOf, type Rect } from './rect';
 import {
@@ -7,19 +9,31 @@ import {
   colouredLevelCells,
   flatListIn,
   isBadgeLetter,
+  isTick,
   levelOfBadges,
   namesWholeRow,
   rowHeadText,
   spansRowOf,
 } from './rowHeads';
 import { atHeading, OPEN_SCOPE, underHeading, withDoubt, type Scope } from './scope';
-import { governs, headsOf, isHeadRow, rowsOf, withHeadRow, type Head } from './tableHeads';
-import { hasDose, isConditional, needsOrder } from './wording';
+import {
+  governs,
+  headsOf,
+  isBoldCell,
+  isHeadRow,
+  rowsOf,
+  subheadsIn,
+  withHeadRow,
+  type Head,
+} from './tableHeads';
+import { hasDose, isConditional, kindOfHead, namesAudience, needsOrder } from './wording';
 
 /** The lowest cell so far of one column. */
 interface Column<Flow> extends Rect {
   flow: Flow | null;
   rowHead: string | null;
+  /** Its row head also holds for rows below that leave the cell empty. */
+  reachesDown?: boolean;
 }
 
 /** What a table leaves open at its foot, in case it goes on over the page. */
@@ -46,6 +60,27 @@ export function goesOnFrom<Flow>(end: TableEnd<Flow>, table: BlockTable): boolea
   return firstRow.every((cell) => known.some((column) => matches(cell, column)));
 }
 
+/** A table that goes on with its columns at other widths, as one typed again on each page does. */
+export function refitted<Flow>(end: TableEnd<Flow>, table: BlockTable): TableEnd<Flow> | null {
+  const [row = []] = rowsOf(table);
+  const { columns, heads } = end;
+  const isAlike = (cell: Rect, at: number): boolean =>
+    overlapX(cell, columns[at]!) > Math.max(widthOf(cell), widthOf(columns[at]!)) * 0.6;
+  if (
+    table.kind !== 'ruled' ||
+    row.length < 2 ||
+    row.length !== columns.length ||
+    !row.every(isAlike) ||
+    isHeadRow(row, table, true)
+  )
+    return null;
+  const moved = (edge: 'left' | 'right', x: number): number =>
+    row[columns.findIndex((column) => Math.abs(column[edge] - x) < SAME_COLUMN)]?.[edge] ?? x;
+  for (const rect of [...heads, ...columns])
+    Object.assign(rect, { left: moved('left', rect.left), right: moved('right', rect.right) });
+  return end;
+}
+
 /** Goes down a table row by row, keeping track of the heads in force. */
 export class TableReader<Flow> {
   private heads: Head[];
@@ -56,6 +91,8 @@ export class TableReader<Flow> {
   private readonly rowHeads = new Map<BlockCell, string>();
   /** The cells of the row being read, with those that reach down into it. */
   private inRow: BlockCell[] = [];
+  /** The row heads above, where this row leaves their cells empty. */
+  private leftBlank: string[] = [];
   private readonly wholeRowHeads: BlockCell[] = [];
   private readonly badges: BlockCell[];
   private readonly colourCoded: Set<BlockCell>;
@@ -137,6 +174,7 @@ export class TableReader<Flow> {
       this.columns.some((column) => column.rowHead && sameColumn(column, cell)),
     );
     let earlier = this.opening && !startsRow ? this.columns : [];
+    this.leftBlank = this.opening ? [] : this.headsLeftBlank(row[0]!);
     for (const cell of row) {
       const columns = this.heads.filter((head) => head.row.length > 1 && governs(head, cell, row));
       const text = this.colouredLevels.has(cell) ? null : rowHeadText(cell, this.table, columns);
@@ -144,7 +182,7 @@ export class TableReader<Flow> {
       if (text && columns.some(namesWholeRow)) this.wholeRowHeads.push(cell);
     }
     for (const cell of row) {
-      if (this.enterSection(cell)) earlier = [];
+      if (this.enterSection(cell)) [earlier, this.leftBlank] = [[], []];
       if (this.colouredLevels.has(cell)) {
         this.reading.noteLevelKey();
         for (const block of cell.parts.filter(isBlock)) this.reading.add(block, this.outer, true);
@@ -153,13 +191,48 @@ export class TableReader<Flow> {
       const governing = this.heads.filter((head) => governs(head, cell, row));
       const rowHead = this.rowHeads.get(cell) ?? null;
       const { left, top, right, bottom } = cell;
-      const column = { left, top, right, bottom, rowHead, flow: this.readBodyCell(cell, governing, earlier) };
+      const reachesDown =
+        governing.some(namesWholeRow) ||
+        namesAudience(kindOfHead(rowHead ?? '')) ||
+        (isBoldCell(cell) && cell.left < this.table.left + SAME_COLUMN);
+      const column = {
+        left,
+        top,
+        right,
+        bottom,
+        rowHead,
+        reachesDown,
+        flow: this.readBodyCell(cell, governing, earlier),
+      };
       this.columns = [...this.columns.filter((other) => overlapX(other, cell) < SAME_COLUMN), column].sort(
         (a, b) => a.left - b.left,
       );
     }
+    this.heads = [...this.heads, ...subheadsIn(row, this.heads, this.table)];
     for (const head of this.heads) head.hasBody = true;
     this.opening = false;
+  }
+
+  private headsLeftBlank(first: BlockCell): string[] {
+    if (this.table.kind !== 'ruled') return [];
+    const left = this.columns.filter((column) => column.right < first.left + SAME_COLUMN);
+    return left.flatMap(({ rowHead, reachesDown, top }, at) =>
+      rowHead && reachesDown && left.slice(0, at).every((outer) => outer.top < top + SAME_COLUMN)
+        ? rowHead
+        : [],
+    );
+  }
+
+  /** The least trained level whose column has a tick in the cell's row. */
+  private tickedLevel(cell: BlockCell): PageLevel | null {
+    const ticks = this.inRow.filter((other) => isTick(other) && spansRowOf(other, cell));
+    return narrowest(
+      this.heads.flatMap((head) =>
+        head.kind === 'level' && head.row.length > 1 && ticks.some((tick) => governs(head, tick, []))
+          ? (levelOfLabel(head.text) ?? [])
+          : [],
+      ),
+    );
   }
 
   private readBodyCell(cell: BlockCell, governing: Head[], earlier: Column<Flow>[]): Flow | null {
@@ -174,11 +247,11 @@ export class TableReader<Flow> {
           this.rowHeads.has(other) &&
           ((item !== null && flatListIn(other)?.[item]?.text) || this.rowHeads.get(other)),
       );
-      const scope = [...carried, ...beside].reduce(
+      const scope = [...carried, ...this.leftBlank, ...beside].reduce(
         (outer, text) => (text ? underHeading(outer, text) : outer),
         this.under(governing),
       );
-      return this.withColourDoubts(scope, cell);
+      return this.withColourDoubts({ ...scope, level: scope.level ?? this.tickedLevel(cell) }, cell);
     };
 
     const rowHead = this.rowHeads.get(cell);

@@ -32,6 +32,9 @@ export function levelOfBadges(badges: BlockCell[]): PageLevel | null {
   return letters.includes('A') ? 'AEMT' : 'Paramedic';
 }
 
+export const isTick = ({ parts: [only, ...rest] }: BlockCell): boolean =>
+  rest.length === 0 && isBlock(only!) && /^([x✓✔☑☒•●y]|yes|SO)$/i.test(only.text);
+
 export const spansRowOf = (other: BlockCell, cell: BlockCell): boolean =>
   other.top <= cell.top + REACH && other.bottom >= cell.bottom - REACH;
 

@@ -56,7 +56,10 @@ export function atHeading(outer: Scope, text: string): Scope {
   return level ? { ...scope, level } : scope;
 }
 
-export function underHeading(outer: Scope, text: string): Scope {
+export function underHeading(outer: Scope, printed: string): Scope {
+  const text = printed.replace(/^[-–—*=_~]{3,} ?(.+?) ?[-–—*=_~]{3,}$/, '$1');
+  // A letter of a mnemonic says nothing.
+  if (/^[A-Z]$/.test(text)) return outer;
   const scope = withCondition(atHeading(outer, text), conditionIn(text, true));
   const heading = text.replace(/\s*:$/, '');
   return scope.headings.includes(heading) ? scope : { ...scope, headings: [...scope.headings, heading] };

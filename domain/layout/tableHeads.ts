@@ -3,7 +3,15 @@ import { looksSame } from './colour';
 import type { Colour } from './rawPage';
 import { middleX, overlapX, widthOf, type Rect } from './rect';
 import { REACH } from './walls';
-import { hasDose, isCapitals, kindOfHead, namesAudience, needsOrder, type HeadKind } from './wording';
+import {
+  hasDose,
+  isCapitals,
+  isCaption,
+  kindOfHead,
+  namesAudience,
+  needsOrder,
+  type HeadKind,
+} from './wording';
 
 /** A column head, or a band across a table. */
 export interface Head extends Rect {
@@ -23,6 +31,10 @@ const LONGEST_SHADED_HEAD = 170;
 const STRENGTH = /[\d.]+ ?m?c?g ?\/ ?[\d.]* ?ml\b/i;
 const COLUMN_NAME =
   /^(\S+ )?(drugs?|medications?|dos(e|es|age|ing)|routes?|indications?|age|weight|concentration|volume|notes?|comments?|max\w*|size|rate)\b[^\d]{0,16}$/i;
+
+/** What columns are often divided by. Two of these in a first row are heads, even in plain type. */
+const COLUMN_CASE =
+  /^((un)?stable|mild|moderate|severe|initial|repeat|IV|IO|IM|IN|PO|[<>≤≥]? ?[\d.]+( ?[-–] ?[\d.]+)? ?(kg|lbs?))$/i;
 
 export function rowsOf({ cells }: BlockTable): BlockCell[][] {
   const rows: BlockCell[][] = [];
@@ -94,14 +106,14 @@ export function isHeadRow(row: BlockCell[], table: BlockTable, opening: boolean)
     const isAcross = widthOf(first) > widthOf(table) * 0.85;
     const isSetOff =
       isBoldCell(first) || isCapitals(texts[0]!) || kinds[0] === 'topic' || needsOrder(texts[0]!);
-    const isCaption =
+    const isTitle =
       opening &&
       !!firstBlockOf(first.parts[0]!).centred &&
       first.parts.length === 1 &&
       table.cells.length > 6;
     return isAcross
       ? isSetOff ||
-          isCaption ||
+          isTitle ||
           (isShaded(first) && (!!firstBlockOf(first.parts[0]!).centred || (opening && texts[0]!.length < 50)))
       : isSetOff && (opening || isShaded(first));
   }
@@ -111,6 +123,11 @@ export function isHeadRow(row: BlockCell[], table: BlockTable, opening: boolean)
       !texts.some((text) => /^[\d\W]+$/.test(text!))
     );
   if (texts.filter((text) => COLUMN_NAME.test(text!)).length > 1 && !texts.some((text) => /^\d/.test(text!)))
+    return true;
+  if (
+    texts.every((text) => COLUMN_NAME.test(text!) || COLUMN_CASE.test(text!)) &&
+    texts.filter((text) => COLUMN_CASE.test(text!)).length > 1
+  )
     return true;
   const isTinted = (cell: BlockCell): boolean =>
     cell.fill !== undefined &&
@@ -129,7 +146,7 @@ export function headsOf(cells: BlockCell[], isMain: boolean): Head[] {
   const row: Head[] = [];
   for (const cell of cells) {
     const { left, top, right, bottom, fill } = cell;
-    const text = plainTextOf(cell)!;
+    const text = plainTextOf(cell) ?? firstBlockOf(cell.parts[0]!).text;
     row.push({
       left,
       top,
@@ -157,7 +174,7 @@ function ends(old: Head, head: Head, replacesSubBand: boolean): boolean {
       !isBand(head) && (head.kind === 'topic' || (!namesAudience(old.kind) && !namesAudience(head.kind)))
     );
   if (!namesAudience(old.kind)) return !isBand(old) || isBand(head);
-  if (namesAudience(head.kind) || isBand(old) !== isBand(head)) return false;
+  if (namesAudience(head.kind) || isBand(old) !== isBand(head) || isCaption(head.text)) return false;
   return head.kind === 'topic' || (!replacesSubBand && (head.fill !== undefined || old.fill === undefined));
 }
 
@@ -200,6 +217,24 @@ export function governs(head: Head, cell: Rect, row: Rect[]): boolean {
     !straddles(cell) &&
     (!namesAudience(head.kind) || !row.some((other) => overlapX(head, other) > REACH * 2 && straddles(other)))
   );
+}
+
+/** "Stable" over two columns that its first row, "QRS: narrow | wide", tells apart. Those cells head their columns. */
+export function subheadsIn(row: BlockCell[], heads: Head[], table: BlockTable): Head[] {
+  const columns = heads.filter((head) => head.row.length > 1);
+  // Only a table with a blank corner has a case in each column.
+  if (columns.some((head) => head.left < table.left + REACH)) return [];
+  return columns.flatMap((head) => {
+    if (head.hasBody || head.kind !== 'other' || COLUMN_NAME.test(head.text)) return [];
+    const under = row.filter((cell) => governs(head, cell, row));
+    const texts = under.map(({ parts }) => (parts.length === 1 && isBlock(parts[0]!) ? parts[0].text : ''));
+
+    const tellsApart =
+      under.length > 1 &&
+      new Set(texts).size === texts.length &&
+      texts.every((text) => /^[A-Za-z]{3}/.test(text) && text.length < 30 && !hasDose(text));
+    return tellsApart ? headsOf(under, false) : [];
+  });
 }
 
 /** Heads that are printed above a table and not in it take the width of the columns under them. */

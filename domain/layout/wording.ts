@@ -4,11 +4,11 @@ import { isPopulationLabel } from './population';
 const DOSE = /\d\s*(mg|mcg|µg|gm?|grams?|ml|cc|meq|j|joules|lpm|units?)\b(?!\s*\/\s*dl)/i;
 /** Headings that every monograph has. They stand beside each other, and never under a population or a condition of equal weight. */
 const TOPIC =
-  /^\W*((special|key|clinical|additional|general|other|absolute|relative|adverse|side|expected|important) )*(notes?|pearls?|considerations?|points|(contra-?)?indications?|precautions?|cautions?|warnings?|effects?|reactions?|references?|documentation|definitions?|purpose|policy|procedure|equipment|complications?|classification|mechanism of action|actions?|routes?|dos(e|es|age|ing)|directions?|comments?|recognition|presentation|history|differential|background|overview|description|signs( (and|&) |\/)symptoms|information)\s*(:|$)/i;
+  /^\W*((special|key|clinical|additional|general|other|absolute|relative|adverse|side|expected|important) )*(notes?|pearls?|considerations?|points|(contra-?)?indications?|precautions?|cautions?|warnings?|effects?|reactions?|references?|documentation|definitions?|purpose|policy|procedure|equipment|complications?|classification|mechanism of action|actions?|routes?|dos(e|es|age|ing)|directions?|comments?|recognition|presentation|history|differential|background|overview|description|signs( (and|&) |\/)symptoms|information)\s*(:|$|\/\w+:?$)/i;
 const CONDITIONAL =
-  /^\W*(if|when|unless|only|after|once|for (?!example)|in (patients?|cases?|the (event|presence|absence))|patients? (with|who|on|[<>≤≥]))\b|^\W*patients? ?[<>≤≥]/i;
+  /^\W*(if|when|unless|otherwise|only|after|once|for (?!example)|in (patients?|cases?|the (event|presence|absence))|patients? (with|who|on|[<>≤≥]))\b|^\W*patients? ?[<>≤≥]/i;
 const ORDER =
-  /\b(base|medical (control|direction|command)|physician|on-?line|OLMC)\b.{0,30}\b(orders?|required|approval|only|consult\w*|contact)\b|\b(contact|consult|call|with|per)\b.{0,12}\b(base|medical (control|direction|command))\b|\bBHP?O\b|\bpost[- ]?(radio|medical control)/i;
+  /\b(base|medical (control|direction|command)|physician|on-?line|OLMC)\b.{0,30}\b(orders?|required|approval|only|consult\w*|contact)\b|\b(contact|consult|call|with|per)\b.{0,12}\b(base|medical (control|direction|command))\b|\bBHP?O\b|^((on-?line )?med(ical)? (control|direction|command)|OLMC)( (options?|considerations?))?:?$|\bpost[- ]?(radio|medical control)/i;
 const VERB =
   '\\b(?:give|administer|consider|perform|treat|begin|initiate|use|apply|may|assist|repeat|start|infuse|add)\\b';
 const BEFORE_VERB = new RegExp(
@@ -37,11 +37,13 @@ export const restricts = (text: string): boolean =>
   );
 /** "For children, begin transport at once" is complete in itself, however large it is set. */
 export const isWholeOrder = (text: string): boolean => isConditional(text) && WHOLE_ORDER.test(text);
+/** It names one table, and is no peer of the bands that divide the page. */
+export const isCaption = (text: string): boolean => /^(table|figure|chart) \d|^\w+ table$/i.test(text);
 export const isCapitals = (text: string): boolean => /[A-Z]{4}/.test(text) && !/[a-z]{2}/.test(text);
 
 export function kindOfHead(text: string): HeadKind {
   if (isPopulationLabel(text) && !/^\S+ (weight|age|size|length)$/i.test(text)) return 'population';
-  if (levelOfLabel(text)) return 'level';
+  if (levelOfLabel(text) || /^all (providers?|(provider )?levels):?$/i.test(text)) return 'level';
   return TOPIC.test(text) ? 'topic' : 'other';
 }
 

@@ -33,6 +33,8 @@ const NUMBER_WORD =
   /\b(one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|(twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
 const LEFT_OPEN =
   /([,/(&+=<>≤≥×–-]|\b(a|an|the|of|to|in|on|at|by|for|from|with|without|and|or|than|per|via|if|is|are|be|as|not|every|over|may|should|shall|that))$/;
+const OPEN_BRACKET = /\([^)]*$/;
+const CLOSES_BRACKET = /^[^(]{2,}\)/;
 const CONNECTOR = /^\W*(or|and|and\/or|then|plus)\W*$/i;
 const LABELLED = /^[A-Z][\w /&()-]{1,32}:(\s|$)/;
 
@@ -58,6 +60,8 @@ function wraps(opening: SetLine, before: SetLine, next: SetLine, room: Setting, 
   if (line.sideways || above.sideways) return !!line.sideways && !!above.sideways;
   if (gap < -size / 2 || gap > size * 1.3 || isConnector(above.text)) return false;
   if (Math.abs(above.size - size) > size * (measure.scanned ? 0.3 : 0.13)) return false;
+
+  if (OPEN_BRACKET.test(above.text) && CLOSES_BRACKET.test(line.text)) return true;
 
   const hangs = start.textLeft !== undefined && Math.abs(line.left - start.textLeft) < size * 0.4;
   const centred =

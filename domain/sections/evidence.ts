@@ -1,5 +1,7 @@
 import type { PageLayout } from '@/domain/layout/pageLayout';
 import { populationOfHeading } from '@/domain/layout/population';
+import { MARGIN } from '@/domain/layout/runningLines';
+import { hasDose } from '@/domain/layout/wording';
 import type { Population } from '@/domain/protocol/passage';
 
 import { findChapters } from './chapters';
@@ -34,11 +36,17 @@ export function solePopulation(texts: string[]): Population {
   return named.size > 1 || only === 'both' ? 'any' : only;
 }
 
-function labelsAround(headings: ScoredHeading[]): string[] {
+function labelsAround(headings: ScoredHeading[], { lines, height }: PageLayout): string[] {
+  // A subheading that is often near the foot of a page is no footer.
+  const isFooter = (heading: Heading): boolean =>
+    (heading.top > height * (1 - MARGIN) ||
+      !/:|^\S+$/.test(heading.printed) ||
+      /^(section|chapter)\b/i.test(heading.printed)) &&
+    !lines.some((line) => line.top > heading.top && (line.marker || hasDose(line.text)));
   const title = bestOf(headings.filter((heading) => heading.zone === 'head'));
   const isLabel = (heading: Heading): boolean =>
     (heading.sideways && /section|protocol|guideline/i.test(heading.printed)) ||
-    (heading.zone === 'foot' && heading.pages > 2 && heading.printed.length < 60) ||
+    (heading.zone === 'foot' && heading.pages > 2 && heading.printed.length < 60 && isFooter(heading)) ||
     (!!title && !heading.sideways && heading.top < title.bottom);
   return headings
     .filter((heading) => heading !== title && isLabel(heading))
@@ -64,7 +72,7 @@ export function gatherEvidence(layouts: PageLayout[]): PageEvidence[] {
   for (const code of codes) uses.set(code, (uses.get(code) ?? 0) + 1);
   return layouts.map((layout, index) => {
     const code = codes[index]!;
-    const labels = labelsAround(scored[index]!);
+    const labels = labelsAround(scored[index]!, layout);
     return {
       layout,
       role: roles[index]!,

@@ -88,3 +88,21 @@ describe('an order on a page that names no level', () => {
     expect(find('Naloxone 1 mg')).toMatchObject({ level: null, doubts: [] });
   });
 });
+
+it('gives an injection into a vein the level that such orders have elsewhere', () => {
+  const find = passagesOf(
+    protocol('Seizures', subhead('ALS'), bullet('Midazolam 4 mg IV'), bullet('Dextrose 12 g IV')),
+    protocol('Shock', bullet('Drip at 6 mcg/kg/min')),
+  );
+  expect(find('Drip')).toMatchObject({ level: 'ALS', doubts: ['level'] });
+});
+
+it('does not take a subheading that is often at the foot of a page for a chapter', () => {
+  const drug = (name: string, dose: number) => [
+    ...protocol(name, bullet(`Use in case ${dose}`)),
+    { ...subhead('Pediatric dosing'), top: 700 },
+    bullet(`${dose} mg/kg`),
+  ];
+  const find = passagesOf(drug('Dextrose', 1), drug('Ketamine', 2), drug('Naloxone', 3));
+  expect(find('case 2').population).toBe('any');
+});
