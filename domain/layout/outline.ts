@@ -1,3 +1,4 @@
+import { findKnownDrugs } from '@/domain/facts/drugs';
 import type { Block } from './blocks';
 import { comesNext, placesOf, sameSeries } from './markers';
 import {
@@ -13,7 +14,7 @@ import {
   type Entry,
 } from './outlineEntry';
 import type { Scope } from './scope';
-import { isConditional, isFallback, namesAudience, needsOrder, type HeadKind } from './wording';
+import { hasDose, isConditional, isFallback, namesAudience, needsOrder, type HeadKind } from './wording';
 
 const BARE_POPULATION = /^(adult|p(a?ediatric|ed))s?( (dos\w+|patients?))?$/i;
 
@@ -245,9 +246,18 @@ export class Outline {
   }
 
   /** Returns the item that the block comes after, at its own depth. */
-  closeForText(block: Block): Entry | undefined {
+  closeForText(block: Block, followsOr = false): Entry | undefined {
     this.resumeList(block, false);
     const before = [...this.entries];
+    // An order after "OR" stands beside the order before it, however it is indented.
+    if (
+      followsOr &&
+      this.top?.weight === null &&
+      this.top.block.marker &&
+      hasDose(this.lastText) &&
+      findKnownDrugs(block.text).length > 0
+    )
+      this.entries.pop();
     this.closeBeside(block);
     const sibling = before[this.entries.length];
     return sibling?.weight === null ? sibling : undefined;

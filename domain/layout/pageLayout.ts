@@ -62,6 +62,10 @@ export const printedText = (line: Line): string => (line.marker ? `${line.marker
 /** The size in which most of the characters are set. */
 export function commonestSize(lines: Line[]): number {
   const characters = new Map<number, number>();
-  for (const { size, text } of lines) characters.set(size, (characters.get(size) ?? 0) + text.length);
-  return [...characters].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 10;
+  for (const { size, text } of lines) {
+    // Whole numbers are much quicker keys than fractions.
+    const tenths = Math.round(size * 10);
+    characters.set(tenths, (characters.get(tenths) ?? 0) + text.length);
+  }
+  return ([...characters].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 100) / 10;
 }

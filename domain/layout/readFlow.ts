@@ -106,7 +106,7 @@ function readBlock(
   } else {
     const joinsLast = resumes && (last?.hasAlternative || ENDS_IN_CONNECTOR.test(outline.lastText));
     const choice = /[^,;] or$/.test(outline.lastText) ? last?.scope : undefined;
-    const sibling = outline.closeForText(block);
+    const sibling = outline.closeForText(block, last?.hasAlternative && !block.marker);
     const leavesChoice =
       !!choice && hasDose(text) && choice.parent !== null && (outline.scope.parent ?? -1) < choice.parent;
     const isAlternative = sibling && (last?.hasAlternative || OPENS_WITH_OR.test(text));

@@ -192,9 +192,10 @@ export class TableReader<Flow> {
       const rowHead = this.rowHeads.get(cell) ?? null;
       const { left, top, right, bottom } = cell;
       const reachesDown =
-        governing.some(namesWholeRow) ||
-        namesAudience(kindOfHead(rowHead ?? '')) ||
-        (isBoldCell(cell) && cell.left < this.table.left + SAME_COLUMN);
+        !!rowHead &&
+        (governing.some(namesWholeRow) ||
+          namesAudience(kindOfHead(rowHead)) ||
+          (isBoldCell(cell) && cell.left < this.table.left + SAME_COLUMN));
       const column = {
         left,
         top,
@@ -225,12 +226,12 @@ export class TableReader<Flow> {
 
   /** The least trained level whose column has a tick in the cell's row. */
   private tickedLevel(cell: BlockCell): PageLevel | null {
+    const levels = this.heads.filter((head) => head.kind === 'level' && head.row.length > 1);
+    if (levels.length === 0) return null;
     const ticks = this.inRow.filter((other) => isTick(other) && spansRowOf(other, cell));
     return narrowest(
-      this.heads.flatMap((head) =>
-        head.kind === 'level' && head.row.length > 1 && ticks.some((tick) => governs(head, tick, []))
-          ? (levelOfLabel(head.text) ?? [])
-          : [],
+      levels.flatMap((head) =>
+        ticks.some((tick) => governs(head, tick, [])) ? (levelOfLabel(head.text) ?? []) : [],
       ),
     );
   }

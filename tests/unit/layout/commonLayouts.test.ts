@@ -110,6 +110,13 @@ describe('when it applies', () => {
     expect(find('Saline')).toMatchObject({ headings: [], conditions: [] });
   });
 
+  it('does not nest an alternative under the order that it replaces', async () => {
+    const { parentOf } = await read(
+      page(['• If in pain, give:', '  o Ketamine 12 mg', '    OR', '    Fentanyl 40 mcg']),
+    );
+    expect(parentOf('Fentanyl')).toBe('If in pain, give:');
+  });
+
   it('doubts an order that leaves the list in which "or" announced it', async () => {
     const { find } = await read(page(['• Dextrose 12 g', '  o Repeat it if needed or', '• Glucagon 2 mg']));
     expect(find('Glucagon').doubts).toEqual(['flow']);
