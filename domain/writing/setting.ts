@@ -98,7 +98,8 @@ export function settingOf(
       (other, at) => at === index || coverage(text, other) < 1 || (at < index && coverage(other, text) === 1),
     ),
   );
-  const ailment = more.pop();
+  const innermost = more.pop();
+  const ailment = labels.some((label) => label.includes(innermost ?? '')) ? undefined : innermost;
   const name = asTitle(protocolName(context.title));
   const kind = { Treatment: ' protocol', Procedure: ' procedure', Policy: ' policy', Medication: '' }[
     context.category

@@ -27,6 +27,10 @@ import { wrongWords } from './wrongWords';
 const [FEWEST_STAGES, MOST_STAGES] = [2, 5];
 const STAGE_ORDER: FactKind[] = ['drug', 'dose', 'interval', 'max'];
 
+/** A story about a patient in danger must not turn on a drug for comfort. */
+const LIFE_THREAT = /sepsis|shock|arrest|hemorrhag|stroke/i;
+const COMFORT = /acetaminophen|ibuprofen|ketorolac|ondansetron/;
+
 const isBandOnly = (condition: string): boolean =>
   isOnlyFigures(condition) && findBounds(condition).every(isBand);
 const topicsOf = (fact: Fact): string =>
@@ -164,6 +168,7 @@ export function writeScenario(context: SectionContext): ScenarioItem | null {
     (fact.order ?? fact).passage.ordinal * 1e4 + (fact.order ?? fact).span.start;
   const facts = findFacts(context)
     .filter(({ kind }) => STAGE_ORDER.includes(kind))
+    .filter(({ subject }) => !(LIFE_THREAT.test(context.title) && COMFORT.test(subject ?? '')))
     .sort((a, b) => orderOf(a) - orderOf(b) || STAGE_ORDER.indexOf(a.kind) - STAGE_ORDER.indexOf(b.kind));
   const together = (a: Fact, b: Fact): boolean =>
     topicsOf(a) === topicsOf(b) &&

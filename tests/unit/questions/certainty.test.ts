@@ -4,6 +4,7 @@ import { findFacts } from '@/domain/facts/findFacts';
 import { readSection } from '@/domain/facts/readSection';
 import { ceilingOf } from '@/domain/facts/sums';
 import { writeQuestions } from '@/domain/writing/writeQuestions';
+import { writeScenario } from '@/domain/writing/writeScenario';
 import { sectionOf, under } from '@/tests/support/sectionOf';
 
 import { answerOf } from './support';
@@ -213,4 +214,10 @@ test('a drug that is infused anywhere in the section never has the vein as a wro
   const route = items.find(({ stem }) => /route/.test(stem));
   expect(route && answerOf(route)).toBe('Intranasal');
   expect(route!.options).not.toContain('Intravenous');
+});
+
+test('a scenario about a life threat is not built on a drug for comfort', () => {
+  const lines = ['Acetaminophen 700 mg PO. Repeat in 50 minutes.'];
+  expect(writeScenario(sectionOf('Fever', lines))).not.toBeNull();
+  expect(writeScenario(sectionOf('Sepsis', lines))).toBeNull();
 });
