@@ -26,7 +26,7 @@ const WARNINGS: [Doubt, string][] = [
   ['garbled', 'Not read clearly: check the page'],
   ['population', 'The page shows whether this is for adults or children'],
   ['flow', 'The page’s layout shows when this applies'],
-  ['level', 'The page shows who may do this'],
+  ['level', 'No words on the page say who may do this'],
 ];
 /** These are about one line. The others are about a whole block, and are said once for it. */
 const OF_ONE_LINE: Doubt[] = ['unadopted', 'number', 'garbled'];
