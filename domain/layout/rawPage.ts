@@ -64,3 +64,20 @@ export interface RawPage {
   /** On the first page only. */
   info?: DocumentInfo;
 }
+
+export const LETTER = { width: 612, height: 792 };
+
+/** Stands for a page that could not be opened. */
+export function blankPage(pageNumber: number): RawPage {
+  return {
+    pageNumber,
+    source: 'Embedded',
+    ...LETTER,
+    turn: 0,
+    words: [],
+    rules: [],
+    shapes: [],
+    pictures: [],
+    bookmarks: [],
+  };
+}

@@ -1,5 +1,5 @@
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
-import type { RawPage } from '@/domain/layout/rawPage';
+import { blankPage, LETTER, type RawPage } from '@/domain/layout/rawPage';
 import { MAX_PAGES } from '@/domain/protocol/model';
 import { ReadError, type ByteSource } from '@/reader/contract';
 import { engineOf, type Engine } from './engine';
@@ -21,7 +21,6 @@ export interface PdfDocument {
 }
 
 const PIECE_BYTES = 1024 * 1024;
-const LETTER = { width: 612, height: 792 };
 const LONGEST_COVER = 2;
 
 /** PDFium keeps a copy of every stream that it reads, until the document is closed. */
@@ -60,20 +59,11 @@ function documentAt(engine: Engine, address: number, size: number, release: () =
     pageCount,
     hasAttachments: call.FPDFDoc_GetAttachmentCount(handle) > 0,
     extractPage(pageNumber) {
-      const page: RawPage = withPage(pageNumber, (loaded) => {
-        outline ??= readOutline(engine, handle);
-        return extractPage(engine, loaded, pageNumber, outline.get(pageNumber) ?? []);
-      }) ?? {
-        pageNumber,
-        source: 'Embedded',
-        ...LETTER,
-        turn: 0,
-        words: [],
-        rules: [],
-        shapes: [],
-        pictures: [],
-        bookmarks: [],
-      };
+      const page: RawPage =
+        withPage(pageNumber, (loaded) => {
+          outline ??= readOutline(engine, handle);
+          return extractPage(engine, loaded, pageNumber, outline.get(pageNumber) ?? []);
+        }) ?? blankPage(pageNumber);
       if (pageNumber === 1) page.info = readInfo(engine, handle);
       return page;
     },

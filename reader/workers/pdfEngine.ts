@@ -3,7 +3,7 @@ import { transfer } from 'comlink';
 import { layOutPage } from '@/domain/layout/layOutPage';
 import { needsOcr } from '@/domain/layout/needsOcr';
 import type { PageLayout } from '@/domain/layout/pageLayout';
-import type { RawPage } from '@/domain/layout/rawPage';
+import { blankPage, type RawPage } from '@/domain/layout/rawPage';
 import { withOcr } from '@/domain/layout/withOcr';
 import { WHITE } from '@/domain/ocr/picture';
 import { assembleProtocol } from '@/domain/reading/assemble';
@@ -18,19 +18,6 @@ const finish = (raw: RawPage): ReadPage => ({
   pageNumber: raw.pageNumber,
   source: raw.source,
   layout: JSON.stringify(layOutPage(raw)),
-});
-
-const blankPage = (pageNumber: number): RawPage => ({
-  pageNumber,
-  source: 'Embedded',
-  width: 612,
-  height: 792,
-  turn: 0,
-  words: [],
-  rules: [],
-  shapes: [],
-  pictures: [],
-  bookmarks: [],
 });
 
 /** A manual's empty pages are not worth starting OCR for. */

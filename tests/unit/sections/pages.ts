@@ -44,3 +44,6 @@ export const sectionsIn = (layouts: PageLayout[]) =>
 
 export const outline = (layouts: PageLayout[]) =>
   sectionsIn(layouts).map((section) => `${section.startPage}-${section.endPage} ${section.title}`);
+
+export const AGENCY = header('Heron County EMS Agency');
+export const protocol = (name: string): Typed[] => [AGENCY, title(name), ...prose()];
