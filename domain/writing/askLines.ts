@@ -11,6 +11,7 @@ import { TERMS } from '@/domain/facts/terms';
 import {
   coverage,
   isNegated,
+  plain,
   sharesKeyword,
   squeezed,
   withoutBrackets,
@@ -23,8 +24,8 @@ import { settingOf, staged, subjectName } from './setting';
 import { statedAmounts, wrongAmounts } from './wrongFigures';
 import { alikeInLength, wrongWords } from './wrongWords';
 
-const ruleOf = (fact: Fact): string =>
-  `The protocol says: “${capitalised(clozeOf(fact).replace('a(n) ____', withArticle(fact.answer)).replace('____', fact.answer))}”`;
+const ruleOf = (fact: Fact, filling = fact.answer): string =>
+  `The protocol says: “${capitalised(clozeOf(fact).replace('a(n) ____', withArticle(filling)).replace('____', filling))}”`;
 
 function withBlank(fact: Fact, section: SectionFacts): string {
   const line = `“${capitalised(clozeOf(fact))}”`;
@@ -107,7 +108,8 @@ export const askTerm: Ask = (fact, section, random) => {
       stem: withBlank(fact, section),
       answer: capitalised(fact.answer),
       wrong,
-      explanation: ruleOf(fact),
+      // The option is the term's usual name, which may not be the page's.
+      explanation: ruleOf(fact, plain(fact.passage.text).slice(fact.span.start, fact.span.end)),
     },
   ];
 };

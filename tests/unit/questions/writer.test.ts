@@ -26,6 +26,13 @@ describe('questions', () => {
     expect(writeQuestions(structuredClone(section))).toEqual(items);
   });
 
+  test('an explanation quotes a term in the words of the page', () => {
+    const line = 'Transport the patient in the left lateral recumbent position.';
+    const [item] = writeQuestions(sectionOf('Late Pregnancy', [line]));
+    expect(answerOf(item)).toBe('Left lateral');
+    expect(item.explanation).toContain('left lateral recumbent position');
+  });
+
   test('a stem names the provider, the patient, the indication and the condition', () => {
     const line = { population: 'adult', level: 'AEMT', headings: ['Wasp Sting'] } as const;
     const section = sectionOf('112 ENVENOMATION', [
