@@ -3,7 +3,7 @@ import type { Population } from '@/domain/protocol/passage';
 
 export const ADULT_WORDS = /\badults?\b/i;
 export const CHILD_WORDS =
-  /\b(?:pa?ediatrics?|peds?|child(?:ren)?|infants?|neonat\w+|newborns?|toddlers?|adolescents?)\b/i;
+  /\b(?:pa?ediatrics?|ped[si]?|child(?:ren)?|infants?|neonat\w+|newborns?|toddlers?|adolescents?)\b/i;
 
 /** Whom a text speaks of by name. */
 export function populationNamed(text: string): Population | 'both' {

@@ -1,10 +1,10 @@
-import { tierOf } from './audience';
+import { CHILD_WORDS, tierOf } from './audience';
 import { findBounds, isBand } from './bounds';
 import type { SectionContext } from './context';
 import { FLUIDS } from './drugNames';
 import { isAboutOrder, needsBaseOrder, type Statement } from './fact';
 import { dimensionOf, findQuantities, inBaseUnits, isDose, overlaps } from './quantity';
-import { findRoutes } from './routes';
+import { findRoutes, routesMeet } from './routes';
 import type { Outline } from './scope';
 import { isSpeakable } from './speakable';
 import { isCatalogue } from './title';
@@ -124,10 +124,60 @@ function isBracketedFallback({ passage, span, subject, scope }: Statement, order
   );
 }
 
-/** A maximum that the next sentence lifts, or that limits only the speed of a push. */
-function isSoftCap({ kind, passage, amount, order }: Statement): boolean {
-  const limitsSpeed = /min/.test(amount?.per ?? '') && !/min/.test(order?.amount?.per ?? '');
-  return kind === 'max' && (limitsSpeed || /\b(?:larger|higher) doses may/i.test(passage.text));
+/** A maximum that the next sentence lifts, that limits only the speed of a push, or that holds for a period. */
+function isSoftCap({ kind, passage, span, amount, order }: Statement): boolean {
+  const limitsSpeed = /min|hr/.test(amount?.per ?? '') && !/min|hr/.test(order?.amount?.per ?? '');
+  const isForAPeriod = /^ ?(?:\/|per|in|a|every) ?(?:day|(?:[\d-]+ ?)?h(?:ou)?rs?|\d+ ?h)\b|^ daily/i.test(
+    plain(passage.text).slice(span.end),
+  );
+  return (
+    kind === 'max' && (limitsSpeed || isForAPeriod || /\b(?:larger|higher) doses may/i.test(passage.text))
+  );
+}
+
+/** In "3 mg/kg IM or 1 mg/kg IV, max 300 mg" the one maximum may be meant for either route. */
+function isSharedCap(cap: Statement, orders: Statement[]): boolean {
+  // On a line of its own and in another unit, it may be an earlier drug's.
+  const { kind, order, passage, amount } = cap;
+  if (kind === 'max' && order?.passage !== passage && amount?.unit === 'mcg' && order?.amount?.unit === 'mg')
+    return true;
+  const beside = orders.filter(
+    ({ passage, sentence, subject }) =>
+      passage === cap.passage && sentence.start === cap.sentence.start && subject === cap.subject,
+  );
+  return (
+    cap.kind === 'max' &&
+    beside.some(
+      (dose) =>
+        dose.kind === 'dose' &&
+        dose.span.end <= cap.span.start &&
+        !routesMeet(dose.routes, cap.routes) &&
+        !beside.some(({ kind, order }) => kind === 'max' && order === dose),
+    )
+  );
+}
+
+/** "4 mg in 250 mL, run at 5 mcg/min": the mass is what the bag holds, not what the patient gets. */
+function isBagContent({ passage, sentence, span, amount, subject, routes }: Statement): boolean {
+  const text = plain(passage.text);
+  const after = text.slice(span.end, sentence.end);
+  const [, volume, unit] =
+    /^[^,;(]{0,24}?(?:\b(?:in|into|per|to) |\/ ?)(?:an? )?([\d,]+) ?(mL|cc|L|liter)\b/i.exec(after) ?? [];
+  if (!volume || amount?.per || routes.includes('nebulized')) return false;
+  const isBag = /^l/i.test(unit ?? '') || Number(volume.replace(/,/g, '')) >= 50;
+  if (/epinephrine|dopamine|phenylephrine/.test(subject ?? ''))
+    return isBag || /\b(?:NS|saline|D5W)\b/i.test(after);
+  return isBag && !/\bover \d/i.test(after) && /drip|infus|titrat|gtt|(?:\/|per )(?:min|h)/i.test(text);
+}
+
+/** "Not for children" names them too. With an age after it, it leaves the older ones in. */
+function rulesOutChildren({ passage }: Statement, { context }: Outline): boolean {
+  const parent = context.passages.find(({ ordinal }) => ordinal === passage.parent);
+  return [passage.text, parent?.text ?? ''].some((text) => {
+    const [, rest] =
+      /\b(?:not|never|contraindicated|avoid|except)(?: \w+){0,3} (?:for|in|to) (.*)/i.exec(plain(text)) ?? [];
+    return !!rest && rest.search(CHILD_WORDS) === 0 && !findBounds(rest).some(isBand);
+  });
 }
 
 function isDoubtfulOrder(order: Statement, orders: Statement[], outline: Outline): boolean {
@@ -152,6 +202,8 @@ function isDoubtfulOrder(order: Statement, orders: Statement[], outline: Outline
     isBracketedFallback(order, orders) ||
     /\bor (?:\w+ )?equivalent|\bfollowing[^.]*:$/i.test(order.passage.text) ||
     hasLateCondition(order) ||
+    isBagContent(order) ||
+    (isChild && rulesOutChildren(order, outline)) ||
     mayHaveLostItsKilogram(order, orders, outline.context)
   );
 }
@@ -188,9 +240,20 @@ function isDoubtfulLine({ passage, sentence, span, measure, kind, list, amount, 
 /** Whether a statement, with the case in which it holds, can be read in only one way. */
 export function isCertain(fact: Statement, orders: Statement[], outline: Outline): boolean {
   if (!isClear(fact, outline)) return false;
-  if (isAboutOrder(fact)) return !isSoftCap(fact) && !isDoubtfulOrder(fact.order ?? fact, orders, outline);
+  if (isAboutOrder(fact))
+    return (
+      !isSoftCap(fact) && !isSharedCap(fact, orders) && !isDoubtfulOrder(fact.order ?? fact, orders, outline)
+    );
   // An adult is never too young.
   if (fact.list && fact.scope.population === 'adult' && /\b(?:age|years)\b/i.test(fact.passage.text))
+    return false;
+  // Nor is a child too old.
+  if (
+    fact.scope.population === 'pediatric' &&
+    fact.measure === 'age' &&
+    /year/.test(fact.answer) &&
+    (fact.amount?.low ?? 0) > 21
+  )
     return false;
   // Notes often follow the last band of a page without belonging to it.
   if (needsBaseOrder(fact) && !outline.findDrugs(fact.passage.text).length) return false;

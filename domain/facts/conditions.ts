@@ -25,6 +25,10 @@ const CLAUSE =
   /^(?:only )?(?:if|when|unless|after|once|while|until|as long as|prior to|before|during|upon)\b/i;
 const TRAILING =
   /\b(?:(?:only )?(?:if|when|unless|as long as|after|prior to|before|while)|(?:only )?for(?! (?:a |an )?(?:total|max|\d|up to|at least))|in (?=(?:\w+ )?(?:patients?|cases?|the (?:setting|presence|absence))\b)|with(?= no\b)|without)\b.*/i;
+const TURNS_AROUND =
+  /\b(?:not(?! to (?:exceed|$))|never|\w+n't|(?:with)?held|defer\w*|monitor\w*|watch\w*|observe|smaller|except\w*|exclud\w+|omit|skip|contraindicat\w+|cautio\w+|careful\w*|hal[fv]\w*|reduced?|decreased?|lower dose|doubled?|adjust(?:ed)?)\b/i;
+const MEANS_FOR =
+  /\bin the event of |\bprn (?=(?:\w+ )?(?:pain|nausea|vomiting|seizures?|wheezing|agitation|hypotension|fever)\b)/gi;
 const OPTIONAL_SCOPE = /\b(?:local )?optional (?:scope|skill)|\blocal scope|\bexpanded scope/i;
 const BASE_ORDER =
   /\bBHP?O\b|(?:base|medical (?:control|direction)|physician|OLMC)[\w ]{0,20}(?:required|orders?\b|approval)|\bpost[- ](?:radio|medical control)|(?:requires?|with|by order of|after) (?:an? |on-?line )?(?:base|medical control|medical direction)|contact (?:base|medical control)[\w ]{0,25}\b(?:for|prior to|before|and)\b/i;
@@ -33,7 +37,7 @@ const STANDING_ORDER =
 
 /** Words that label a part of a protocol, or pad an order, and say nothing of the case. */
 const FILLER = new Set(
-  keywords(`adult adults pediatric pediatrics peds child children bls als emt aemt paramedic paramedics emr mfr
+  keywords(`adult adults pediatric pediatrics pedi peds child children bls als emt aemt paramedic paramedics emr mfr
     specialist provider public safety first aid treatment treatments procedure procedures protocol protocols
     management care special consideration considerations note notes pearls dosing dose doses dosage route routes
     indication indications contraindication contraindications precautions cautions comments clinical drug drugs
@@ -104,21 +108,54 @@ function saysSomething(text: string, findDrugs: FindDrugs): boolean {
   return findBounds(rest).length > 0 || keywords(withoutBrackets(rest)).some((word) => !FILLER.has(word));
 }
 
+/** After "never" or "half the dose", what follows says when the order does not hold. */
+export function turnsAround(before: string): boolean {
+  return TURNS_AROUND.test(before);
+}
+
+/** No stem is made of a condition so marked. */
+export function asException(condition: string): string {
+  return `except ${condition}`;
+}
+
 /** "(optional scope only)", "if no rales", "for tetany": what follows an order and limits it. */
 export function trailingConditions(raw: string, findDrugs: FindDrugs): string[] {
   const text = plain(raw);
   // A bracket limits the order only if it opens as a condition does; others explain it.
   const limiting = text
     .replace(/\((?!if|when|unless|for|only|with|not (?!to ))[^()]*(?:\)|$)/gi, '')
-    .replace(/\bpre-(?=[a-z]+(?:sion|ing)\b)/gi, 'before ');
-  const found = TRAILING.exec(limiting)?.[0] ?? /\((with [^()]*access)\)/i.exec(text)?.[1] ?? '';
+    .replace(/\bpre-(?=[a-z]+(?:sion|ing)\b)/gi, 'before ')
+    .replace(MEANS_FOR, 'for ')
+    .replace(/\b(?:with|w\/) (?=(?:[a-z]+ ){1,3}[<>≤≥])/gi, (word, at: number, all: string) =>
+      TRAILING.test(all.slice(0, at)) ? word : 'if ',
+    );
+  const trailing = TRAILING.exec(limiting);
+  const found = trailing?.[0] ?? /\((with [^()]*access)\)/i.exec(text)?.[1] ?? '';
   const clause = tidied(
     found.replace(/^([^(]*)\).*/, '$1').replace(/(\d ?(?:kg|lbs?|years(?: old)?)) I[MVNO]\b.*/, '$1'),
   );
   return [
-    ...(clause && saysSomething(clause, findDrugs) && !authorityIn(clause) ? [clause] : []),
+    ...(clause && saysSomething(clause, findDrugs) && !authorityIn(clause)
+      ? [turnsAround(limiting.slice(0, trailing?.index ?? 0)) ? asException(clause) : clause]
+      : []),
     ...(OPTIONAL_SCOPE.test(text) ? ['optional scope'] : []),
   ];
+}
+
+const MANNER = new Set(
+  keywords('begin start slowly once needed prn deep nebulized infusion odt sl minutes min seconds'),
+);
+
+/** In "… 4 mg IV, call base if …" the condition is the second clause's. Only words of route and manner may stand before an order's own. */
+export function trailsAnotherClause(tail: string): boolean {
+  const text = withoutBrackets(plain(tail));
+  const [, ...later] = text
+    .slice(0, Math.max(0, text.search(TRAILING)))
+    .split(/[,;](?!\d)| - | (?:and|but) /i);
+  const last = later.at(-1) ?? '';
+  return (
+    /\bno\b|\d\/\d|%/i.test(last) || keywords(last).some((word) => !FILLER.has(word) && !MANNER.has(word))
+  );
 }
 
 /** What stands before an action and says when to take it. */

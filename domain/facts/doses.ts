@@ -1,6 +1,15 @@
-import { populationNamed } from './audience';
+import { CHILD_WORDS, populationNamed } from './audience';
 import { findBounds, isBand } from './bounds';
-import { authorityIn, imperativeAt, isClause, leadingConditions, trailingConditions } from './conditions';
+import {
+  authorityIn,
+  imperativeAt,
+  isClause,
+  leadingConditions,
+  asException,
+  trailsAnotherClause,
+  turnsAround,
+  trailingConditions,
+} from './conditions';
 import { FLUIDS, SHOCKS } from './drugNames';
 import { findForms, type DrugMention, type FindDrugs } from './drugs';
 import type { Scope, Statement } from './fact';
@@ -52,9 +61,10 @@ function mentionFor(
 
 function bandsAfter(tail: string): string[] {
   const band = findBounds(tail).find(isBand);
-  return band && !/\b(?:if|for|in|when)\b/i.test(tail.slice(0, band.quantity.start))
-    ? [squeezed(tail.slice(0, band.quantity.end).replace(/^.*?(?=[<>≤≥]|less|greater|under|over|\d)/i, ''))]
-    : [];
+  const before = tail.slice(0, band?.quantity.start);
+  if (!band || /\b(?:if|for|in|when)\b/i.test(before)) return [];
+  const words = tail.slice(0, band.quantity.end).replace(/^.*?(?=[<>≤≥]|less|greater|under|over|\d)/i, '');
+  return [turnsAround(before) ? asException(squeezed(words)) : squeezed(words)];
 }
 
 interface Piece {
@@ -104,6 +114,12 @@ function isPlainOrder(head: string, own: string, next: string): boolean {
     !/^(?:or|then|and)\b/i.test(next) &&
     !NEXT_PART.test(next.split(' ').slice(0, 2).join(' '));
   const isDivided = /(?:per|each|\/) ?(?:nare|nostril)|^ ?\/ ?\d+ ?m(?:c)?g/i.test(own);
+  const runsIntoNextDose = /[A-Z]\/[\d.]+ ?(?:mc?g|g)\b/.test(own);
+  const isNamedALaterDose = /(?:\(|\bas (?:the|a) )(?:second|third|2nd|3rd|repeat) dose/i.test(
+    own + next.slice(0, 12),
+  );
+  const isHistory = /\b(?:took|taken|received|ingested|was given) $/i.test(head);
+  const hidesIndication = /\btreat \w+ .*\bwith\b/i.test(head);
   const wanders =
     /\b(?:see|refer|enter|contact|warning|\d doses)\b/i.test(head) ||
     (head.length > 0 &&
@@ -116,8 +132,28 @@ function isPlainOrder(head: string, own: string, next: string): boolean {
     !/; if\b/i.test(own) &&
     !/\bfollowing\b/i.test(own) &&
     !isDivided &&
+    !runsIntoNextDose &&
+    !isNamedALaterDose &&
+    !isHistory &&
+    !hidesIndication &&
     !wanders
   );
+}
+
+/** "Peds" after a dose may open the next dose, or rule children out. Only "for children" and "(peds)" claim this one. */
+function mayMislabelChild(own: string): boolean {
+  const child = CHILD_WORDS.exec(own);
+  if (!child) return false;
+  const [before, after] = [own.slice(0, child.index), own.slice(child.index + child[0].length)];
+  const claims =
+    /\b(?:for|in|to|if) (?:an? |the )?$/i.test(before) ||
+    (before.endsWith('(') && /^(?: dose)?\)/i.test(after));
+  return !claims || turnsAround(before);
+}
+
+function conditionsAfterDose(tail: string, findDrugs: FindDrugs): string[] {
+  const conditions = trailingConditions(tail, findDrugs);
+  return trailsAnotherClause(tail) ? conditions.map(asException) : conditions;
 }
 
 /** "… titrated to breathing, if an overdose is suspected": the condition is the order's, though a goal stands between. */
@@ -161,13 +197,13 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
       leadingConditions(head.split(REPEAT_CUE)[0] ?? '', findDrugs),
       [
         ...bandsAfter(own),
-        ...trailingConditions(ownPart(tail.replace(CAP_IN_BRACKETS, '')), findDrugs),
+        ...conditionsAfterDose(ownPart(tail.replace(CAP_IN_BRACKETS, '')), findDrugs),
         ...conditionsAfterGoal(tail, findDrugs),
       ],
     ];
     const sharedLead = index > 0 ? leadingConditions(shared.head.split(REPEAT_CUE)[0] ?? '', findDrugs) : [];
     const sharedTrail =
-      ownTrail.length || pieces.at(-1)?.figure === figure ? [] : trailingConditions(shared.tail, findDrugs);
+      ownTrail.length || pieces.at(-1)?.figure === figure ? [] : conditionsAfterDose(shared.tail, findDrugs);
     const inherited =
       !mention && previous && !doses.length && (repeats || !ownLead.length) ? previous.scope : scope;
     const linkIsPlain =
@@ -206,6 +242,9 @@ export function dosesIn({ placed, sentence, scope, earlier, findDrugs }: Sentenc
         linkIsPlain &&
         isPlainOrder(head, own, text.slice(figure.quantity.end + own.length)) &&
         populationNamed(text) !== 'both' &&
+        // "P:" may stand for pediatric.
+        !/\bP ?[:=] ?$/.test(preamble) &&
+        (scope.population === 'pediatric' || !mayMislabelChild(own)) &&
         !(sharedLead.length && ownLead.length) &&
         !/^ ?[-+x×] ?\d|^ ?(?:per|\/) ?(?![\d.]|I[VMON])/i.test(tail) &&
         !/\b(?:by|to|than|from|after|of the) $|[-+x×] ?$/i.test(

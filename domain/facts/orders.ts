@@ -11,6 +11,9 @@ import { sentencesOf, textOf, withoutBrackets, type Span } from './words';
 
 const OPENS_AS_QUALIFIER = /^\W*(?:may repeat|repeat|MR\b|max|no repeat|not to exceed|do not exceed|total)/i;
 const OTHER_REPEATS = /\b(?:monitor|check|recheck|assess|reassess|vital|ECG|EKG|titrat|increas)/i;
+/** "x 3 doses" and "3 times in all" may count the first dose too. */
+const COUNTS_EVERY_DOSE =
+  /\bx ?\d doses|(?:\bx ?\d|\dx|times) \(?(?:in )?(?:total|all)\b(?! dose| of)|\btotal of \w+ times/i;
 
 /** A maximum above a fixed dose can only be reached by repeating it. */
 function isAboveDose({ kind, amount }: Partial<Statement>, { amount: dose }: Statement): boolean {
@@ -63,9 +66,12 @@ function qualifiersIn(
     const mayCapEither =
       isOpen && REPEAT_CUE.test(earlier.slice(order.passage === placed.passage ? order.span.end : 0));
     const routes = alone ? findRoutes(withoutBrackets(text).split(/\bif\b/i)[0] ?? '') : [];
+    const stated = routes.length ? routes : order.routes;
+    // In "IV/IM over 2 minutes" only the push is timed.
+    const timed = stated.filter((route) => details.kind === 'duration' && ['IV', 'IO'].includes(route));
     return [
       {
-        routes: routes.length ? routes : order.routes,
+        routes: timed.length ? timed : stated,
         forms: order.forms,
         turn: details.kind === 'max' || details.kind === 'duration' ? order.turn : undefined,
         scope: withConditions(withLabel(order.scope, alone ? text : ''), [...opening, ...limits]),
@@ -120,7 +126,8 @@ function qualifiersIn(
     // More doses on a base order would make any count arguable.
     const sure =
       !/additional|further|\bbase\b|\bBHP?O\b|medical control/i.test(placed.text) &&
-      !OTHER_REPEATS.test(text);
+      !OTHER_REPEATS.test(text) &&
+      !COUNTS_EVERY_DOSE.test(text);
     return answer ? qualify(span, { kind: 'repeats', answer, sure }) : [];
   });
   return [...found, ...counts];

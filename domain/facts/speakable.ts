@@ -24,6 +24,7 @@ function isWellFormed(condition: string): boolean {
   return (
     wordCount(condition) <= LONGEST_CONDITION &&
     !DANGLING.test(condition) &&
+    !/^except\b/i.test(condition) &&
     (isClause(condition) || !/\bif\b/i.test(withoutBrackets(condition))) &&
     condition.split('(').length === condition.split(')').length &&
     !/\bif\b.*\band if\b/i.test(condition) &&

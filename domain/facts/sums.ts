@@ -58,6 +58,9 @@ export function ceilingOf(dose: Fact, section: SectionFacts): number {
     !!dose.amount &&
     dimensionOf(amount) !== dimensionOf(dose.amount);
   if (!own && section.facts.some(isUnlike)) return 0;
+  // The weight in a stem is the actual one.
+  if (linesOf(dose, section).some(({ text }) => /\b(?:ideal|lean) (?:body )?weight|\bIBW\b/i.test(text)))
+    return 0;
   // A maximum that names no drug and follows no order may be this one's.
   const stray = section.facts.filter(
     ({ kind, order, amount, passage }) =>
