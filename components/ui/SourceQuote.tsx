@@ -5,6 +5,9 @@ import { corner, space, themedStyles } from '@/theme';
 
 import { AppText } from './AppText';
 
+/** A dose must not wrap between its figure and its unit. */
+const unbroken = (text: string): string => text.replace(/(\d) (?=(?:mcg|mg|g|mL|mEq|J)\b)/g, '$1\u00a0');
+
 /** The protocol's own words, under the headings that govern them. */
 export function SourceQuote({ quote, headings = [] }: { quote: string; headings?: string[] }): ReactElement {
   const styles = useStyles();
@@ -15,7 +18,7 @@ export function SourceQuote({ quote, headings = [] }: { quote: string; headings?
           {[...new Set(headings)].join(' › ')}
         </AppText>
       )}
-      <AppText selectable>{`“${quote}”`}</AppText>
+      <AppText selectable>{`“${unbroken(quote)}”`}</AppText>
     </View>
   );
 }
