@@ -8,6 +8,7 @@ import { findRoutes, routesMeet } from './routes';
 import type { Outline } from './scope';
 import { isSpeakable } from './speakable';
 import { isCatalogue } from './title';
+import { isPartlyRead, mayQualifyAnother } from './unread';
 import { plain, sentencesOf, textOf } from './words';
 
 function isClear(fact: Statement, { context, findDrugs }: Outline): boolean {
@@ -203,6 +204,7 @@ function isDoubtfulOrder(order: Statement, orders: Statement[], outline: Outline
     /\bor (?:\w+ )?equivalent|\bfollowing[^.]*:$/i.test(order.passage.text) ||
     hasLateCondition(order) ||
     isBagContent(order) ||
+    isPartlyRead(order, orders, outline) ||
     (isChild && rulesOutChildren(order, outline)) ||
     mayHaveLostItsKilogram(order, orders, outline.context)
   );
@@ -242,7 +244,10 @@ export function isCertain(fact: Statement, orders: Statement[], outline: Outline
   if (!isClear(fact, outline)) return false;
   if (isAboutOrder(fact))
     return (
-      !isSoftCap(fact) && !isSharedCap(fact, orders) && !isDoubtfulOrder(fact.order ?? fact, orders, outline)
+      !isSoftCap(fact) &&
+      !isSharedCap(fact, orders) &&
+      !mayQualifyAnother(fact, orders) &&
+      !isDoubtfulOrder(fact.order ?? fact, orders, outline)
     );
   // An adult is never too young.
   if (fact.list && fact.scope.population === 'adult' && /\b(?:age|years)\b/i.test(fact.passage.text))

@@ -28,13 +28,13 @@ export const ROUTE_NAMES: Record<Route, string> = {
   endotracheal: 'Endotracheally',
 };
 
-const FORBIDDEN =
+export const FORBIDDEN_ROUTES =
   /\b(?:not|never|avoid|instead of|rather than)(?: (?:to|be|given?|administer(?:ed)?|used?|push|for|by|via|the))*(?:(?: or | ?\/ ?| )(?:I[VOM]P?|S[QCL]|PO|intra(?:ven|musc|oss|nas)\w+)\b)+/gi;
 
 /** The routes by which a text gives something. "No IV access" and "never IV" name none. */
 export function findRoutes(raw: string): Route[] {
   const text = plain(raw)
-    .replace(FORBIDDEN, '')
+    .replace(FORBIDDEN_ROUTES, '')
     .replace(
       /\b(?:no|an|without|start|establish|obtain|prior to|before|after|until|if|once) (?:IV|IO)(?: ?(?:\/|or) ?IO)?\b(?! dose)|\b(?:IV|IO)(?: ?(?:\/|or) ?IO)? (?:access|start|line|site|is|can|cannot|not|unavailable|available)\b|oral glucose/gi,
       '',

@@ -1,0 +1,132 @@
+import { ADULT_WORDS, CHILD_WORDS } from './audience';
+import { FLUIDS } from './drugNames';
+import { sameDrug } from './drugs';
+import type { Statement } from './fact';
+import { MAX_CUE, REPEAT_CUE } from './roles';
+import { findRoutes, FORBIDDEN_ROUTES } from './routes';
+import type { Outline } from './scope';
+import { blanked, keywords, plain } from './words';
+
+/** Words of route, unit and manner. They may follow a dose without changing whom it is for or how much it is. */
+const HOW_IT_IS_GIVEN = new Set(
+  keywords(`iv io im ivp sivp iop ivpb po sl sq sc pr et ett odt hhn svn neb nebulizer intravenous intraosseous
+    intramuscular intranasal sublingual subcutaneous rectal oral orally mouth chew chewable swallow route tube
+    mg mcg g gm ml cc l meq kg j joules unit sec second min minute m h hr hour q every prn needed indicated
+    necessary once twice one time single first initial dose x x1 interval slow rapid fast immediately push bolus
+    drip infusion infuse fluid challenge wide open over give given administer begin start flush normal saline ns
+    n d5w bag dilute dilution undiluted mix mixed add added preferably concentration solution preparation
+    lateral anterolateral thigh deltoid area deep auto injector autoinjector nasal spray atomizer mad syringe
+    preloaded device tablet tab continuous pre optional scope standing order so bho bhpo hcl event w very followed`),
+);
+/** What follows these is about something other than the dose itself. */
+const MOVES_ON = new RegExp(
+  `${MAX_CUE.source}|${REPEAT_CUE.source}|\\btitrat|\\b(?:until|hold|do not|see|minimum|re-?check|reassess)\\b|\\bto (?:a|maintain|relieve)\\b`,
+  'i',
+);
+const PER_TIME = /\b(?:per|each|a) (?:min|h(?:ou)?r|day)/i;
+const SEVERAL_TABLETS = /\bx ?[2-9]\b(?! doses)/i;
+
+/** "15 mg IV in renal failure", "2 mg IM (purple zone)": words after a dose that its stem would leave out. */
+function hasUnreadWords(dose: Statement, orders: Statement[], { findDrugs }: Outline): boolean {
+  const { passage, sentence, span, scope, subject, routes } = dose;
+  const next = orders.find(
+    (other) =>
+      other.kind === 'dose' && !other.aside && other.passage === passage && other.span.start >= span.end,
+  );
+  const rest = plain(passage.text).slice(span.end, Math.min(sentence.end, next?.span.start ?? Infinity));
+  const words = rest.replace(FORBIDDEN_ROUTES, '').split(MOVES_ON)[0] ?? '';
+  const tail = findDrugs(words).reduceRight((all, drug) => blanked(all, drug), words);
+  if (PER_TIME.test(tail) || (routes.includes('PO') && SEVERAL_TABLETS.test(tail))) return true;
+  const nextCase = next?.sentence.start === sentence.start ? next.scope.conditions : [];
+  const told = new Set(keywords([subject, ...scope.conditions, ...nextCase].join(' ')));
+  const unlabelled = tail
+    .replace(ADULT_WORDS, '')
+    .replace(CHILD_WORDS, '')
+    .replace(/\bq\d+/gi, '');
+  return keywords(unlabelled).some((word) => !HOW_IT_IS_GIVEN.has(word) && !told.has(word));
+}
+
+/** In "A/B 2.5 mg/0.5 mg" the nearest name is not the owner of the first figure. "Two A 0.4 mg" is twice the figure. */
+function sharesItsFigure({ passage, sentence, span, subject }: Statement, { findDrugs }: Outline): boolean {
+  const head = plain(passage.text).slice(sentence.start, span.start);
+  const drugs = findDrugs(head);
+  const [other, own] = [drugs.at(-2), drugs.at(-1)];
+  if (!own) return false;
+  return (
+    /\b(?:two|three|four) $/i.test(head.slice(0, own.start)) ||
+    (!!other &&
+      !sameDrug(other.name, subject) &&
+      !FLUIDS.includes(other.name) &&
+      /^ ?(?:[/+&]|or|and|with) ?$/i.test(head.slice(other.end, own.start)))
+  );
+}
+
+const DISOWNS =
+  /^\W*(?:do not|don't|never|avoid|withhold|contraindicated)\b|\b(?:removed|deleted|discontinued|retired|no longer|examples?|errors?)\b/i;
+const WORKED_SUM = /\((?:e\.g|i\.e|ex\b)[^()]*$|= ?$/i;
+
+/** A dose that is forbidden, withdrawn or only worked out as an example. */
+function isDisowned({ passage, sentence, span, scope }: Statement, leads: string[]): boolean {
+  const head = plain(passage.text).slice(sentence.start, span.start);
+  return (
+    WORKED_SUM.test(head) ||
+    [...passage.headings.slice(-1), ...leads, ...scope.conditions].some((text) => DISOWNS.test(text))
+  );
+}
+
+/** Under "for additional doses" it is not the first dose. Beside a third dose, "the repeat dose" has two answers. */
+function hasUnclearTurn({ passage, turn }: Statement, leads: string[], { context }: Outline): boolean {
+  if (turn !== 'repeat') return leads.some((text) => /\b(?:additional|further|subsequent) dos/i.test(text));
+  return context.passages.some(
+    ({ ordinal, text }) => [0, 1].includes(ordinal - passage.ordinal) && /\b(?:third|3rd) dose/i.test(text),
+  );
+}
+
+/** In "max 5 mg IV, 10 mg IM" the second figure is a maximum too. */
+function continuesACap({ passage, span }: Statement, orders: Statement[]): boolean {
+  return orders.some(
+    (cap) =>
+      cap.kind === 'max' &&
+      cap.passage === passage &&
+      /^ [A-Z/]{2,8}(?:[,;]| and) $/.test(passage.text.slice(cap.span.end, span.start)),
+  );
+}
+
+/** Whether the page says something of a dose that a question on it would not. */
+export function isPartlyRead(dose: Statement, orders: Statement[], outline: Outline): boolean {
+  if (dose.kind !== 'dose') return false;
+  const placed = outline.placed.find(({ passage }) => passage === dose.passage);
+  const leads = (placed?.leads ?? []).map(({ text }) => plain(text));
+  return (
+    // A footnote may limit the order.
+    /[\w)][*†‡]/.test(dose.passage.text) ||
+    // A salt alone names no drug.
+    /^(?:chloride|gluconate|sulfate)$/.test(dose.subject ?? '') ||
+    hasUnreadWords(dose, orders, outline) ||
+    sharesItsFigure(dose, outline) ||
+    isDisowned(dose, leads) ||
+    hasUnclearTurn(dose, leads, outline) ||
+    continuesACap(dose, orders)
+  );
+}
+
+/** A maximum for only one of its order's routes, or a repeat that could be of either drug of a mixture. */
+export function mayQualifyAnother(fact: Statement, orders: Statement[]): boolean {
+  const { kind, order, passage, span, routes } = fact;
+  if (kind === 'max') {
+    const named = findRoutes(/^ [A-Z/]{2,8}\b/.exec(passage.text.slice(span.end))?.[0] ?? '');
+    return named.length > 0 && routes.some((route) => !named.includes(route) && route !== 'IO');
+  }
+  return (
+    (kind === 'interval' || kind === 'repeats') &&
+    !!order &&
+    orders.some(
+      (other) =>
+        other.kind === 'dose' &&
+        other.passage === order.passage &&
+        other.sentence.start === order.sentence.start &&
+        !sameDrug(other.subject, order.subject) &&
+        /\b(?:with|and|plus)\b|\+/i.test(order.passage.text.slice(other.span.end, order.span.start)),
+    )
+  );
+}
