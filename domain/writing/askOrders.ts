@@ -69,7 +69,7 @@ export function nameOfAmount(fact: Fact, section: SectionFacts): string {
 const given = (fact: Fact, section: SectionFacts): string =>
   fact.subject === 'fluid bolus'
     ? 'the fluid bolus'
-    : `${routeWords(fact)} ${subjectName(fact, section)}`.trim();
+    : `${routeWords(fact)} ${subjectName(fact, section)}`.trim().replace(/^(\w+) (?=\1 )/, '');
 
 /** The question, and the statement that a figure completes. */
 export function wordingOf(

@@ -33,6 +33,17 @@ describe('questions', () => {
     expect(item.explanation).toContain('left lateral recumbent position');
   });
 
+  test('a route that is part of the name is said once', () => {
+    const line = {
+      population: 'adult',
+      text: 'Give oral glucose 20 g PO. May repeat every 10 minutes.',
+    } as const;
+    const { stem } = writeQuestions(sectionOf('Low Sugar', [line])).find((item) =>
+      /interval/.test(item.stem),
+    );
+    expect(stem).toContain('interval for oral glucose');
+  });
+
   test('a stem names the provider, the patient, the indication and the condition', () => {
     const line = { population: 'adult', level: 'AEMT', headings: ['Wasp Sting'] } as const;
     const section = sectionOf('112 ENVENOMATION', [
