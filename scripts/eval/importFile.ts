@@ -51,6 +51,6 @@ export async function importFile(filePath: string, options: ImportOptions): Prom
     inspection,
     questions: inspection.questions.map((question) => forJudging(file, question)),
     firstQuestionMs: at.firstQuestion ? at.firstQuestion - picked : NaN,
-    writingMs: at.lastReply - at.firstRequest,
+    writingMs: at.lastReply && at.lastReply - at.firstRequest,
   };
 }
