@@ -5,6 +5,7 @@ import { chartOn } from './charts';
 import { driftBetween } from './drift';
 import { applyFootnotes, countBody } from './footnotes';
 import { levelOfLabel } from './levels';
+import { doubtPolledOptions } from './optionPolls';
 import { bandsOn } from './pageBand';
 import { commonestSize, type Line, type PageLayout } from './pageLayout';
 import { populationOfTitle } from './population';
@@ -73,5 +74,6 @@ export function buildPassages(
     readPage(reading, flow, partsOf(page, running));
   }
   reading.endSection();
+  doubtPolledOptions(reading.passages);
   return reading.passages;
 }

@@ -16,6 +16,16 @@ describe('what cannot be read from the words', () => {
     ]);
   });
 
+  it('marks an order that has an unticked Yes or No under it', async () => {
+    const { find } = await read((sheet) => {
+      sheet.lines(72, 200, ['1. Give cefazolin 3 g IV.']);
+      sheet.box(110, 211, 119, 220);
+      sheet.text(128, 220, 'Yes / No');
+      sheet.lines(72, 244, ['2. Splint the limb.']);
+    });
+    expect([find('cefazolin').doubts, find('Splint').doubts]).toEqual([['unadopted'], []]);
+  });
+
   it('reads the tick boxes of a form', async () => {
     const { find } = await read((sheet) => {
       ['Fentanyl 25 mcg', 'Morphine 2 mg'].forEach((option, at) => {
